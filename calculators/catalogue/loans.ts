@@ -1,0 +1,3 @@
+import { defineEntries } from './entry';
+
+export const loanEntries = defineEntries('loans', []);

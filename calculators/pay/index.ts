@@ -1,0 +1,3 @@
+import type { Calculator } from '@/calculators/model';
+
+export const payCalculators: readonly Calculator[] = [];

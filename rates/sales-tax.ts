@@ -1,0 +1,1 @@
+export { default as salesTaxTable } from './2026/sales-tax.json';

@@ -38,3 +38,8 @@ export function addCalendarMonths(date: IsoDate, monthCount: number): IsoDate {
 export function countDaysBetween(start: IsoDate, end: IsoDate): number {
   return differenceInCalendarDays(toUtcDate(end), toUtcDate(start));
 }
+
+export function clampDate(date: IsoDate, min: IsoDate, max: IsoDate): IsoDate {
+  if (date < min) return min;
+  return date > max ? max : date;
+}

@@ -19,7 +19,7 @@ export function isTypedText(entry: DraftEntry | undefined): entry is TypedText {
 }
 
 export function isRowList(entry: DraftEntry | undefined): entry is readonly Draft[] {
-  return Array.isArray(entry);
+  return Array.isArray(entry) && entry.every((row) => typeof row === 'object' && row !== null);
 }
 
 export function isBlankEntry(entry: DraftEntry | undefined): boolean {

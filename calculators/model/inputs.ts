@@ -88,6 +88,8 @@ export type AmountOrPercent = { mode: 'amount'; value: Cents } | { mode: 'percen
 /** A blank optional input reads as an amount of zero. */
 export interface AmountOrPercentInput extends BaseInput, InitialValue<{ mode: AmountMode; value: number }> {
   type: 'amountOrPercent';
+  /** The money input that the percentage is of. With it, switching mode converts the value. */
+  percentOf?: string;
   quickPercents?: readonly number[];
 }
 

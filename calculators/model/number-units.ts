@@ -1,6 +1,6 @@
 import { type Cents, multiplyCents, roundToCents, toCents } from '@/engine/money';
 import { asCalendarYear, asDuration, asNumber, asRate, asShortMoney, type NumericFigure } from '@/lib/figure';
-import { shiftDecimalPoint } from '@/lib/format-number';
+import { roundToDecimals, shiftDecimalPoint } from '@/lib/format-number';
 import type { NumberKind } from '@/lib/parse-number';
 
 import type { AmountMode, AmountOrPercent, AmountOrPercentInput, NumberInput } from './inputs';
@@ -26,6 +26,17 @@ export function toNumberInput({ label, quickPercents }: AmountOrPercentInput, mo
 /** The amount itself, or the percentage of `base`. */
 export function resolveAmount(amountOrPercent: AmountOrPercent, base: Cents): Cents {
   return amountOrPercent.mode === 'amount' ? amountOrPercent.value : multiplyCents(base, amountOrPercent.value);
+}
+
+/** Converts a fraction of `base` to an amount, or the reverse. */
+export function convertToMode(value: number, targetMode: AmountMode, base: number): AmountOrPercent {
+  if (targetMode === 'amount') return { mode: 'amount', value: roundToCents(base * value) };
+  // The fewest decimals that give back the same cents, so that an amount at a legal minimum stays at it.
+  const candidates = [4, 6, 8, 10, 12].map((decimals) => roundToDecimals(value / base, decimals));
+  return {
+    mode: 'percent',
+    value: candidates.find((fraction) => roundToCents(base * fraction) === value) ?? value / base,
+  };
 }
 
 export function toInputFigure(input: NumberInput, value: number): NumericFigure {

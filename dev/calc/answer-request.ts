@@ -4,7 +4,7 @@ import { type Calculation, runCalculator } from '@/calculators/model/run-calcula
 import { buildShareText } from '@/calculators/model/share-text';
 import { findCalculator } from '@/calculators/registry';
 import { DEFAULT_PROVINCE } from '@/constants/provinces';
-import { toIsoDate } from '@/engine/dates';
+import { getToday } from '@/lib/today';
 import { toDollars } from '@/engine/money';
 import type { Figure } from '@/lib/figure';
 import { roundToDecimals } from '@/lib/format-number';
@@ -38,7 +38,7 @@ function toAnswerValue(figure: Figure): number | string | boolean {
 }
 
 export function answerRequest(request: CalcRequest): CalcAnswer {
-  const { calculator: id, inputs = {}, language = 'en', today = toIsoDate(new Date()) } = request;
+  const { calculator: id, inputs = {}, language = 'en', today = getToday() } = request;
   const entry = findCatalogueEntry(id);
   const calculator = findCalculator(id);
   if (!entry || !calculator) return createErrorAnswer({ calculator: `unknown calculator "${id}"` });

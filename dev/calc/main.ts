@@ -2,7 +2,7 @@ import { createInterface } from 'node:readline';
 
 import { z } from 'zod';
 
-import { toIsoDate } from '@/engine/dates';
+import { getToday } from '@/lib/today';
 import { LANGUAGES } from '@/locales/i18n';
 
 import { answerRequest, type CalcAnswer, createErrorAnswer } from './answer-request';
@@ -27,7 +27,7 @@ function answerLine(line: string): CalcAnswer {
 }
 
 if (process.argv.includes('--list')) {
-  console.log(JSON.stringify(listCalculators(toIsoDate(new Date()))));
+  console.log(JSON.stringify(listCalculators(getToday())));
 } else {
   createInterface({ input: process.stdin }).on('line', (line) => {
     if (line.trim() === '') return;

@@ -1,0 +1,104 @@
+import { foldText } from './fold-text';
+
+export interface SearchDocument<Item> {
+  item: Item;
+  titles: readonly string[];
+  keywords: readonly string[];
+  descriptions: readonly string[];
+}
+
+interface Phrase {
+  words: string[];
+  weight: number;
+}
+
+const FIELD_WEIGHTS = { titles: 10, keywords: 8, descriptions: 3 };
+const MATCH_SCORES = { exact: 1, prefix: 0.7, typo: 0.25 };
+const MIN_TYPO_LENGTH = 4;
+const MAX_QUERY_LENGTH = 100;
+const STOP_WORDS = new Set([
+  ...'a an and the of for to in on my is how much what calculator'.split(' '),
+  ...'de du des d l la le les un une et en sur mon ma mes calcul calculateur calculatrice'.split(' '),
+]);
+
+/** Drops a plural "s", so that "loans" and "impôts" match their singulars. */
+function stemWord(word: string): string {
+  return word.length > 3 && word.endsWith('s') ? word.slice(0, -1) : word;
+}
+
+function splitIntoWords(text: string): string[] {
+  const words: string[] =
+    foldText(text)
+      .replace(/\./g, '')
+      .match(/[a-z\d]+|%/g) ?? [];
+  const significantWords = words.filter((word) => !STOP_WORDS.has(word));
+  return (significantWords.length > 0 ? significantWords : words).map(stemWord);
+}
+
+/** True when one insertion, deletion, substitution or transposition turns `first` into `second`. */
+function isOneEditApart(first: string, second: string): boolean {
+  if (Math.abs(first.length - second.length) > 1) return false;
+  let index = 0;
+  while (index < first.length && first[index] === second[index]) index += 1;
+  const matchesAfterSkipping = (firstCount: number, secondCount: number) =>
+    first.slice(index + firstCount) === second.slice(index + secondCount);
+  const isTransposed = first[index] === second[index + 1] && first[index + 1] === second[index];
+  return (
+    matchesAfterSkipping(1, 1) ||
+    matchesAfterSkipping(1, 0) ||
+    matchesAfterSkipping(0, 1) ||
+    (isTransposed && matchesAfterSkipping(2, 2))
+  );
+}
+
+function scoreWord(queryWord: string, word: string, allowsTypo: boolean): number {
+  if (word === queryWord) return MATCH_SCORES.exact;
+  if (word.startsWith(queryWord)) return MATCH_SCORES.prefix;
+  return allowsTypo && isOneEditApart(queryWord, word) ? MATCH_SCORES.typo : 0;
+}
+
+/** Zero unless every query word matches. A phrase that the query covers more fully scores higher. */
+function scorePhrases(
+  phrases: readonly Phrase[],
+  queryWords: readonly string[],
+  typoWords: ReadonlySet<string>,
+): number {
+  const bestScores = queryWords.map(() => 0);
+  let coverageBonus = 0;
+  for (const { words, weight } of phrases) {
+    let phraseScore = 0;
+    queryWords.forEach((queryWord, index) => {
+      const score = Math.max(...words.map((word) => scoreWord(queryWord, word, typoWords.has(queryWord))), 0);
+      bestScores[index] = Math.max(bestScores[index] ?? 0, score * weight);
+      phraseScore += score * weight;
+    });
+    coverageBonus = Math.max(coverageBonus, phraseScore / Math.max(words.length, queryWords.length, 1));
+  }
+  return bestScores.includes(0) ? 0 : bestScores.reduce((total, score) => total + score, coverageBonus);
+}
+
+/** Returns a search that ignores accents, case and word order, and lists the best match first. */
+export function createSearch<Item>(documents: readonly SearchDocument<Item>[]): (query: string) => Item[] {
+  const index = documents.map((document) => ({
+    item: document.item,
+    phrases: (['titles', 'keywords', 'descriptions'] as const).flatMap((field) =>
+      document[field].map((text) => ({ words: splitIntoWords(text), weight: FIELD_WEIGHTS[field] })),
+    ),
+  }));
+  const vocabulary = [...new Set(index.flatMap(({ phrases }) => phrases.flatMap(({ words }) => words)))];
+
+  return (query) => {
+    const queryWords = splitIntoWords(query.slice(0, MAX_QUERY_LENGTH));
+    // Only a word that is found nowhere counts as mistyped, so "RESP" does not also find "RRSP".
+    const typoWords = new Set(
+      queryWords.filter(
+        (queryWord) => queryWord.length >= MIN_TYPO_LENGTH && !vocabulary.some((word) => word.startsWith(queryWord)),
+      ),
+    );
+    return index
+      .map(({ item, phrases }) => ({ item, score: scorePhrases(phrases, queryWords, typoWords) }))
+      .filter(({ score }) => score > 0)
+      .sort((a, b) => b.score - a.score)
+      .map(({ item }) => item);
+  };
+}

@@ -1,0 +1,77 @@
+import type { Correction } from '@/calculators/model';
+import { getInputWording, getVisibleOptions, isConditionMet } from '@/calculators/model/conditions';
+import type { Draft, DraftEntry } from '@/calculators/model/draft';
+import { getInitialEntry } from '@/calculators/model/initial-values';
+import type { ChoiceOption, Input, Inputs, InputValue } from '@/calculators/model/inputs';
+import type { InputErrors, ReadContext } from '@/calculators/model/read-inputs';
+import type { Calculation } from '@/calculators/model/run-calculator';
+import type { Figure } from '@/lib/figure';
+import type { Message } from '@/locales/message';
+
+/** All that one field renders from. A field re-renders only when its state differs. */
+export interface FieldState {
+  key: string;
+  input: Input;
+  label: Message;
+  help: Message | undefined;
+  entry: DraftEntry;
+  isInitial: boolean;
+  error: Message | undefined;
+  correction: Correction | undefined;
+  estimate: Figure | undefined;
+  /** A choice's visible options. */
+  options: readonly ChoiceOption[];
+  /** The value of the input that `swapWith` or `percentOf` names. */
+  relatedValue: InputValue | undefined;
+  /** A list's errors, keyed `<row index>.<column key>`. */
+  cellErrors: InputErrors | undefined;
+}
+
+/** The errors whose keys start with `<prefix>.`, with that prefix removed. */
+export function getNestedErrors(errors: InputErrors, prefix: string | number): InputErrors {
+  const start = `${prefix}.`;
+  const nested = Object.entries(errors).filter(([key]) => key.startsWith(start));
+  return Object.fromEntries(nested.map(([key, error]) => [key.slice(start.length), error]));
+}
+
+export function hasFieldError({ error, cellErrors = {} }: FieldState): boolean {
+  return error !== undefined || Object.keys(cellErrors).length > 0;
+}
+
+function getRelatedKey(input: Input): string | undefined {
+  if (input.type === 'choice') return input.swapWith;
+  return input.type === 'amountOrPercent' ? input.percentOf : undefined;
+}
+
+/** The state of each visible field, in declaration order. */
+export function listFieldStates(
+  inputs: Inputs,
+  draft: Draft,
+  calculation: Calculation,
+  context: ReadContext,
+): FieldState[] {
+  const { values, errors, report, rejection } = calculation;
+  const getValue = (key: string) => values[key];
+
+  return Object.entries(inputs)
+    .filter(([, input]) => isConditionMet(input.showWhen, getValue))
+    .map(([key, input]) => {
+      const draftEntry = draft[key];
+      const entry = draftEntry === undefined ? getInitialEntry(input, context) : draftEntry;
+      const relatedKey = getRelatedKey(input);
+      return {
+        key,
+        input,
+        ...getInputWording(input, getValue),
+        // A choice shows the option that was read, which differs from the entry when that option is hidden.
+        entry: input.type === 'choice' ? (values[key] ?? null) : entry,
+        isInitial: draftEntry === undefined,
+        error: errors[key],
+        correction: rejection?.rejectedKey === key ? rejection.correction : undefined,
+        estimate: report?.estimatedInputs?.[key],
+        options: input.type === 'choice' ? getVisibleOptions(input, getValue) : [],
+        relatedValue: relatedKey === undefined ? undefined : values[relatedKey],
+        cellErrors: input.type === 'list' ? getNestedErrors(errors, key) : undefined,
+      };
+    });
+}

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import type { LabelledFigure } from '@/calculators/model';
+import { CONTENT_WIDTH, MIN_TOUCH_SIZE, ON_GRADIENT, SPACE } from '@/constants/theme';
+import { calculatorMessages } from '@/locales/screens/calculator';
+
+import { createStyleHook } from '../theme/theme';
+import { AppText } from '../ui/AppText';
+
+/** Keeps the headline in view once the result card has scrolled away. Screen readers get it from the card. */
+export function HeadlineStrip({ headline }: { headline: LabelledFigure | undefined }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden testID="headline-strip" style={styles.strip}>
+      <View style={styles.content}>
+        <AppText
+          variant="small"
+          numberOfLines={2}
+          content={headline?.label ?? calculatorMessages.waitingTitle}
+          style={styles.label}
+        />
+        {headline && <AppText variant="title" content={headline.figure} style={styles.figure} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((theme) => ({
+  strip: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: theme.gradient[1], pointerEvents: 'none' },
+  content: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH.wide,
+    minHeight: MIN_TOUCH_SIZE,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+  },
+  label: { flex: 1, color: ON_GRADIENT.text },
+  figure: { maxWidth: '70%', textAlign: 'right', color: ON_GRADIENT.text },
+}));

@@ -1,0 +1,21 @@
+import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Regular';
+import { SpaceGrotesk_500Medium } from '@expo-google-fonts/space-grotesk/500Medium';
+import { SpaceGrotesk_600SemiBold } from '@expo-google-fonts/space-grotesk/600SemiBold';
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import { useFonts } from 'expo-font';
+import { Platform } from 'react-native';
+
+import { FONT_FAMILY } from '@/constants/theme';
+
+const FONT_SOURCES = {
+  [FONT_FAMILY.regular]: SpaceGrotesk_400Regular,
+  [FONT_FAMILY.medium]: SpaceGrotesk_500Medium,
+  [FONT_FAMILY.semibold]: SpaceGrotesk_600SemiBold,
+  [FONT_FAMILY.bold]: SpaceGrotesk_700Bold,
+};
+
+/** True once text can be rendered. A browser restyles text when its font arrives, so it need not wait. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts(FONT_SOURCES);
+  return Platform.OS === 'web' || isLoaded || error !== null;
+}

@@ -1,0 +1,10 @@
+import type { IconName } from '@/constants/icons';
+import type { Message } from '@/locales/message';
+
+/** Shared by Segments, Select and Tiles, which makes them interchangeable. */
+export interface ChoiceControlProps<Value extends string> {
+  label: Message;
+  options: readonly { value: Value; label: Message; description?: Message; icon?: IconName }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}

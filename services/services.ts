@@ -1,0 +1,4 @@
+/** What an entry point hands to the app. A feature whose service is missing is absent. */
+export interface Services {
+  apiUrl?: string;
+}

@@ -1,0 +1,1 @@
+export { default as consumerPriceTable } from './2026/consumer-prices.json';

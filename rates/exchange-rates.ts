@@ -1,0 +1,1 @@
+export { default as exchangeRateTable } from './2026/exchange-rates.json';

@@ -1,0 +1,1 @@
+export { default as oldAgeSecurityTable } from './2026/old-age-security.json';

@@ -1,0 +1,1 @@
+export { default as publicPensionsTable } from './2026/public-pensions.json';

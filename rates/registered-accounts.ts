@@ -1,0 +1,1 @@
+export { default as registeredAccountsTable } from './2026/registered-accounts.json';

@@ -1,0 +1,1 @@
+export { default as rrifTable } from './2026/rrif.json';

@@ -11,7 +11,7 @@ import {
   getPeriodicRate,
   sumLedgerRows,
 } from './amortization';
-import { addCents, type Cents, maxCents, multiplyCents, roundToCents, toCents, ZERO_CENTS } from './money';
+import { type Cents, maxCents, multiplyCents, roundToCents, toCents, ZERO_CENTS } from './money';
 
 describe('getPeriodicRate', () => {
   it('compounds six monthly periods to half of a semi-annual rate', () => {
@@ -72,8 +72,7 @@ describe('buildLedger', () => {
 
 describe('calculatePayoff', () => {
   it('takes 72 months for $1,000 at 19.9% paying 5%, as the Office de la protection du consommateur publishes', () => {
-    const payment = (balance: Cents, interest: Cents) =>
-      maxCents(toCents(10), multiplyCents(addCents(balance, interest), 0.05));
+    const payment = (openingBalance: Cents) => maxCents(toCents(10), multiplyCents(openingBalance, 0.05));
     const payoff = calculatePayoff({ principal: toCents(1000), periodicRate: 0.199 / 12, payment }, 12);
     expect(payoff).toHaveProperty('rows.length', 72);
   });

@@ -1,0 +1,1 @@
+export { default as mortgageRulesTable } from './2026/mortgage-rules.json';

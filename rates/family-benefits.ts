@@ -1,0 +1,1 @@
+export { default as familyBenefitsTable } from './2026/family-benefits.json';

@@ -1,0 +1,1 @@
+export { default as filingTable } from './2026/filing.json';

@@ -1,0 +1,1 @@
+export { default as automobileTable } from './2026/automobile.json';

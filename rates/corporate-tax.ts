@@ -1,0 +1,1 @@
+export { default as corporateTaxTable } from './2026/corporate-tax.json';

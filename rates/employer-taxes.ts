@@ -1,0 +1,1 @@
+export { default as employerTaxTable } from './2026/employer-taxes.json';

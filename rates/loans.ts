@@ -1,0 +1,1 @@
+export { default as loansTable } from './2026/loans.json';

@@ -1,0 +1,1 @@
+export { default as quickMethodTable } from './2026/quick-method.json';

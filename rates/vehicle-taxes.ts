@@ -1,0 +1,1 @@
+export { default as vehicleTaxTable } from './2026/vehicle-taxes.json';

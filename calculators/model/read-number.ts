@@ -11,6 +11,9 @@ import type { AmountMode, AmountOrPercent, AmountOrPercentInput, NumberInput } f
 import { getNumberRange } from './limits';
 import { toDeclaredUnits, toInputFigure, toNumberInput, toValueUnits } from './number-units';
 
+/** Text such as "50,000", which in an amount-or-percent field is more likely dollars than a three-decimal percentage. */
+const GROUPED_DOLLARS_PATTERNS = { en: /^[1-9]\d{0,2},\d{3}$/, fr: /^[1-9]\d{0,2},\d{2}0$/ };
+
 function findRangeError(input: NumberInput, declared: number): Message | null {
   const range = getNumberRange(input);
   if (declared >= range.min && declared <= range.max) return null;
@@ -60,8 +63,7 @@ export function readAmountOrPercent(
   const numberEntry = isTypedText(entry) ? entry : entry.value;
 
   const declared = parseEntry(numberInput, numberEntry, format).value ?? 0;
-  // Unlike in a rate field, "50,000" here is far more likely to be dollars than 50%.
-  const looksLikeDollars = isTypedText(entry) && /^\s*[1-9]\d{0,2},\d00\s*$/.test(entry.text);
+  const looksLikeDollars = isTypedText(entry) && GROUPED_DOLLARS_PATTERNS[format].test(entry.text.trim());
   if (mode === 'percent' && (declared > getNumberRange(numberInput).max || looksLikeDollars)) {
     return { error: inputErrors.percentAboveMaximum({ max: asRate(1) }) };
   }

@@ -75,6 +75,7 @@ export function Plot({ series, yUnit, yExtent, initialIndex, getPointLabel, draw
       <View
         accessible
         role="img"
+        testID="plot"
         aria-label={describedIndexes.map(describePoint).join('. ')}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}

@@ -1,0 +1,21 @@
+import { type Cents, roundToCents } from '../money';
+
+export interface PaidHours {
+  hours: number;
+  baseRate: Cents;
+  multiplier: number;
+  amount: Cents;
+}
+
+export function computePaidHours(hours: number, baseRate: Cents, multiplier = 1): PaidHours {
+  return { hours, baseRate, multiplier, amount: roundToCents(hours * baseRate * multiplier) };
+}
+
+/** Removes the binary noise that sums and differences of decimal hours pick up. */
+export function roundHours(hours: number): number {
+  return Math.round(hours * 1e6) / 1e6;
+}
+
+export function sumHoursAbove(hoursByDay: readonly number[], threshold: number): number {
+  return roundHours(hoursByDay.reduce((total, hours) => total + Math.max(0, hours - threshold), 0));
+}

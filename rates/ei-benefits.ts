@@ -1,0 +1,1 @@
+export { default as eiBenefitsTable } from './2026/ei-benefits.json';

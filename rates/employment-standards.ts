@@ -1,0 +1,2 @@
+export { default as employmentStandardsTable } from './2026/employment-standards.json';
+export type { HolidayPayRule, OvertimeRule } from './schema/employment-standards';

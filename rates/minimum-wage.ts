@@ -1,0 +1,1 @@
+export { default as minimumWageTable } from './2026/minimum-wage.json';

@@ -1,0 +1,1 @@
+export { default as payrollRulesTable } from './2026/payroll-rules.json';

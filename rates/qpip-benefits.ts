@@ -1,0 +1,1 @@
+export { default as qpipBenefitsTable } from './2026/qpip-benefits.json';

@@ -1,3 +1,5 @@
 import type { Calculator } from '@/calculators/model';
 
-export const everydayCalculators: readonly Calculator[] = [];
+import { currency } from './currency';
+
+export const everydayCalculators: readonly Calculator[] = [currency];

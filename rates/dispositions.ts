@@ -1,0 +1,1 @@
+export { default as dispositionsTable } from './2026/dispositions.json';

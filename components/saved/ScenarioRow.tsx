@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -43,12 +43,20 @@ export const ScenarioRow = memo(function ScenarioRow(props: ScenarioRowProps) {
   const { scenario, entry, context, Swipeable, onSelect, onDelete } = props;
   const { danger } = useTheme();
   const { id, name } = scenario;
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
 
-  function renderSwipeActions(_progress: unknown, _translation: unknown, swipeable: SwipeableMethods) {
-    function startRenaming() {
-      swipeable.close();
-      onSelect({ scenario, step: 'rename' });
-    }
+  function openScenario() {
+    // A mouse drag ends in a click, which must not open the scenario.
+    if (!isSwiped) openCalculator(entry.id, { scenario: id });
+  }
+
+  function startRenaming() {
+    swipeableRef.current?.close();
+    onSelect({ scenario, step: 'rename' });
+  }
+
+  function renderSwipeActions() {
     // The menu button offers the same actions to keyboards and screen readers.
     return (
       <View aria-hidden style={styles.swipeActions}>
@@ -77,12 +85,19 @@ export const ScenarioRow = memo(function ScenarioRow(props: ScenarioRowProps) {
 
   return (
     <AccentScope category={entry.category}>
-      <Swipeable overshootRight={false} renderRightActions={renderSwipeActions} containerStyle={styles.container}>
+      <Swipeable
+        ref={swipeableRef}
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableClose={() => setIsSwiped(false)}
+        overshootRight={false}
+        renderRightActions={renderSwipeActions}
+        containerStyle={styles.container}
+      >
         <ListRow
           icon={entry.icon}
           title={reportMessages.verbatim({ value: name })}
           description={describeResult(scenario, context)}
-          onPress={() => openCalculator(entry.id, { scenario: id })}
+          onPress={openScenario}
           accessory={
             <IconButton
               icon="ellipsis-horizontal"

@@ -1,0 +1,1 @@
+export { default as contributionsTable } from './2026/contributions.json';

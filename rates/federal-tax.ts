@@ -1,0 +1,1 @@
+export { default as federalTaxTable } from './2026/federal-tax.json';

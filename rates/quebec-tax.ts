@@ -1,0 +1,1 @@
+export { default as quebecTaxTable } from './2026/quebec-tax.json';

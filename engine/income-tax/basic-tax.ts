@@ -1,0 +1,144 @@
+// Tax by bracket less non-refundable credits: the steps that the federal return and every form 428 share.
+import { federalTaxTable } from '@/rates/federal-tax';
+import type { CreditRates } from '@/rates/provincial-tax';
+
+import {
+  applyBrackets,
+  applyPhaseOut,
+  applyRate,
+  createAmount,
+  createTerm,
+  type Derivation,
+  ZERO_DERIVATION,
+} from '../derivation';
+import { toCents } from '../money';
+import { calculateDonationCredit, calculateMedicalAmount } from './credit-formulas';
+import {
+  countDisabledChildren,
+  countOtherChildren,
+  type Family,
+  type Filer,
+  findSpouse,
+  hasEligibleDependant,
+  selectAdult,
+  sumBy,
+} from './family';
+import { Ledger } from './ledger';
+import type { LineId } from './line-ids';
+import { type CreditAmount, listPersonalAmounts } from './personal-amounts';
+import { isSenior } from './rules';
+import type { TuitionUse } from './tax-return';
+import { allocateTuition, getCurrentTuitionAmount } from './tuition';
+
+export interface BasicTax {
+  ledger: Ledger;
+  /** The credit on all amounts but donations, whether or not there was tax to use it. */
+  personalCredits: number;
+  claimedDonations: number;
+  donationCredit: number;
+  medicalAmount: number;
+  tuition: TuitionUse;
+}
+
+const TRANSFERABLE_IDS: readonly LineId[] = [
+  'ageCredit',
+  'seniorSupplementCredit',
+  'pensionCredit',
+  'disabilityCredit',
+];
+
+function sumAmounts(amounts: readonly CreditAmount[], ids?: readonly LineId[]): number {
+  return sumBy(amounts, ({ id, value }) => (!ids || ids.includes(id) ? value.amount : 0));
+}
+
+function calculateOwnClaims(rates: CreditRates, family: Family, filer: Filer) {
+  const { taxpayer } = filer;
+  const bracketTax = applyBrackets(filer.taxableIncome, rates.tax.brackets);
+  const amounts = listPersonalAmounts(rates, family, filer);
+  // The total of credit amounts that brings tax to zero. In the first bracket it equals taxable income.
+  const amountsNeeded = bracketTax.amount / rates.tax.creditRate;
+  const carried = rates === federalTaxTable ? taxpayer.tuitionCarriedForward : taxpayer.provincialTuitionCarriedForward;
+  const tuition = allocateTuition(
+    {
+      current: getCurrentTuitionAmount(rates, taxpayer),
+      carried: carried ?? 0,
+      needed: amountsNeeded - sumAmounts(amounts),
+    },
+    family.round,
+  );
+  return { bracketTax, amounts, amountsNeeded, tuition };
+}
+
+/** Schedule 2: the spouse's transferable amounts, less the income that their other amounts leave uncovered. */
+function calculateSpouseTransfer(rates: CreditRates, family: Family, spouse: Filer | undefined): Derivation {
+  if (!spouse) return ZERO_DERIVATION;
+  const { amounts, amountsNeeded, tuition } = calculateOwnClaims(rates, family, spouse);
+  const childAmount = rates.childAmount?.isTransferable ? sumAmounts(amounts, ['childCredit']) : 0;
+  const transferable = sumAmounts(amounts, TRANSFERABLE_IDS) + childAmount + tuition.transferable;
+  const uncovered = Math.max(0, amountsNeeded - sumAmounts(amounts, ['basicCredit', 'payrollCredits']) - tuition.used);
+  return createAmount(Math.max(0, transferable - uncovered));
+}
+
+/** Manitoba. A spouse who supports the other counts the whole family; otherwise the lower earner counts the children. */
+function calculateFamilyTaxBenefit(
+  { familyTaxBenefit: rule, spouseAmount }: CreditRates,
+  family: Family,
+  filer: Filer,
+): Derivation {
+  if (!rule) return ZERO_DERIVATION;
+  const higherEarner = selectAdult(family.filers, (adult) => adult.netIncome);
+  const lowerEarner = findSpouse(family, higherEarner);
+  const isSpouseSupported = lowerEarner !== undefined && lowerEarner.netIncome < toCents(spouseAmount.zeroAtIncome);
+  const claimsSpouse = isSpouseSupported && filer === higherEarner;
+  const claimsChildren = filer === (isSpouseSupported ? higherEarner : (lowerEarner ?? higherEarner));
+
+  const forPartner = claimsSpouse || hasEligibleDependant(family) ? rule.partner : 0;
+  const forAdults = sumBy(
+    claimsSpouse ? family.filers : [filer],
+    ({ taxpayer }) => (isSenior(taxpayer) ? rule.perSenior : 0) + (taxpayer.hasDisability ? rule.perDisability : 0),
+  );
+  const forChildren = claimsChildren
+    ? rule.perChild * countOtherChildren(family, rule.childUnderAge) +
+      rule.perDisability * countDisabledChildren(family)
+    : 0;
+  const fullAmount = createTerm('fullAmount', toCents(rule.basic + forPartner + forAdults + forChildren));
+  return applyPhaseOut(fullAmount, filer.netIncome, { threshold: 0, reductionRate: rule.reductionRate });
+}
+
+export function calculateBasicTax(rates: CreditRates, family: Family, filer: Filer): BasicTax {
+  const { taxpayer, netIncome } = filer;
+  const { bracketTax, amounts, tuition } = calculateOwnClaims(rates, family, filer);
+  const medical = calculateMedicalAmount(
+    filer.medicalExpenses,
+    Math.min(family.round(netIncome * rates.medical.netIncomeRate), toCents(rates.medical.thresholdCap)),
+  );
+  amounts.push(
+    { id: 'tuitionCredit', value: createAmount(tuition.used) },
+    { id: 'studentLoanCredit', value: createAmount(taxpayer.studentLoanInterest ?? 0) },
+    {
+      id: 'childTuitionCredit',
+      value: createAmount(rates.tuition.creditsCurrentFees ? (taxpayer.tuitionFromChild ?? 0) : 0),
+    },
+    { id: 'spouseTransfer', value: calculateSpouseTransfer(rates, family, findSpouse(family, filer)) },
+    { id: 'familyTaxBenefit', value: calculateFamilyTaxBenefit(rates, family, filer) },
+    { id: 'medicalCredit', value: medical },
+  );
+  const claimedDonations = Math.min(taxpayer.donations ?? 0, netIncome * federalTaxTable.donationLimit.netIncomeShare);
+  const donationCredit = calculateDonationCredit(rates.donations, claimedDonations, filer.taxableIncome);
+
+  const ledger = new Ledger(family.round);
+  ledger.add('bracketTax', bracketTax);
+  for (const { id, value } of amounts) {
+    if (value.amount > 0) ledger.deduct(id, applyRate(rates.tax.creditRate, value));
+  }
+  ledger.deduct('donationCredit', donationCredit);
+
+  return {
+    ledger,
+    personalCredits: sumAmounts(amounts) * rates.tax.creditRate,
+    claimedDonations,
+    donationCredit: donationCredit.amount,
+    medicalAmount: medical.amount,
+    tuition,
+  };
+}

@@ -1,0 +1,65 @@
+// Form 428 of every province and territory but Quebec. A step applies where the province's table has its group.
+import type { ProvincialRates } from '@/rates/provincial-tax';
+
+import { applyRate, applyRateAbove, applyCappedTiers, sumDerivations } from '../derivation';
+import { calculateBasicTax } from './basic-tax';
+import { calculateDividendCredit } from './credit-formulas';
+import { type Adults, type Family, type Filer, selectAdult } from './family';
+import type { Assessment } from './federal-tax';
+import {
+  calculateFamilyReduction,
+  calculateIndividualReduction,
+  calculateLiftCredit,
+  calculateTaxReduction,
+  getSeniorCredit,
+} from './provincial-reductions';
+import { createProvincialRefundable } from './provincial-refundable';
+import { getLineAmount } from './tax-return';
+
+export function assessProvincialTax(
+  rates: ProvincialRates,
+  family: Family,
+  filer: Filer,
+  federal: Assessment,
+): Assessment {
+  const { surtax, taxReduction, liftCredit, individualReduction, supplementalCredit, healthPremium } = rates;
+  const { ledger: tax, personalCredits, tuition } = calculateBasicTax(rates, family, filer);
+
+  // Ontario's surtax comes before its dividend credit.
+  if (surtax) tax.add('surtax', sumDerivations(surtax.tiers.map((tier) => applyRateAbove(tax.total, tier))));
+  tax.deduct('dividendCredit', calculateDividendCredit(rates.dividendCredit, filer.taxpayer));
+  const minimumTax = tax.add(
+    'minimumTax',
+    applyRate(rates.minimumTax.federalShare, getLineAmount(federal.tax, 'minimumTax')),
+  );
+
+  if (taxReduction && minimumTax === 0) {
+    tax.deduct('taxReduction', calculateTaxReduction(taxReduction, family, filer, tax.total));
+  }
+  if (liftCredit) tax.deduct('liftCredit', calculateLiftCredit(liftCredit, family, filer));
+  if (individualReduction) tax.deduct('taxReduction', calculateIndividualReduction(individualReduction, filer));
+  if (supplementalCredit) {
+    const creditsWithoutTuition = personalCredits - tuition.used * rates.tax.creditRate;
+    tax.deduct('supplementalCredit', applyRateAbove(creditsWithoutTuition, supplementalCredit));
+  }
+  if (healthPremium) tax.add('healthPremium', applyCappedTiers(filer.taxableIncome, healthPremium.tiers));
+
+  return { tax, refundable: createProvincialRefundable(rates, family, filer), tuition };
+}
+
+/** The last steps of the Atlantic forms, which need the tax of both spouses. */
+export function postFamilyReductions(
+  { familyReduction, seniorCredit }: ProvincialRates,
+  family: Family,
+  adults: Adults<{ filer: Filer; provincial: Assessment }>,
+): void {
+  const getLaterCredit = (filer: Filer) => (seniorCredit ? getSeniorCredit(seniorCredit, filer) : 0);
+  if (familyReduction) {
+    const reduction = calculateFamilyReduction(familyReduction, family);
+    const claimant = selectAdult(adults, ({ filer, provincial }) => provincial.tax.total - getLaterCredit(filer));
+    const unused = family.round(reduction.amount) - claimant.provincial.tax.deduct('taxReduction', reduction);
+    const spouse = adults.find((adult) => adult !== claimant);
+    if (familyReduction.isTransferable) spouse?.provincial.tax.deduct('taxReduction', unused);
+  }
+  for (const { filer, provincial } of adults) provincial.tax.deduct('seniorCredit', getLaterCredit(filer));
+}

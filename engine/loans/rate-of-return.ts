@@ -1,0 +1,33 @@
+import { countDaysBetween, type IsoDate } from '@/engine/dates';
+import type { Cents } from '@/engine/money';
+
+import { findSmallestRate } from './rate-search';
+
+const DAYS_PER_YEAR = 365;
+
+export interface DatedFlow {
+  date: IsoDate;
+  kind: 'deposit' | 'withdrawal';
+  amount: Cents;
+}
+
+export function countYearsBetween(start: IsoDate, end: IsoDate): number {
+  return countDaysBetween(start, end) / DAYS_PER_YEAR;
+}
+
+/** The yearly rate that grows `flows` to `endValue`, as a spreadsheet's XIRR does, or null if it is out of range. */
+export function calculateMoneyWeightedReturn(
+  flows: readonly DatedFlow[],
+  endValue: Cents,
+  endDate: IsoDate,
+): number | null {
+  const signedFlows = flows.map(({ date, kind, amount }) => ({
+    amount: kind === 'deposit' ? amount : -amount,
+    yearCount: countYearsBetween(date, endDate),
+  }));
+  return findSmallestRate(
+    -1,
+    (rate) =>
+      signedFlows.reduce((value, { amount, yearCount }) => value + amount * (1 + rate) ** yearCount, 0) >= endValue,
+  );
+}

@@ -1,0 +1,31 @@
+import type { ProvinceCode } from '@/constants/provinces';
+import type { LedgerRow } from '@/engine/amortization';
+import { type Cents, sumCents, ZERO_CENTS } from '@/engine/money';
+import { loansTable } from '@/rates/loans';
+
+import type { TermLoan } from './term-loan';
+
+export function getProvincialStudentLoanRate(province: ProvinceCode, primeRate: number): number {
+  const { marginOverPrime } = loansTable.provincialStudentLoans[province];
+  return marginOverPrime === null ? 0 : Math.max(0, primeRate + marginOverPrime);
+}
+
+/** Adds two loans with the same frequency, payment by payment. */
+export function combineLoans(first: TermLoan, second: TermLoan): TermLoan {
+  const sumAmounts = (getAmount: (loan: TermLoan) => Cents) => sumCents([first, second].map(getAmount));
+  const sumColumn = (column: keyof LedgerRow, index: number) =>
+    sumAmounts((loan) => loan.rows[index]?.[column] ?? ZERO_CENTS);
+
+  return {
+    periodsPerYear: first.periodsPerYear,
+    payment: sumAmounts((loan) => loan.payment),
+    totalInterest: sumAmounts((loan) => loan.totalInterest),
+    totalPaid: sumAmounts((loan) => loan.totalPaid),
+    rows: Array.from({ length: Math.max(first.rows.length, second.rows.length) }, (_, index) => ({
+      payment: sumColumn('payment', index),
+      interest: sumColumn('interest', index),
+      principal: sumColumn('principal', index),
+      balance: sumColumn('balance', index),
+    })),
+  };
+}

@@ -2,7 +2,7 @@ import january2026 from './2026/withholding.january.json';
 import july2026 from './2026/withholding.july.json';
 import january2027 from './2027/withholding.january.json';
 
-export type { WithholdingFormula } from './schema/withholding';
+export type { ContributionFigures, WithholdingFormula } from './schema/withholding';
 
 /** Editions of the CRA's payroll formulas, in ascending order of pay date. */
 export const withholdingTables = [

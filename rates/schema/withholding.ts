@@ -15,10 +15,12 @@ const thresholdRateSchema = z.strictObject({ threshold: dollarsSchema, rate: rat
 const formulaSchema = createGroupSchema({
   brackets: z.array(z.strictObject({ upTo: dollarsSchema.nullable(), rate: rateSchema, constant: dollarsSchema })),
   creditRate: rateSchema,
-  basicAmount: dollarsSchema,
+  basicAmount: z.strictObject({
+    max: dollarsSchema,
+    phaseOut: z.strictObject({ from: dollarsSchema, to: dollarsSchema, min: dollarsSchema }).optional(),
+  }),
   /** A claim of exactly this amount is raised to `basicAmount` without a new TD1. */
   supersededBasicAmount: dollarsSchema.optional(),
-  basicAmountPhaseOut: z.strictObject({ from: dollarsSchema, to: dollarsSchema, minimum: dollarsSchema }).optional(),
   employmentAmount: dollarsSchema.optional(),
   /** Indexed by claim code. */
   claimByCode: z.array(dollarsSchema).length(11).optional(),
@@ -29,7 +31,7 @@ const formulaSchema = createGroupSchema({
   lowIncomeReduction: thresholdRateSchema.extend({ amount: dollarsSchema, incomeLimit: dollarsSchema }).optional(),
 });
 
-export type WithholdingFormula = Omit<z.infer<typeof formulaSchema>, keyof Provenance>;
+export type WithholdingFormula = Omit<z.infer<typeof formulaSchema>, keyof Provenance> & Provenance;
 
 /** A mid-year edition lists only the formulas that it replaces. */
 export const tableSchema = createTableSchema({
@@ -41,14 +43,16 @@ export const tableSchema = createTableSchema({
   provinces: z.partialRecord(provinceCodeSchema.exclude(['QC']), formulaSchema),
   /** Only for a year that has no contributions table of its own. */
   contributions: createGroupSchema({
-    pension: z.strictObject({
+    cpp: z.strictObject({
       exemption: dollarsSchema,
-      ceiling: dollarsSchema,
-      secondCeiling: dollarsSchema,
+      ympe: dollarsSchema,
+      yampe: dollarsSchema,
       baseRate: rateSchema,
       firstAdditionalRate: rateSchema,
-      secondRate: rateSchema,
+      secondAdditionalRate: rateSchema,
     }),
-    ei: z.strictObject({ ceiling: dollarsSchema, rate: rateSchema }),
+    ei: z.strictObject({ maxInsurable: dollarsSchema, rate: rateSchema }),
   }).optional(),
 });
+
+export type ContributionFigures = Omit<NonNullable<z.infer<typeof tableSchema>['contributions']>, keyof Provenance>;

@@ -1,0 +1,130 @@
+import { eiBenefitsTable } from '@/rates/ei-benefits';
+import { qpipBenefitsTable } from '@/rates/qpip-benefits';
+
+import type { IsoDate } from '../dates';
+import { type Cents, divideCents, minCents, multiplyCents, sumCents, toCents, ZERO_CENTS } from '../money';
+import { QPIP_RATES, WEEKS_PER_YEAR } from '../payroll';
+import { computeEiWeeklyBenefit, type WeeklyBenefit } from './ei-claim';
+
+/** The first parent is the one who gives birth or, in an adoption, takes leave first. */
+export type Parent = 'first' | 'second';
+export type LeaveKind = 'maternity' | 'paternity' | 'parental' | 'adoption' | 'extra';
+
+export interface Family {
+  annualEarnings: Readonly<Record<Parent, Cents>>;
+  arrival: 'birth' | 'multipleBirth' | 'adoption';
+  isSoleParent: boolean;
+  /** Shareable weeks for the second parent. Null takes only those that the first parent cannot use. */
+  secondParentWeeks: number | null;
+}
+
+interface Allotment {
+  parent: Parent;
+  kind: LeaveKind;
+  weeks: number;
+  rate: number;
+}
+
+export interface LeaveBlock extends Omit<Allotment, 'rate'> {
+  weekly: WeeklyBenefit;
+  total: Cents;
+}
+
+export interface LeavePlan {
+  blocks: LeaveBlock[];
+  weeks: number;
+  total: Cents;
+}
+
+function sumWeeks(blocks: readonly { weeks: number }[]): number {
+  return blocks.reduce((total, { weeks }) => total + weeks, 0);
+}
+
+function createPlan(
+  allotments: readonly Allotment[],
+  computeWeekly: (parent: Parent, rate: number) => WeeklyBenefit,
+): LeavePlan {
+  const blocks = allotments
+    .map(({ rate, ...block }) => {
+      const weekly = computeWeekly(block.parent, rate);
+      return { ...block, weekly, total: multiplyCents(weekly.amount, block.weeks) };
+    })
+    .filter(({ total }) => total > 0);
+  return { blocks, weeks: sumWeeks(blocks), total: sumCents(blocks.map(({ total }) => total)) };
+}
+
+export function planEiLeave(family: Family, option: 'standard' | 'extended', startDate: IsoDate): LeavePlan {
+  const { special, rates } = eiBenefitsTable;
+  const { oneParentWeeks, sharedWeeks } = option === 'standard' ? special.standardParental : special.extendedParental;
+  const rate = option === 'standard' ? rates.standard : rates.extendedParental;
+  const secondWeeks = Math.min(family.secondParentWeeks ?? sharedWeeks - oneParentWeeks, oneParentWeeks);
+  const maternityWeeks = family.arrival === 'adoption' ? 0 : special.maternityWeeks;
+
+  return createPlan(
+    [
+      { parent: 'first', kind: 'maternity', weeks: maternityWeeks, rate: rates.standard },
+      { parent: 'first', kind: 'parental', weeks: Math.min(oneParentWeeks, sharedWeeks - secondWeeks), rate },
+      { parent: 'second', kind: 'parental', weeks: secondWeeks, rate },
+    ],
+    (parent, blockRate) => computeEiWeeklyBenefit(family.annualEarnings[parent] / WEEKS_PER_YEAR, startDate, blockRate),
+  );
+}
+
+type QpipOption = 'basic' | 'special';
+
+function computeQpipWeeklyBenefit(annualEarnings: Cents, rate: number): WeeklyBenefit {
+  const { ceiling } = QPIP_RATES.employee;
+  const isEligible = annualEarnings >= toCents(qpipBenefitsTable.plans.minEarnings);
+  const insuredEarnings = isEligible ? minCents(annualEarnings, ceiling) : ZERO_CENTS;
+  return {
+    insuredEarnings: divideCents(insuredEarnings, WEEKS_PER_YEAR),
+    isCapped: annualEarnings >= ceiling,
+    rate,
+    amount: multiplyCents(insuredEarnings, rate / WEEKS_PER_YEAR),
+  };
+}
+
+/** The first parent takes the earliest shareable weeks, which pay the higher rate, and any bonus for sharing. */
+function allotQpipParentalWeeks({ secondParentWeeks }: Family, option: QpipOption): Allotment[] {
+  const { parental, sharingBonus } = qpipBenefitsTable.plans[option];
+  const secondWeeks = Math.min(secondParentWeeks ?? 0, sumWeeks(parental));
+  const firstWeeks = sumWeeks(parental) - secondWeeks;
+  const allotments = parental.flatMap(({ weeks, rate }, index): Allotment[] => {
+    const weeksTakenFirst = Math.min(weeks, Math.max(0, firstWeeks - sumWeeks(parental.slice(0, index))));
+    return [
+      { parent: 'first', kind: 'parental', weeks: weeksTakenFirst, rate },
+      { parent: 'second', kind: 'parental', weeks: weeks - weeksTakenFirst, rate },
+    ];
+  });
+  const bonusWeeks = Math.min(firstWeeks, secondWeeks) >= sharingBonus.minWeeksEach ? sharingBonus.weeks : 0;
+  const bonusRate = qpipBenefitsTable.sharingBonusRates[option];
+  return [...allotments, { parent: 'first', kind: 'extra', weeks: bonusWeeks, rate: bonusRate }];
+}
+
+function allotQpipExclusiveWeeks({ arrival, isSoleParent }: Family, option: QpipOption): Allotment[] {
+  const { maternity, paternity } = qpipBenefitsTable.plans[option];
+  const { rate, ...extra } = qpipBenefitsTable.extraWeeks[option];
+  const multipleBirthWeeks = arrival === 'multipleBirth' ? extra.multipleBirthWeeks : 0;
+  const arrivalWeeks: Allotment[] =
+    arrival === 'adoption'
+      ? [
+          { parent: 'first', kind: 'adoption', weeks: extra.adoptionWeeks + extra.adoptionWelcomeWeeks, rate },
+          { parent: 'second', kind: 'adoption', weeks: extra.adoptionWeeks, rate },
+        ]
+      : [
+          { parent: 'first', kind: 'maternity', ...maternity },
+          { parent: 'second', kind: 'paternity', ...paternity },
+        ];
+  return [
+    ...arrivalWeeks,
+    { parent: 'first', kind: 'extra', weeks: multipleBirthWeeks + (isSoleParent ? extra.soleParentWeeks : 0), rate },
+    { parent: 'second', kind: 'extra', weeks: multipleBirthWeeks, rate },
+  ];
+}
+
+export function planQpipLeave(family: Family, option: QpipOption): LeavePlan {
+  return createPlan(
+    [...allotQpipExclusiveWeeks(family, option), ...allotQpipParentalWeeks(family, option)],
+    (parent, rate) => computeQpipWeeklyBenefit(family.annualEarnings[parent], rate),
+  );
+}

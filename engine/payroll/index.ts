@@ -1,0 +1,10 @@
+export { type AnnualTax, isClaimSupported } from './annual-tax';
+export { EMPLOYER_EI_MULTIPLE, getMaxInsurableEarnings, QPIP_RATES } from './contribution-rates';
+export { advanceYearToDate, type Contribution } from './contributions';
+export type { BonusTax } from './cra-withholding';
+export * from './editions';
+export * from './pay-dates';
+export * from './pay-input';
+export * from './pay-year';
+export * from './paycheque';
+export { computeWorkersDeduction } from './quebec-withholding';

@@ -1,0 +1,128 @@
+import type { ProvinceCode } from '@/constants/provinces';
+import { federalTaxTable } from '@/rates/federal-tax';
+import { payrollRulesTable } from '@/rates/payroll-rules';
+import { provincialTaxTable } from '@/rates/provincial-tax';
+
+import type { IsoDate } from '../dates';
+import { applyCappedTiers } from '../derivation';
+import { addCents, type Cents, multiplyCents, roundToCents, toCents, ZERO_CENTS } from '../money';
+import { type AnnualBasis, computeAnnualTax } from './annual-tax';
+import { EMPLOYER_EI_MULTIPLE } from './contribution-rates';
+import {
+  computeContributions,
+  type Contributions,
+  type PensionDeduction,
+  splitPensionDeduction,
+} from './contributions';
+import { computeCraWithholding, createAnnualBases, type TaxWithholding } from './cra-withholding';
+import { type Edition, getEdition } from './editions';
+import { createPayInput, type PayInput, type PayTerms } from './pay-input';
+import { computeQuebecWithholding } from './quebec-withholding';
+
+export interface TerritorialPayrollTax {
+  rate: number;
+  base: Cents;
+  amount: Cents;
+}
+
+export interface Paycheque {
+  payDate: IsoDate;
+  input: PayInput;
+  contributions: Contributions;
+  pensionDeduction: PensionDeduction;
+  federalTax: TaxWithholding;
+  provincialTax: TaxWithholding;
+  payrollTax: TerritorialPayrollTax;
+  /** Cash only: wages and bonus. */
+  grossPay: Cents;
+  totalDeductions: Cents;
+  netPay: Cents;
+}
+
+export interface EmployerShares {
+  cpp: Cents;
+  cpp2: Cents;
+  ei: Cents;
+  qpip: Cents;
+  total: Cents;
+}
+
+const PAYROLL_TAX_RATES: Partial<Record<ProvinceCode, number>> = payrollRulesTable.territorialPayrollTax.rates;
+
+/** The Northwest Territories and Nunavut take this from the employee, on pay and taxable benefits. */
+export function computeTerritorialPayrollTax(province: ProvinceCode, base: Cents): TerritorialPayrollTax {
+  const rate = PAYROLL_TAX_RATES[province] ?? 0;
+  return { rate, base, amount: multiplyCents(base, rate) };
+}
+
+function computeHealthPremium(province: ProvinceCode, taxableIncome: Cents): Cents {
+  const premium = province === 'QC' ? undefined : provincialTaxTable.provinces[province].healthPremium;
+  return premium ? roundToCents(applyCappedTiers(taxableIncome, premium.tiers).amount) : ZERO_CENTS;
+}
+
+function computeIncomeTaxes(input: PayInput, edition: Edition, pensionDeduction: PensionDeduction) {
+  const { province, federalClaim, provincialClaim } = input;
+  const { annualIncomeUpTo, combinedRate, federalRate } = payrollRulesTable.smallBonus;
+  const bases = createAnnualBases(input, edition.contributionRates, pensionDeduction);
+  const usesFlatBonusRate = bases.bonus !== null && bases.bonus.with.taxableIncome <= toCents(annualIncomeUpTo);
+
+  const abatementRate = province === 'QC' ? federalTaxTable.quebecAbatement.rate : 0;
+  const computeFederalTax = (basis: AnnualBasis) =>
+    computeAnnualTax(edition.federal, federalClaim, basis, { abatementRate });
+  const computeProvincialTax = (basis: AnnualBasis) =>
+    computeAnnualTax(edition.provincial, provincialClaim, basis, {
+      healthPremium: computeHealthPremium(province, basis.taxableIncome),
+    });
+
+  return {
+    federalTax: computeCraWithholding(input, bases, computeFederalTax, usesFlatBonusRate ? federalRate : null),
+    provincialTax:
+      province === 'QC'
+        ? computeQuebecWithholding(input, pensionDeduction)
+        : computeCraWithholding(
+            input,
+            bases,
+            computeProvincialTax,
+            usesFlatBonusRate ? combinedRate - federalRate : null,
+          ),
+  };
+}
+
+/** Throws when no edition covers `payDate`; see `findEdition`. */
+export function computePaycheque(terms: PayTerms, payDate: IsoDate): Paycheque {
+  const input = createPayInput(terms);
+  const edition = getEdition(input.province, payDate);
+  const contributions = computeContributions(input, edition.contributionRates);
+  const pensionDeduction = splitPensionDeduction(contributions, input, edition.contributionRates.pension);
+  const { federalTax, provincialTax } = computeIncomeTaxes(input, edition, pensionDeduction);
+  const payrollTax = computeTerritorialPayrollTax(input.province, contributions.pensionable);
+
+  const { cpp, cpp2, ei, qpip } = contributions;
+  const taxes = federalTax.amount + provincialTax.amount + payrollTax.amount + input.additionalTax;
+  const premiums = cpp.amount + cpp2.amount + ei.amount + qpip.amount;
+  const otherDeductions = input.planContributions + input.bonusRrsp + input.unionDues + input.afterTaxDeductions;
+  const grossPay = contributions.insurable;
+  const totalDeductions = roundToCents(taxes + premiums + otherDeductions);
+  return {
+    payDate,
+    input,
+    contributions,
+    pensionDeduction,
+    federalTax,
+    provincialTax,
+    payrollTax,
+    grossPay,
+    totalDeductions,
+    netPay: roundToCents(grossPay - totalDeductions),
+  };
+}
+
+export function computeEmployerShares({ contributions }: Paycheque): EmployerShares {
+  const shares = {
+    cpp: contributions.cpp.amount,
+    cpp2: contributions.cpp2.amount,
+    ei: multiplyCents(contributions.ei.amount, EMPLOYER_EI_MULTIPLE),
+    qpip: contributions.employerQpip.amount,
+  };
+  return { ...shares, total: addCents(shares.cpp, shares.cpp2, shares.ei, shares.qpip) };
+}

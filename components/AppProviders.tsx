@@ -8,6 +8,7 @@ import { loadLaunchData } from '@/state/lifecycle';
 import { createAppStore } from '@/state/store';
 
 import { FormatterProvider } from './FormatterProvider';
+import { useDailyVerification } from './purchase/use-daily-verification';
 import { ColorSchemeProvider } from './theme/ColorSchemeProvider';
 import { useAppFonts } from './theme/use-app-fonts';
 import { showErrorToast } from './ui/toast';
@@ -22,6 +23,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
   const [loadStatus, setLoadStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const isReady = useAppFonts() && loadStatus !== 'loading';
   useTabSync(store);
+  useDailyVerification(store, isReady);
 
   useEffect(() => {
     store.dispatch(loadLaunchData()).then(

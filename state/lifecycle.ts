@@ -1,3 +1,5 @@
+import { entitlementCollection } from './entitlement';
+import { exchangeRatesCollection } from './exchange-rates/stored-rates';
 import { favouritesCollection } from './favourites';
 import { profileCollection } from './profile';
 import { recentsCollection } from './recents';
@@ -19,8 +21,12 @@ const LAUNCH_COLLECTIONS: Collection[] = [
   profileCollection,
   favouritesCollection,
   recentsCollection,
+  entitlementCollection,
+  exchangeRatesCollection,
 ];
 const ALL_COLLECTIONS: Collection[] = [...LAUNCH_COLLECTIONS, scenariosCollection];
+// Erasing keeps what the user has paid for or earned.
+const ERASABLE_COLLECTIONS = ALL_COLLECTIONS.filter((collection) => collection !== entitlementCollection);
 
 function loadCollections(collections: readonly Collection[]): AppThunk {
   return async (dispatch) => {
@@ -42,6 +48,6 @@ export function reloadChangedKeys(storageKeys: readonly string[]): AppThunk {
 export function eraseUserData(): AppThunk {
   return async (dispatch) => {
     dispatch(clearTransfers());
-    await Promise.all(ALL_COLLECTIONS.map((collection) => dispatch(collection.erase())));
+    await Promise.all(ERASABLE_COLLECTIONS.map((collection) => dispatch(collection.erase())));
   };
 }

@@ -1,5 +1,7 @@
 import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import { entitlementCollection } from './entitlement';
+import { exchangeRatesCollection } from './exchange-rates/stored-rates';
 import { favouritesCollection } from './favourites';
 import { profileCollection } from './profile';
 import { recentsCollection } from './recents';
@@ -13,6 +15,8 @@ const rootReducer = combineReducers({
   favourites: favouritesCollection.reducer,
   recents: recentsCollection.reducer,
   scenarios: scenariosCollection.reducer,
+  entitlement: entitlementCollection.reducer,
+  exchangeRates: exchangeRatesCollection.reducer,
   transfers: transfersSlice.reducer,
 });
 

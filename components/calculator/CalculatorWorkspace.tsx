@@ -13,6 +13,7 @@ import { frameMessages } from '@/locales/screens/frame';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { addTransfer } from '@/state/transfers';
 
+import { RateRefresh } from '../exchange-rates/RateRefresh';
 import { InputForm } from '../fields/InputForm';
 import { useFormatter } from '../FormatterProvider';
 import { openCalculator } from '../frame/navigation';
@@ -95,6 +96,7 @@ export function CalculatorWorkspace({ entry, calculator, ...source }: Calculator
             {report?.notices?.map((notice, index) => (
               <Callout key={index} {...notice} />
             ))}
+            {calculator.usesExchangeRates && <RateRefresh />}
             <ActionBar
               hasReport={report !== null}
               hasSchedule={report?.buildSchedule !== undefined}

@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import type { RunContext } from '@/calculators/model/run-calculator';
 import { getToday } from '@/lib/today';
+import { selectFetchedExchangeRates } from '@/state/exchange-rates/stored-rates';
 import { useAppSelector } from '@/state/hooks';
 import { selectProvince } from '@/state/settings';
 
@@ -12,6 +13,7 @@ import { useFormatter } from '../FormatterProvider';
 export function useRunContext(): RunContext {
   const { numberFormat } = useFormatter();
   const province = useAppSelector(selectProvince);
+  const fetchedExchangeRates = useAppSelector(selectFetchedExchangeRates);
   const [today, setToday] = useState(getToday);
 
   // An app can stay suspended for days.
@@ -20,5 +22,8 @@ export function useRunContext(): RunContext {
     return () => subscription.remove();
   }, []);
 
-  return useMemo(() => ({ today, province, numberFormat }), [today, province, numberFormat]);
+  return useMemo(
+    () => ({ today, province, numberFormat, fetchedExchangeRates }),
+    [today, province, numberFormat, fetchedExchangeRates],
+  );
 }

@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from 'react';
 
 import { frameMessages } from '@/locales/screens/frame';
 
+import { AdBanner } from '../ads/AdBanner';
 import { Frame } from '../frame/Frame';
 import { ScrollBody } from '../frame/ScrollBody';
 import { usePageTitle } from '../frame/use-page-title';
@@ -17,6 +18,7 @@ export function HomeScreen() {
   return (
     <Frame header={<HomeBar />} width="wide">
       <HomeContent />
+      <AdBanner />
     </Frame>
   );
 }

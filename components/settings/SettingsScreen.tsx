@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { aboutMessages } from '@/locales/screens/about';
 import { frameMessages } from '@/locales/screens/frame';
 
+import { AdsCard } from '../ads/AdsCard';
 import { Screen } from '../frame/Screen';
 import { ScrollBody } from '../frame/ScrollBody';
 import { ListRow } from '../ui/ListRow';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
       <ScrollBody>
         <PreferencesCard />
         <ProfileCard key={dataRevision} />
+        <AdsCard />
         <DataCard onDataChanged={() => setDataRevision((revision) => revision + 1)} />
         <ListRow
           icon="information-circle-outline"

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { Platform } from 'react-native';
+import { z } from 'zod/v3';
+
+const RECEIPT_KEY = 'tuque.receipt';
+
+const receiptSchema = z.object({
+  email: z.string(),
+  /** Absent until the store settles, and on a device that restored with a code. */
+  transactionId: z.string().optional(),
+  /** Absent until the server issues it. */
+  restoreCode: z.string().optional(),
+});
+
+/** What identifies a purchase to the server. Stored without the entitlement, it is a pending purchase. */
+export type Receipt = z.infer<typeof receiptSchema>;
+
+// A browser has no keychain, so the web build uses the site's own storage.
+const storage =
+  Platform.OS === 'web' ? AsyncStorage : { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync };
+
+/** Null when there is no receipt, or a corrupt one. Rejects when storage fails. */
+export async function readReceipt(): Promise<Receipt | null> {
+  const storedValue = await storage.getItem(RECEIPT_KEY);
+  try {
+    return storedValue === null ? null : receiptSchema.parse(JSON.parse(storedValue));
+  } catch {
+    return null;
+  }
+}
+
+export function writeReceipt(receipt: Receipt): Promise<void> {
+  return storage.setItem(RECEIPT_KEY, JSON.stringify(receipt));
+}
+
+export function deleteReceipt(): Promise<void> {
+  return storage.removeItem(RECEIPT_KEY);
+}

@@ -1,0 +1,91 @@
+import { defineCalculator, type Line, type LineChart, rejectInput } from '@/calculators/model';
+import { addCents } from '@/engine/money';
+import { compareRefinance, type RefinanceComparison } from '@/engine/mortgage/refinance';
+import { asDuration, asMoney, asRate } from '@/lib/figure';
+import { messages } from '@/locales/calculators/mortgage/refinance';
+import { repaymentMessages } from '@/locales/calculators/mortgage/repayment';
+
+import { createLink } from './shared/links';
+import { amortizationLeftInput, balanceInput, monthsLeftInput, rateInput } from './shared/loan-inputs';
+
+export const refinance = defineCalculator({
+  id: 'refinance',
+  inputs: {
+    balance: balanceInput,
+    rate: { ...rateInput, label: repaymentMessages.currentRate },
+    newRate: { ...rateInput, label: repaymentMessages.newRate, example: 4 },
+    monthsLeft: monthsLeftInput,
+    amortizationYears: amortizationLeftInput,
+    penalty: { type: 'money', label: messages.penalty, example: 5000, halfWidth: true },
+    fees: { type: 'money', label: messages.fees, halfWidth: true },
+  },
+  compute(values) {
+    const { balance, rate, newRate, monthsLeft, amortizationYears, penalty, fees } = values;
+    if (monthsLeft > Math.round(amortizationYears * 12)) return rejectInput('monthsLeft', messages.termTooLong);
+
+    const comparison = compareRefinance(
+      { principal: balance, rate, amortizationYears },
+      newRate,
+      monthsLeft,
+      addCents(penalty, fees),
+    );
+    const breakEven = comparison.breakEvenMonth === null ? null : asDuration(comparison.breakEvenMonth, 'months');
+    const savingsLine: Line = {
+      key: 'netSavings',
+      label: messages.netSavings,
+      figure: asMoney(comparison.netSavings),
+      role: 'total',
+    };
+    const lines: Line[] = [
+      {
+        key: 'currentInterest',
+        label: messages.interestAtRate({ rate: asRate(rate) }),
+        figure: asMoney(comparison.currentInterest),
+      },
+      {
+        key: 'newInterest',
+        label: messages.interestAtRate({ rate: asRate(newRate) }),
+        figure: asMoney(comparison.newInterest),
+        role: 'subtract',
+      },
+      { key: 'penalty', label: messages.penalty, figure: asMoney(penalty), role: 'subtract' },
+      { key: 'fees', label: messages.fees, figure: asMoney(fees), role: 'subtract', hideWhenZero: true },
+      savingsLine,
+      ...(breakEven ? [{ key: 'breakEvenMonths', label: messages.breakEven, figure: breakEven }] : []),
+    ];
+    return {
+      headline: savingsLine,
+      summary: breakEven
+        ? messages.worthwhileSummary({ breakEven, remaining: asDuration(monthsLeft, 'months') })
+        : messages.unprofitableSummary,
+      sideFigures: [
+        { key: 'currentPayment', label: repaymentMessages.currentPayment, figure: asMoney(comparison.currentPayment) },
+        { key: 'newPayment', label: repaymentMessages.newPayment, figure: asMoney(comparison.newPayment) },
+      ],
+      badge: null,
+      sections: [{ title: messages.restOfTerm, lines }],
+      links: [
+        createLink('mortgage-penalty', values),
+        createLink(
+          'stress-test',
+          { rate },
+          { purpose: 'refinance', loanAmount: balance, amortizationYears: Math.round(amortizationYears) },
+        ),
+      ],
+      assumptions: [messages.assumption, repaymentMessages.fixedRateAssumption],
+      buildCharts: () => [createSavingsChart(comparison)],
+    };
+  },
+});
+
+function createSavingsChart({ netSavingsByMonth, breakEvenMonth }: RefinanceComparison): LineChart {
+  return {
+    type: 'line',
+    title: messages.savingsByMonth,
+    xAxis: { unit: 'number', label: messages.month },
+    yUnit: 'money',
+    xValues: netSavingsByMonth.map((_, month) => month),
+    series: [{ label: messages.netSavings, values: netSavingsByMonth }],
+    marker: breakEvenMonth === null ? undefined : { x: breakEvenMonth, label: messages.breakEven },
+  };
+}

@@ -1,0 +1,139 @@
+import { createRateStep, type GaugeChart, type Line, type Section, type Working } from '@/calculators/model';
+import type { Cents } from '@/engine/money';
+import { type Assessment, type DebtServiceRatio, getQualifyingRate } from '@/engine/mortgage/qualification';
+import { asMoney, asPercent, asRate } from '@/lib/figure';
+import { qualificationMessages as messages } from '@/locales/calculators/mortgage/qualification';
+import { repaymentMessages } from '@/locales/calculators/mortgage/repayment';
+import { reportMessages } from '@/locales/report';
+import { mortgageRulesTable } from '@/rates/mortgage-rules';
+
+import { createPaymentSteps } from './repayment-report';
+
+const { debtService, stressTest } = mortgageRulesTable;
+const GAUGE_MAX_RATIO = 0.7;
+
+function createMonthlyWorking(annualAmount: Cents, monthlyAmount: Cents): Working {
+  return {
+    steps: [
+      { label: reportMessages.quotient({ left: asMoney(annualAmount), right: 12 }), figure: asMoney(monthlyAmount) },
+    ],
+  };
+}
+
+export function createQualifyingRateLine(contractRate: number): Line {
+  const { bufferedRate, rate } = getQualifyingRate(contractRate);
+  const steps = [
+    {
+      label: messages.ratePlusBuffer({ rate: asRate(contractRate), buffer: asRate(stressTest.buffer) }),
+      figure: asRate(bufferedRate),
+    },
+    { label: messages.rateFloor, figure: asRate(stressTest.floor) },
+  ];
+  return {
+    key: 'qualifyingRate',
+    label: repaymentMessages.qualifyingRate,
+    figure: asRate(rate),
+    role: 'info',
+    working: { steps, rateGroup: 'mortgageRules' },
+  };
+}
+
+export function createMonthlyCostsSection(assessment: Assessment): Section {
+  const { household, plan, monthlyPropertyTax, countedCondoFees, revolvingPayment, gds, tds } = assessment;
+  const housingLines: Line[] = [
+    {
+      key: 'qualifyingPayment',
+      label: messages.paymentAtRate({ rate: asRate(plan.rate) }),
+      figure: asMoney(plan.payment),
+      working: { steps: createPaymentSteps(plan) },
+    },
+    {
+      key: 'monthlyPropertyTax',
+      label: messages.monthlyPropertyTax,
+      figure: asMoney(monthlyPropertyTax),
+      working: createMonthlyWorking(household.annualPropertyTax, monthlyPropertyTax),
+    },
+    { key: 'heating', label: messages.heating, figure: asMoney(household.monthlyHeating) },
+    {
+      key: 'countedCondoFees',
+      label: messages.countedCondoFees,
+      figure: asMoney(countedCondoFees),
+      hideWhenZero: true,
+      working: { steps: [createRateStep(debtService.condoFeeShare, household.monthlyCondoFees, countedCondoFees)] },
+    },
+    { key: 'siteRent', label: messages.siteRent, figure: asMoney(household.monthlySiteRent), hideWhenZero: true },
+    { key: 'housingCosts', label: messages.housingCosts, figure: asMoney(gds.monthlyCosts), role: 'total' },
+  ];
+  const debtLines: Line[] = [
+    {
+      key: 'debtPayments',
+      label: messages.debtPayments,
+      figure: asMoney(household.monthlyDebtPayments),
+      hideWhenZero: true,
+    },
+    {
+      key: 'cardPayments',
+      label: messages.cardPayments,
+      figure: asMoney(revolvingPayment),
+      hideWhenZero: true,
+      working: {
+        steps: [createRateStep(debtService.revolvingBalanceShare, household.revolvingBalances, revolvingPayment)],
+      },
+    },
+    { key: 'totalCosts', label: messages.totalCosts, figure: asMoney(tds.monthlyCosts), role: 'total' },
+  ];
+  const hasDebts = tds.monthlyCosts > gds.monthlyCosts;
+  return { title: messages.monthlyCosts, lines: hasDebts ? [...housingLines, ...debtLines] : housingLines };
+}
+
+function createRatioLine(
+  { name, monthlyCosts, ratio, limit, allowance }: DebtServiceRatio,
+  monthlyIncome: Cents,
+): Line {
+  const steps = [
+    {
+      label: reportMessages.quotient({ left: asMoney(monthlyCosts), right: asMoney(monthlyIncome) }),
+      figure: asPercent(ratio),
+    },
+    { label: messages.allowance({ limit: asRate(limit) }), figure: asMoney(allowance) },
+  ];
+  return {
+    key: name,
+    label: messages[`${name}Name`],
+    note: messages.limit({ limit: asRate(limit) }),
+    figure: asPercent(ratio),
+    working: { steps, rateGroup: 'mortgageRules' },
+  };
+}
+
+export function createRatiosSection({ household, monthlyIncome, gds, tds }: Assessment, rateLine: Line): Section {
+  return {
+    title: messages.ratios,
+    lines: [
+      rateLine,
+      {
+        key: 'monthlyIncome',
+        label: messages.monthlyIncome,
+        figure: asMoney(monthlyIncome),
+        role: 'info',
+        working: createMonthlyWorking(household.annualIncome, monthlyIncome),
+      },
+      createRatioLine(gds, monthlyIncome),
+      createRatioLine(tds, monthlyIncome),
+    ],
+  };
+}
+
+export function createRatioGauge({ name, ratio, limit, headroom }: DebtServiceRatio): GaugeChart {
+  return {
+    type: 'gauge',
+    title: messages[`${name}Name`],
+    figure: asPercent(ratio),
+    min: 0,
+    bands: [
+      { upTo: limit, label: messages.withinLimit({ limit: asRate(limit) }), tone: 'success' },
+      { upTo: GAUGE_MAX_RATIO, label: messages.overLimit({ limit: asRate(limit) }), tone: 'danger' },
+    ],
+    activeBandIndex: headroom < 0 ? 1 : 0,
+  };
+}

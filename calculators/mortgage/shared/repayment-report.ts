@@ -1,0 +1,203 @@
+import type { LabelledFigure, Line, LineChart, Schedule, Section, Table, WorkingStep } from '@/calculators/model';
+import type { IsoDate } from '@/engine/dates';
+import { type Cents, subtractCents, ZERO_CENTS } from '@/engine/money';
+import {
+  amortizeMortgage,
+  countMonthsToPayoff,
+  getPaymentDate,
+  getYearEndBalance,
+  type MortgageTerms,
+  type PaymentPlan,
+  type Repayment,
+  sumFirstYears,
+} from '@/engine/mortgage/repayment';
+import { asDate, asDuration, asMoney, asNumber, asPercent, asRate, asShortMoney, asYearsAndMonths } from '@/lib/figure';
+import { paymentLabels, repaymentMessages as messages } from '@/locales/calculators/mortgage/repayment';
+import { reportMessages } from '@/locales/report';
+
+const RATE_OFFSETS = [-0.01, -0.005, -0.0025, 0, 0.0025, 0.005, 0.01, 0.02];
+
+export function createPaymentSteps(plan: PaymentPlan): WorkingStep[] {
+  const { principal, rate, payment, acceleration } = plan;
+  if (acceleration) {
+    const monthlyPayment = asMoney(acceleration.monthlyPayment);
+    return [
+      { label: paymentLabels.monthly, figure: monthlyPayment },
+      {
+        label: reportMessages.quotient({ left: monthlyPayment, right: acceleration.divisor }),
+        figure: asMoney(payment),
+      },
+    ];
+  }
+  return [
+    {
+      label: messages.periodicRate({ rate: asRate(rate), count: plan.compoundingsPerYear }),
+      figure: asPercent(plan.periodicRate, { maxDecimals: 6 }),
+    },
+    {
+      label: messages.levelPayment({ principal: asShortMoney(principal), total: asNumber(plan.periodCount) }),
+      figure: asMoney(payment),
+    },
+  ];
+}
+
+export function createPaymentLine(plan: PaymentPlan): Line {
+  return {
+    key: 'payment',
+    label: paymentLabels[plan.frequency],
+    figure: asMoney(plan.payment),
+    role: 'info',
+    working: { steps: createPaymentSteps(plan) },
+  };
+}
+
+export function createPayoffTimeLine(repayment: Repayment): Line {
+  return {
+    key: 'payoffMonths',
+    label: messages.payoffTime,
+    figure: asYearsAndMonths(countMonthsToPayoff(repayment)),
+    role: 'info',
+  };
+}
+
+export function createTotalInterestFigure({ totalInterest }: Repayment): LabelledFigure {
+  return { key: 'totalInterest', label: messages.interest, figure: asMoney(totalInterest, { decimals: 0 }) };
+}
+
+export function createPaymentsSection(
+  repayment: Repayment,
+  startDate: IsoDate,
+  extraLines: readonly Line[] = [],
+): Section {
+  const { rows, frequency } = repayment;
+  const payoffDate = getPaymentDate(startDate, frequency, rows.length);
+  return {
+    title: messages.paymentCount,
+    lines: [
+      createPaymentLine(repayment),
+      { key: 'paymentCount', label: messages.numberOfPayments, figure: asNumber(rows.length), role: 'info' },
+      {
+        key: 'finalPayment',
+        label: messages.finalPayment,
+        figure: asMoney(rows.at(-1)?.payment ?? ZERO_CENTS),
+        role: 'info',
+      },
+      createPayoffTimeLine(repayment),
+      { key: 'payoffDate', label: messages.payoffDate, figure: asDate(payoffDate, 'monthYear'), role: 'info' },
+      ...extraLines,
+    ],
+  };
+}
+
+export function createTermSection(repayment: Repayment, termYears: number): Section {
+  const { principal, interest, payment, balance } = sumFirstYears(repayment, termYears);
+  const balanceStep = {
+    label: reportMessages.difference({ left: asMoney(repayment.principal), right: asMoney(principal) }),
+    figure: asMoney(balance),
+  };
+  return {
+    title: messages.overTerm({ years: asDuration(termYears, 'years') }),
+    lines: [
+      { key: 'termPrincipal', label: messages.principalRepaid, figure: asMoney(principal) },
+      { key: 'termInterest', label: messages.interest, figure: asMoney(interest) },
+      { key: 'termPaid', label: messages.totalPaid, figure: asMoney(payment), role: 'total' },
+      {
+        key: 'balanceAtTerm',
+        label: messages.balanceAtTerm,
+        figure: asMoney(balance),
+        role: 'info',
+        working: { steps: [balanceStep] },
+      },
+    ],
+  };
+}
+
+export function createLifetimeSection({ principal, totalInterest, totalPaid }: Repayment): Section {
+  return {
+    title: messages.lifetime,
+    lines: [
+      { key: 'principal', label: messages.principalRepaid, figure: asMoney(principal) },
+      { key: 'totalInterest', label: messages.totalInterest, figure: asMoney(totalInterest) },
+      { key: 'totalPaid', label: messages.totalPaid, figure: asMoney(totalPaid), role: 'total' },
+    ],
+  };
+}
+
+export function calculateSavings(
+  repayment: Repayment,
+  baseline: Repayment,
+): { interestSaved: Cents; monthsSaved: number } {
+  return {
+    interestSaved: subtractCents(baseline.totalInterest, repayment.totalInterest),
+    monthsSaved: countMonthsToPayoff(baseline) - countMonthsToPayoff(repayment),
+  };
+}
+
+export function createSavingsSection(repayment: Repayment, baseline: Repayment): Section {
+  const { interestSaved, monthsSaved } = calculateSavings(repayment, baseline);
+  return {
+    title: messages.prepayments,
+    lines: [
+      { key: 'baselineInterest', label: messages.interestWithout, figure: asMoney(baseline.totalInterest) },
+      {
+        key: 'totalInterest',
+        label: messages.interestWith,
+        figure: asMoney(repayment.totalInterest),
+        role: 'subtract',
+      },
+      { key: 'interestSaved', label: messages.interestSaved, figure: asMoney(interestSaved), role: 'total' },
+      { key: 'monthsSaved', label: messages.timeSaved, figure: asYearsAndMonths(monthsSaved), role: 'info' },
+    ],
+  };
+}
+
+/** `baseline` is the same mortgage without prepayments. */
+export function createBalanceChart(repayment: Repayment, baseline: Repayment | null, termYears?: number): LineChart {
+  const yearCount = Math.ceil(countMonthsToPayoff(baseline ?? repayment) / 12);
+  const years = Array.from({ length: yearCount + 1 }, (_, year) => year);
+  const listBalances = (ledger: Repayment) => years.map((year) => getYearEndBalance(ledger, year));
+  return {
+    type: 'line',
+    title: messages.balanceByYear,
+    xAxis: { unit: 'number', label: reportMessages.year },
+    yUnit: 'money',
+    xValues: years,
+    series: [
+      { label: messages.balance, values: listBalances(repayment) },
+      ...(baseline ? [{ label: messages.withoutPrepayments, values: listBalances(baseline) }] : []),
+    ],
+    marker: termYears !== undefined && termYears < yearCount ? { x: termYears, label: messages.termEnd } : undefined,
+  };
+}
+
+export function createNearbyRatesTable(terms: MortgageTerms, payment: Cents): Table {
+  const rows = RATE_OFFSETS.filter((offset) => terms.rate + offset >= 0).map((offset) => {
+    const alternative = amortizeMortgage({ ...terms, rate: terms.rate + offset });
+    return {
+      label: asRate(alternative.rate),
+      cells: [
+        asMoney(alternative.payment),
+        asMoney(subtractCents(alternative.payment, payment), { signed: true, decimals: 0 }),
+        asMoney(alternative.totalInterest, { decimals: 0 }),
+      ],
+      highlighted: offset === 0,
+    };
+  });
+  return {
+    title: messages.nearbyRates,
+    headings: [messages.shortRate, messages.payment, messages.change, messages.totalInterest],
+    rows,
+  };
+}
+
+/** Rows are dated only when the user gave a start date. */
+export function createSchedule(
+  { rows, periodsPerYear, frequency }: Repayment,
+  startDate: IsoDate | null = null,
+): Schedule {
+  if (startDate === null) return { periodsPerYear, rows };
+  return {
+    periodsPerYear,
+    rows: rows.map((row, index) => ({ ...row, date: getPaymentDate(startDate, frequency, index + 1) })),
+  };
+}

@@ -1,0 +1,122 @@
+import { mortgageRulesTable } from '@/rates/mortgage-rules';
+
+import { calculatePresentValue } from '../amortization';
+import {
+  addCents,
+  ceilToCents,
+  type Cents,
+  divideCents,
+  floorToCents,
+  getRatio,
+  multiplyCents,
+  subtractCents,
+  toCents,
+} from '../money';
+import { calculatePaymentPlan, type MortgageTerms, type PaymentPlan } from './repayment';
+
+const { stressTest, debtService } = mortgageRulesTable;
+
+export interface Household {
+  annualIncome: Cents;
+  annualPropertyTax: Cents;
+  monthlyHeating: Cents;
+  monthlyCondoFees: Cents;
+  monthlySiteRent: Cents;
+  monthlyDebtPayments: Cents;
+  /** Credit cards and unsecured lines of credit. */
+  revolvingBalances: Cents;
+}
+
+export type MonthlyTerms = Omit<MortgageTerms, 'frequency'>;
+
+export interface DebtServiceRatio {
+  name: 'gds' | 'tds';
+  monthlyCosts: Cents;
+  ratio: number;
+  limit: number;
+  /** The monthly costs that the limit allows. */
+  allowance: Cents;
+  /** Negative when the limit is exceeded. */
+  headroom: Cents;
+}
+
+export interface Assessment {
+  household: Household;
+  /** The rate and payment that the ratios were tested at. */
+  plan: PaymentPlan;
+  monthlyIncome: Cents;
+  monthlyPropertyTax: Cents;
+  countedCondoFees: Cents;
+  revolvingPayment: Cents;
+  gds: DebtServiceRatio;
+  tds: DebtServiceRatio;
+  /** The ratio with less headroom. */
+  binding: DebtServiceRatio;
+  passes: boolean;
+}
+
+export function getQualifyingRate(contractRate: number): { bufferedRate: number; rate: number } {
+  const bufferedRate = contractRate + stressTest.buffer;
+  return { bufferedRate, rate: Math.max(bufferedRate, stressTest.floor) };
+}
+
+function measureRatio(name: DebtServiceRatio['name'], monthlyCosts: Cents, annualIncome: Cents): DebtServiceRatio {
+  const limit = name === 'gds' ? debtService.maxGds : debtService.maxTds;
+  const allowance = floorToCents((annualIncome * limit) / 12);
+  const ratio = getRatio(monthlyCosts * 12, annualIncome);
+  return { name, monthlyCosts, ratio, limit, allowance, headroom: subtractCents(allowance, monthlyCosts) };
+}
+
+/** Tests both ratios at the rate in `terms`. */
+export function assessDebtService(terms: MonthlyTerms, household: Household): Assessment {
+  const plan = calculatePaymentPlan({ ...terms, frequency: 'monthly' });
+  const monthlyPropertyTax = divideCents(household.annualPropertyTax, 12);
+  const countedCondoFees = multiplyCents(household.monthlyCondoFees, debtService.condoFeeShare);
+  const revolvingPayment = multiplyCents(household.revolvingBalances, debtService.revolvingBalanceShare);
+  const housingCosts = addCents(
+    plan.payment,
+    monthlyPropertyTax,
+    household.monthlyHeating,
+    countedCondoFees,
+    household.monthlySiteRent,
+  );
+  const totalCosts = addCents(housingCosts, household.monthlyDebtPayments, revolvingPayment);
+
+  const gds = measureRatio('gds', housingCosts, household.annualIncome);
+  const tds = measureRatio('tds', totalCosts, household.annualIncome);
+  const binding = tds.headroom < gds.headroom ? tds : gds;
+  return {
+    household,
+    plan,
+    monthlyIncome: divideCents(household.annualIncome, 12),
+    monthlyPropertyTax,
+    countedCondoFees,
+    revolvingPayment,
+    gds,
+    tds,
+    binding,
+    passes: binding.headroom >= 0,
+  };
+}
+
+export function runStressTest(terms: MonthlyTerms, household: Household): Assessment {
+  return assessDebtService({ ...terms, rate: getQualifyingRate(terms.rate).rate }, household);
+}
+
+/** The lowest annual income, in whole dollars, that meets both limits. */
+export function calculateRequiredIncome({ gds, tds }: Assessment): Cents {
+  const income = ceilToCents(12 * Math.max(gds.monthlyCosts / gds.limit, tds.monthlyCosts / tds.limit));
+  return toCents(Math.ceil(income / 100));
+}
+
+/** The cut in monthly debt payments that passes. Null when none is needed, or when housing costs alone fail. */
+export function calculateRequiredDebtReduction({ passes, gds, tds }: Assessment): Cents | null {
+  return passes || gds.headroom < 0 ? null : subtractCents(tds.monthlyCosts, tds.allowance);
+}
+
+/** The largest principal, in whole dollars, that meets both limits. Null when other costs leave no room. */
+export function calculateMaxPrincipal({ plan, binding }: Assessment): Cents | null {
+  const maxPayment = addCents(plan.payment, binding.headroom);
+  if (maxPayment <= 0) return null;
+  return toCents(Math.floor(calculatePresentValue(maxPayment, plan.periodicRate, plan.periodCount) / 100));
+}

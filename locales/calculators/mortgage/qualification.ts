@@ -1,0 +1,55 @@
+import { defineMessages } from '@/locales/message';
+
+export const qualificationMessages = defineMessages('mortgageQualification', {
+  income: { en: 'Your yearly income before tax', fr: 'Votre revenu annuel brut' },
+  heating: { en: 'Heating', fr: 'Chauffage' },
+  heatingHelp: {
+    en: 'Starts as an estimate. Lenders often use %{amount} for a condo.',
+    fr: 'D’abord estimé. Pour une copropriété, les prêteurs retiennent souvent %{amount}.',
+  },
+  incomeGroup: { en: 'Co-borrower and rental income', fr: 'Coemprunteur et revenu de location' },
+  coBorrowerIncome: { en: 'Co-borrower’s yearly income', fr: 'Revenu annuel du coemprunteur' },
+  rentalIncome: { en: 'Rent from a unit in the home', fr: 'Loyer d’un logement de la propriété' },
+  rentalIncomeShare: { en: 'Share of the rent counted', fr: 'Part du loyer retenue' },
+  rentalIncomeShareHelp: {
+    en: 'Each lender sets its own share. Ask yours.',
+    fr: 'Chaque prêteur fixe cette part. Demandez-la au vôtre.',
+  },
+  costsGroup: { en: 'Debts and condo fees', fr: 'Dettes et frais de copropriété' },
+  debtPayments: { en: 'Loan and support payments', fr: 'Prêts et pension alimentaire' },
+  debtPaymentsHelp: {
+    en: 'Car, student and other loans, leases, secured lines and support.',
+    fr: 'Prêts auto, étudiants et autres, locations, marges garanties et pension alimentaire.',
+  },
+  cardBalances: { en: 'Card and credit line balances', fr: 'Soldes des cartes et des marges' },
+  cardBalancesHelp: {
+    en: 'Lenders count %{share} of unsecured balances each month.',
+    fr: 'Les prêteurs comptent chaque mois %{share} des soldes non garantis.',
+  },
+  siteRent: { en: 'Rent for the land', fr: 'Loyer du terrain' },
+  noIncome: { en: 'Enter an income above zero.', fr: 'Entrez un revenu supérieur à zéro.' },
+
+  monthlyCosts: { en: 'Monthly costs the lender counts', fr: 'Frais mensuels retenus par le prêteur' },
+  paymentAtRate: { en: 'Payment at %{rate}', fr: 'Versement à %{rate}' },
+  monthlyPropertyTax: { en: 'Property tax', fr: 'Impôt foncier' },
+  countedCondoFees: { en: 'Share of condo fees', fr: 'Part des frais de copropriété' },
+  housingCosts: { en: 'Housing costs', fr: 'Frais de logement' },
+  cardPayments: { en: 'Cards and credit lines', fr: 'Cartes et marges de crédit' },
+  totalCosts: { en: 'Housing and debts', fr: 'Logement et dettes' },
+  ratios: { en: 'The lender’s test', fr: 'Le test du prêteur' },
+  ratePlusBuffer: { en: 'Your rate of %{rate} + %{buffer}', fr: 'Votre taux de %{rate} + %{buffer}' },
+  rateFloor: { en: 'Or, if higher, the floor', fr: 'Ou le plancher, s’il est plus élevé' },
+  monthlyIncome: { en: 'Monthly income counted', fr: 'Revenu mensuel retenu' },
+  gds: { en: 'GDS', fr: 'ABD' },
+  tds: { en: 'TDS', fr: 'ATD' },
+  gdsName: { en: 'Housing costs to income (GDS)', fr: 'Part du revenu pour le logement (ABD)' },
+  tdsName: { en: 'Housing and debts to income (TDS)', fr: 'Part du revenu avec les dettes (ATD)' },
+  limit: { en: 'Limit: %{limit}', fr: 'Limite : %{limit}' },
+  allowance: { en: 'Most allowed at %{limit}', fr: 'Maximum permis à %{limit}' },
+  withinLimit: { en: 'Within the %{limit} limit', fr: 'Respecte la limite de %{limit}' },
+  overLimit: { en: 'Over the %{limit} limit', fr: 'Dépasse la limite de %{limit}' },
+  limitsAssumption: {
+    en: 'The two limits are law for insured mortgages and usual practice for others. Lenders also look at credit history and how steady your income is, so this isn’t an approval.',
+    fr: 'Les deux limites sont obligatoires pour les prêts assurés et d’usage pour les autres. Les prêteurs examinent aussi votre dossier de crédit et la stabilité de vos revenus : ce résultat n’est pas une approbation.',
+  },
+});

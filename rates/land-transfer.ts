@@ -1,0 +1,1 @@
+export { default as landTransferTable } from './2026/land-transfer.json';

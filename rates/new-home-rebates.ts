@@ -1,0 +1,1 @@
+export { default as newHomeRebateTable } from './2026/new-home-rebates.json';

@@ -1,0 +1,1 @@
+export { default as registrationFeeTable } from './2026/registration-fees.json';

@@ -1,0 +1,44 @@
+// Energy prices are in fractional cents per litre or kilowatt-hour, as pumps and bills show them.
+import type { ProvinceCode } from '@/constants/provinces';
+import { shiftDecimalPoint } from '@/lib/format-number';
+import { energyTable } from '@/rates/energy';
+
+import { type Cents, roundToCents } from '../money';
+
+export type Fuel = keyof typeof energyTable.emissions;
+
+const WEEKS_PER_YEAR = 365 / 7;
+
+export interface DrivingEnergy {
+  distance: number;
+  consumptionPer100Km: number;
+  /** Litres or kilowatt-hours. */
+  quantity: number;
+  centsPerUnit: number;
+  cost: Cents;
+}
+
+export function getAverageElectricityPrice(province: ProvinceCode): number {
+  return shiftDecimalPoint(energyTable.electricity.dollarsPerKwh[province], 2);
+}
+
+export function computeDrivingEnergy(
+  distance: number,
+  consumptionPer100Km: number,
+  centsPerUnit: number,
+): DrivingEnergy {
+  const quantity = (distance * consumptionPer100Km) / 100;
+  return { distance, consumptionPer100Km, quantity, centsPerUnit, cost: roundToCents(quantity * centsPerUnit) };
+}
+
+export function computeEmissions(litres: number, fuel: Fuel) {
+  const { kgPerLitre } = energyTable.emissions[fuel];
+  return { kgPerLitre, kilograms: litres * kgPerLitre };
+}
+
+export function computeApplianceEnergy(watts: number, hoursPerDay: number, daysPerWeek: number) {
+  const kilowatts = watts / 1000;
+  const dailyKwh = kilowatts * hoursPerDay;
+  const daysPerYear = daysPerWeek * WEEKS_PER_YEAR;
+  return { kilowatts, dailyKwh, daysPerYear, yearlyKwh: dailyKwh * daysPerYear };
+}

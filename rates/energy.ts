@@ -1,0 +1,1 @@
+export { default as energyTable } from './2026/energy.json';

@@ -1,0 +1,1 @@
+export { default as healthTable } from './2026/health.json';

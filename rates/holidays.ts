@@ -1,0 +1,1 @@
+export { default as holidayTable } from './2026/holidays.json';

@@ -1,0 +1,1 @@
+export { default as unitTable } from './2026/units.json';

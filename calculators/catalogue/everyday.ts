@@ -21,7 +21,7 @@ export const everydayEntries = defineEntries('everyday', [
   },
   {
     id: 'percentage',
-    icon: 'pie-chart-outline',
+    icon: 'contrast-outline',
     title: { en: 'Percentage', fr: 'Pourcentage' },
     purpose: { en: 'Percent of a number, share or change', fr: 'Part d’un total, proportion ou variation' },
     keywords: [
@@ -56,7 +56,7 @@ export const everydayEntries = defineEntries('everyday', [
   },
   {
     id: 'unit-price',
-    icon: 'basket-outline',
+    icon: 'barcode-outline',
     title: { en: 'Unit price', fr: 'Prix unitaire' },
     purpose: { en: 'Find the best buy among package sizes', fr: 'Trouvez le format le plus avantageux' },
     keywords: [
@@ -261,7 +261,7 @@ export const everydayEntries = defineEntries('everyday', [
   },
   {
     id: 'date-difference',
-    icon: 'calendar-number-outline',
+    icon: 'calendar-clear-outline',
     title: { en: 'Days between dates', fr: 'Jours entre deux dates' },
     purpose: { en: 'Days, weeks and business days', fr: 'Jours, semaines et jours ouvrables' },
     keywords: [

@@ -20,8 +20,13 @@ export function createBackup(): AppThunk<Backup> {
   };
 }
 
+function sortObjectKeys(_key: string, value: unknown): unknown {
+  const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
+  return isObject ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))) : value;
+}
+
 function getContentKey({ calculatorId, name, inputs, createdAt }: Scenario): string {
-  return JSON.stringify([calculatorId, name, inputs, createdAt]);
+  return JSON.stringify([calculatorId, name, inputs, createdAt], sortObjectKeys);
 }
 
 /** A scenario that was edited on both sides is kept twice; one that is already present is skipped. */

@@ -32,8 +32,8 @@ const boundedScenarioSchema = scenarioSchema.refine(
 );
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number().int().positive() });
 const bodySchema = z.object({
-  settings: z.unknown(),
-  profile: z.unknown(),
+  settings: z.record(z.unknown()).default({}),
+  profile: z.record(z.unknown()).default({}),
   favourites: z.array(z.unknown()),
   scenarios: z.array(z.unknown()),
 });
@@ -58,20 +58,24 @@ export function parseBackup(text: string): BackupParseResult {
   }
 }
 
-/** Validates record by record, so that an unreadable one costs no other. */
+function splitFields(record: Record<string, unknown>): object[] {
+  return Object.entries(record).map(([key, value]) => ({ [key]: value }));
+}
+
+/** Validates each scenario, favourite, setting and figure on its own, so that an unreadable one costs no other. */
 function parseRecords(body: z.infer<typeof bodySchema>): BackupParseResult {
-  const settings = transferableSettingsSchema.safeParse(body.settings ?? {});
-  const profile = profileSchema.safeParse(body.profile ?? {});
+  const settings = splitFields(body.settings).map((field) => transferableSettingsSchema.safeParse(field));
+  const figures = splitFields(body.profile).map((field) => profileSchema.safeParse(field));
   const favourites = body.favourites.map((favourite) => favouriteSchema.safeParse(favourite));
   const scenarios = body.scenarios.map((scenario) => boundedScenarioSchema.safeParse(scenario));
   return {
     status: 'parsed',
     backup: {
-      settings: settings.data ?? {},
-      profile: profile.data ?? {},
+      settings: Object.fromEntries(settings.flatMap((result) => Object.entries(result.data ?? {}))),
+      profile: Object.fromEntries(figures.flatMap((result) => Object.entries(result.data ?? {}))),
       favourites: favourites.flatMap((result) => result.data ?? []),
       scenarios: scenarios.flatMap((result) => result.data ?? []),
     },
-    unreadableCount: [settings, profile, ...favourites, ...scenarios].filter((result) => !result.success).length,
+    unreadableCount: [...settings, ...figures, ...favourites, ...scenarios].filter((result) => !result.success).length,
   };
 }

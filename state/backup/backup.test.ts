@@ -50,6 +50,20 @@ test('restoring the same backup again adds nothing', async () => {
   expect([await restoreText(store, BACKUP_TEXT), await restoreText(store, BACKUP_TEXT)]).toEqual([1, 0]);
 });
 
+test('a backup whose keys were reordered by an editor adds nothing', async () => {
+  const store = createAppStore();
+  const [scenario] = backupV1.scenarios;
+  await store.dispatch(
+    putScenario({ ...scenario, inputs: Object.fromEntries(Object.entries(scenario.inputs).reverse()) }),
+  );
+  expect(await restoreText(store, BACKUP_TEXT)).toBe(0);
+});
+
+test('an unreadable setting costs no other', () => {
+  const text = JSON.stringify({ ...backupV1, settings: { language: 'de', province: 'QC' } });
+  expect(parseBackup(text)).toMatchObject({ unreadableCount: 1, backup: { settings: { province: 'QC' } } });
+});
+
 test('the backup fills in settings and figures without replacing those on the device', async () => {
   const store = createAppStore();
   await store.dispatch(updateSettings({ province: 'AB' }));

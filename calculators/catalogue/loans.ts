@@ -102,6 +102,25 @@ export const loanEntries = defineEntries('loans', [
     ],
   },
   {
+    id: 'gic',
+    icon: 'lock-closed-outline',
+    title: { en: 'GIC', fr: 'CPG' },
+    purpose: {
+      en: 'What a guaranteed investment earns, after tax too',
+      fr: 'Ce que rapporte un placement garanti, même après impôt',
+    },
+    keywords: [
+      'guaranteed investment certificate',
+      'term deposit',
+      'maturity',
+      'interest',
+      'certificat de placement garanti',
+      'dépôt à terme',
+      'échéance',
+      'intérêts',
+    ],
+  },
+  {
     id: 'dividend-income',
     icon: 'leaf-outline',
     title: { en: 'Dividend income', fr: 'Revenu de dividendes' },

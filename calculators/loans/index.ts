@@ -8,6 +8,7 @@ import { creditCardPayoff } from './credit-card-payoff';
 import { debtPayoff } from './debt-payoff';
 import { dividendIncome } from './dividend-income';
 import { emergencyFund } from './emergency-fund';
+import { gic } from './gic';
 import { investmentFees } from './investment-fees';
 import { lineOfCredit } from './line-of-credit';
 import { loanComparison } from './loan-comparison';
@@ -27,6 +28,7 @@ export const loanCalculators: readonly Calculator[] = [
   debtPayoff,
   loanComparison,
   compoundInterest,
+  gic,
   dividendIncome,
   netWorth,
   budget,

@@ -104,3 +104,18 @@ test('a transaction outside the period is rejected on its date', () => {
   const { errors } = calculate('rate-of-return', { ...TWO_YEARS, flows: [{ amount: 500, date: '2024-01-01' }] });
   expect(Object.keys(errors)).toEqual(['flows.0.date']);
 });
+
+test.each([
+  { compounding: 'yearly', termMonths: 36, totalInterest: 1248.64 }, // 1.04³
+  { compounding: 'yearly', termMonths: 18, totalInterest: 608 }, // 1.04 × 1.02
+  { compounding: 'semiAnnually', termMonths: 12, totalInterest: 404 }, // 1.02²
+  { compounding: 'paidOut', termMonths: 36, totalInterest: 1200 },
+])('a $termMonths-month GIC with $compounding interest earns $totalInterest', ({ totalInterest, ...terms }) => {
+  expect(calculateValues('gic', { amount: 10_000, rate: 4, ...terms }).totalInterest).toBe(totalInterest);
+});
+
+test('a GIC in a taxable account is taxed at the marginal rate', () => {
+  // 400 × (20.5% + 10%)
+  const inputs = { amount: 10_000, rate: 4, termMonths: 12, taxable: true, taxableIncome: 80_000, province: 'AB' };
+  expect(calculateValues('gic', inputs).tax).toBe(122);
+});

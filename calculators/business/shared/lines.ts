@@ -1,0 +1,26 @@
+import { createRateStep, type Line } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
+import { joinKey } from '@/calculators/shared/return-lines';
+import { type RatedAmount, sumAmounts } from '@/engine/business/rated-amount';
+import type { Message } from '@/locales/message';
+
+/** A money line for the sum of `parts`, with each "rate × base" as its working. */
+export function createRatedLine<Key extends string>(
+  labels: Readonly<Record<NoInfer<Key>, Message>>,
+  key: Key,
+  parts: readonly RatedAmount[],
+  options?: Pick<Line, 'role' | 'note' | 'hideWhenZero'>,
+): Line {
+  const steps = parts
+    .filter(({ base }) => base > 0)
+    .map(({ rate, base, amount }) => createRateStep(rate, base, amount));
+  return createMoneyLine(labels, key, sumAmounts(parts), {
+    ...options,
+    working: steps.length > 0 ? { steps } : undefined,
+  });
+}
+
+/** Lets one report hold the same lines for several scenarios. */
+export function prefixKeys(prefix: string, lines: readonly Line[]): Line[] {
+  return lines.map((line) => ({ ...line, key: joinKey(prefix, line.key) }));
+}

@@ -1,0 +1,32 @@
+import { defineMessages } from '@/locales/message';
+
+export const messages = defineMessages('incorporation', {
+  salary: { en: 'Salary you would take', fr: 'Salaire que vous vous verseriez' },
+  salaryHelp: {
+    en: 'What you need to live on, before tax. The rest stays in the company.',
+    fr: 'Ce qu’il vous faut pour vivre, avant impôt. Le reste demeure dans la société.',
+  },
+  companyCosts: { en: 'Yearly cost of a company', fr: 'Frais annuels d’une société' },
+  companyCostsHelp: {
+    en: 'Extra accounting, legal and filing fees.',
+    fr: 'Frais comptables, juridiques et administratifs supplémentaires.',
+  },
+  costsTooHigh: {
+    en: 'These costs take the whole profit. Enter a smaller amount.',
+    fr: 'Ces frais absorbent tout le bénéfice. Entrez un montant moins élevé.',
+  },
+  advantage: { en: 'Gain from incorporating', fr: 'Gain avec une société' },
+  advantageIfPaidOut: { en: 'If all paid out', fr: 'Si tout est versé' },
+  retained: { en: 'Left in the company', fr: 'Reste dans la société' },
+  aheadSummary: {
+    en: 'You keep more this year, but the money left in the company is taxed again when you take it out.',
+    fr: 'Vous gardez davantage cette année, mais l’argent laissé dans la société sera imposé de nouveau à sa sortie.',
+  },
+  behindSummary: {
+    en: 'At this profit and salary, a company doesn’t leave you with more.',
+    fr: 'Avec ce bénéfice et ce salaire, une société ne vous laisse rien de plus.',
+  },
+  proprietorship: { en: 'As a sole proprietor', fr: 'En entreprise individuelle' },
+  corporation: { en: 'With a company', fr: 'Avec une société' },
+  keptWithRetained: { en: 'Kept by you and the company', fr: 'Gardé par vous et la société' },
+});

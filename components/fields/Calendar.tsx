@@ -24,6 +24,7 @@ export function Calendar(props: Omit<MonthGridProps, 'monthStart'>) {
   const year = getCalendarYear(visibleDate);
   const month = Number(visibleDate.slice(5, 7));
   const monthStart = createIsoDate(year, month, 1);
+  const nextMonthStart = addCalendarMonths(monthStart, 1);
 
   const minYear = getCalendarYear(min);
   const yearOptions = Array.from({ length: getCalendarYear(max) - minYear + 1 }, (_, index) =>
@@ -37,6 +38,7 @@ export function Calendar(props: Omit<MonthGridProps, 'monthStart'>) {
         <IconButton
           icon="chevron-back"
           label={fieldMessages.previousMonth}
+          disabled={monthStart <= min}
           onPress={() => setRequestedDate(addCalendarMonths(monthStart, -1))}
         />
         <View style={styles.select}>
@@ -58,7 +60,8 @@ export function Calendar(props: Omit<MonthGridProps, 'monthStart'>) {
         <IconButton
           icon="chevron-forward"
           label={fieldMessages.nextMonth}
-          onPress={() => setRequestedDate(addCalendarMonths(monthStart, 1))}
+          disabled={nextMonthStart > max}
+          onPress={() => setRequestedDate(nextMonthStart)}
         />
       </View>
       <MonthGrid {...props} monthStart={monthStart} />

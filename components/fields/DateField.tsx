@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { isTypedText } from '@/calculators/model/draft';
 import type { DateInput } from '@/calculators/model/inputs';
@@ -27,9 +27,15 @@ export function DateField({ input, label, help, error, entry, isInitial, estimat
   const date = parseDate(isTypedText(entry) ? entry.text : String(entry)).value;
   const formattedDate = date ? formatFigure(asDate(date)) : '';
   const today = getToday();
+  const { min, max } = getDateRange(input);
 
   function commitTypedText() {
     if (isTypedText(entry) && date) onChange(date);
+  }
+
+  function openCalendar() {
+    Keyboard.dismiss();
+    setIsCalendarOpen(true);
   }
 
   function selectDate(selectedDate: IsoDate) {
@@ -55,13 +61,13 @@ export function DateField({ input, label, help, error, entry, isInitial, estimat
               icon="calendar-outline"
               color={accent}
               label={fieldMessages.openCalendar}
-              onPress={() => setIsCalendarOpen(true)}
+              onPress={openCalendar}
             />
           }
           style={styles.box}
         />
       </FieldFrame>
-      {input.todayShortcut && (
+      {input.todayShortcut && today >= min && today <= max && (
         <QuickChips
           chips={[
             { text: formatMessage(fieldMessages.today), isSelected: date === today, onPress: () => onChange(today) },
@@ -70,7 +76,7 @@ export function DateField({ input, label, help, error, entry, isInitial, estimat
       )}
       {isCalendarOpen && (
         <Sheet title={label} onClose={() => setIsCalendarOpen(false)}>
-          <Calendar {...getDateRange(input)} selectedDate={date} today={today} onSelect={selectDate} />
+          <Calendar min={min} max={max} selectedDate={date} today={today} onSelect={selectDate} />
         </Sheet>
       )}
     </View>

@@ -40,11 +40,13 @@ export function MonthGrid({ monthStart, min, max, today, selectedDate, onSelect 
           </AppText>
         ))}
       </View>
-      <View style={styles.days}>
+      <View role="radiogroup" aria-label={formatFigure(asDate(monthStart, 'monthYear'))} style={styles.days}>
         <View style={{ width: `${getDay(firstDay) * CELL_WIDTH_PERCENT}%` }} />
         {dates.map((date, index) => (
           <Touchable
             key={date}
+            role="radio"
+            aria-checked={date === selectedDate}
             aria-label={formatFigure(asDate(date, 'weekday'))}
             disabled={date < min || date > max}
             haptic="selection"

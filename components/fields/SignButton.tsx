@@ -11,7 +11,12 @@ export function SignButton({ onPress }: { onPress: () => void }) {
   const styles = useStyles();
   const { formatMessage } = useFormatter();
   return (
-    <Touchable aria-label={formatMessage(fieldMessages.changeSign)} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={formatMessage(fieldMessages.changeSign)}
+      haptic="selection"
+      onPress={onPress}
+      style={styles.button}
+    >
       <AppText variant="strong">+/−</AppText>
     </Touchable>
   );

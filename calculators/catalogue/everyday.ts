@@ -141,8 +141,8 @@ export const everydayEntries = defineEntries('everyday', [
   {
     id: 'bmi',
     icon: 'body-outline',
-    title: { en: 'Body mass index', fr: 'Indice de masse corporelle' },
-    purpose: { en: 'Your BMI on Health Canada’s scale', fr: 'Votre IMC selon Santé Canada' },
+    title: { en: 'Body mass index', fr: 'IMC' },
+    purpose: { en: 'Your BMI on Health Canada’s scale', fr: 'Indice de masse corporelle selon Santé Canada' },
     keywords: ['BMI', 'healthy weight', 'overweight', 'obesity', 'waist', 'IMC', 'poids santé', 'tour de taille'],
   },
   {
@@ -246,7 +246,7 @@ export const everydayEntries = defineEntries('everyday', [
   {
     id: 'fuel-economy',
     icon: 'water-outline',
-    title: { en: 'Fuel economy', fr: 'Consommation d’essence' },
+    title: { en: 'Fuel economy', fr: 'Consommation' },
     purpose: { en: 'L/100 km and miles per gallon', fr: 'L/100 km et milles au gallon' },
     keywords: [
       'unit converter',
@@ -256,6 +256,7 @@ export const everydayEntries = defineEntries('everyday', [
       'km/L',
       'conversion d’unités',
       'litres aux cent',
+      'consommation d’essence',
       'carburant',
     ],
   },

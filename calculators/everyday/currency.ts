@@ -80,14 +80,19 @@ export const currency = defineCalculator({
       figure: asCurrency(addCents(converted, fee), to),
       role: 'total',
     };
+    const rateLine = { key: 'rate', label: messages.oneUnit({ currency: from }), figure: asQuote(rate, to) };
+    const inverseLine = {
+      key: 'inverseRate',
+      label: messages.oneUnit({ currency: to }),
+      figure: asQuote(1 / rate, from),
+    };
 
     return {
       headline: cardFee > 0 ? totalLine : convertedLine,
       summary: messages.summary({ amount: amountFigure, converted: convertedLine.figure }),
       badge: messages.ratesAsOf({ date: asDate(rateSet.asOf, 'short') }),
       sideFigures: [
-        { key: 'rate', label: messages.oneUnit({ currency: from }), figure: asQuote(rate, to) },
-        { key: 'inverseRate', label: messages.oneUnit({ currency: to }), figure: asQuote(1 / rate, from) },
+        rateLine,
         {
           key: 'rateAge',
           label: messages.rateAge,
@@ -97,6 +102,7 @@ export const currency = defineCalculator({
       notices: listNotices(rateSet, context),
       sections: [
         { title: everydayMessages.result, lines: cardFee > 0 ? [convertedLine, feeLine, totalLine] : [convertedLine] },
+        { title: messages.exchangeRate, lines: [rateLine, inverseLine] },
       ],
       assumptions: [
         messages.indicativeAssumption,

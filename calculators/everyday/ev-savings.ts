@@ -9,7 +9,6 @@ import { energyMessages } from '@/locales/calculators/everyday/energy';
 import { messages } from '@/locales/calculators/everyday/ev-savings';
 import { everydayMessages } from '@/locales/calculators/everyday/shared';
 import type { Message } from '@/locales/message';
-import { reportMessages } from '@/locales/report';
 import { energyTable } from '@/rates/energy';
 
 import { inputs } from './ev-savings-inputs';
@@ -182,7 +181,7 @@ function createCostChart(purchase: CostComparison, running: CostComparison, year
   return {
     type: 'line',
     title: messages.cumulativeCost,
-    xAxis: { unit: 'years', label: reportMessages.year },
+    xAxis: { unit: 'years', label: everydayMessages.elapsedTime },
     yUnit: 'money',
     xValues: years,
     series: [

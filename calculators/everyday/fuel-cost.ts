@@ -28,7 +28,7 @@ export const fuelCost = defineCalculator({
       type: 'decimal',
       label: messages.distance,
       suffix: unitSymbols.kilometre,
-      example: 50,
+      example: 40,
       max: 20_000,
       quickValues: [10, 25, 50, 250, 500],
     },

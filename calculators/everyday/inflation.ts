@@ -180,7 +180,7 @@ function createProjectionChart(amount: Cents, rate: number, yearCount: number): 
   return {
     type: 'line',
     title: messages.chartTitle,
-    xAxis: { unit: 'years', label: reportMessages.year },
+    xAxis: { unit: 'years', label: everydayMessages.elapsedTime },
     yUnit: 'money',
     xValues: years,
     series: [

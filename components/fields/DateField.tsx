@@ -68,11 +68,13 @@ export function DateField({ input, label, help, error, entry, isInitial, estimat
         />
       </FieldFrame>
       {input.todayShortcut && today >= min && today <= max && (
-        <QuickChips
-          chips={[
-            { text: formatMessage(fieldMessages.today), isSelected: date === today, onPress: () => onChange(today) },
-          ]}
-        />
+        <View style={styles.shortcut}>
+          <QuickChips
+            chips={[
+              { text: formatMessage(fieldMessages.today), isSelected: date === today, onPress: () => onChange(today) },
+            ]}
+          />
+        </View>
       )}
       {isCalendarOpen && (
         <Sheet title={label} onClose={() => setIsCalendarOpen(false)}>
@@ -83,4 +85,4 @@ export function DateField({ input, label, help, error, entry, isInitial, estimat
   );
 }
 
-const styles = StyleSheet.create({ box: { paddingRight: 1 } });
+const styles = StyleSheet.create({ box: { paddingRight: 1 }, shortcut: { alignSelf: 'flex-start', minWidth: 112 } });

@@ -12,7 +12,7 @@ import {
   type Table,
 } from '@/calculators/model';
 import { type CompoundUnit, convertToCompound, convertUnits, type Unit } from '@/engine/everyday/units';
-import type { NumericFigure } from '@/lib/figure';
+import { asNumber, type NumericFigure } from '@/lib/figure';
 import { messages } from '@/locales/calculators/everyday/converters';
 import { everydayMessages } from '@/locales/calculators/everyday/shared';
 import { unitNames } from '@/locales/calculators/everyday/units';
@@ -88,7 +88,10 @@ function createReport(definition: ConverterDefinition, amount: number, from: Uni
   };
   return {
     headline: resultLine,
-    summary: messages.summary({ amount: asResult(definition, amount, from), converted: resultLine.figure }),
+    summary: messages.summary({
+      amount: asMeasure(amount, from, countDecimalsToShow(amount, WORKING_DIGITS)),
+      converted: resultLine.figure,
+    }),
     badge: null,
     sideFigures: definition.compound ? listCompoundFigures(definition.compound, amount, from) : [],
     sections: [{ title: reportMessages.breakdown, lines: [resultLine] }],
@@ -132,8 +135,8 @@ function createReferenceTable({ reference }: ConverterDefinition): Table {
     title: reference.title,
     headings: reference.units.map((unit) => unitNames[unit]),
     rows: reference.amounts.map((amount) => ({
-      label: asMeasure(amount, from),
-      cells: otherUnits.map((unit) => asMeasure(convertUnits(amount, from, unit).value, unit, 1)),
+      label: asNumber(amount),
+      cells: otherUnits.map((unit) => asNumber(convertUnits(amount, from, unit).value, { maxDecimals: 1 })),
     })),
   };
 }

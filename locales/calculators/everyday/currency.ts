@@ -11,7 +11,8 @@ export const messages = defineMessages('currency', {
   totalWithFee: { en: 'With the fee', fr: 'Frais compris' },
   summary: { en: '%{amount} is worth %{converted}, before fees.', fr: '%{amount} = %{converted}, avant les frais.' },
   ratesAsOf: { en: 'Rates as of %{date}', fr: 'Taux en date du %{date}' },
-  oneUnit: { en: '1 %{currency}', fr: '1 %{currency}' },
+  oneUnit: { en: 'For 1 %{currency}', fr: 'Pour 1 %{currency}' },
+  exchangeRate: { en: 'Exchange rate', fr: 'Taux de change' },
   rateAge: { en: 'Age of rates', fr: 'Âge des taux' },
   staleRates: {
     en: 'These rates are more than %{limit} old. Refresh them when you’re online.',

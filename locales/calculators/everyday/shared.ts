@@ -17,6 +17,7 @@ export const everydayMessages = defineMessages('everyday', {
   perYear: { en: 'Per year', fr: 'Par année' },
   perMonth: { en: 'Per month', fr: 'Par mois' },
   perDay: { en: 'Per day', fr: 'Par jour' },
+  elapsedTime: { en: 'Time elapsed', fr: 'Temps écoulé' },
   pair: { en: '%{first} %{second}', fr: '%{first} %{second}' },
   source: { en: 'Source: %{source}.', fr: 'Source : %{source}.' },
 });

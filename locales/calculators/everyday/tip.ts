@@ -4,7 +4,7 @@ export const messages = defineMessages('tip', {
   bill: { en: 'Bill', fr: 'Addition' },
   subtotal: { en: 'Bill before tax', fr: 'Addition avant taxes' },
   billTotal: { en: 'Bill with tax', fr: 'Addition avec taxes' },
-  includesTax: { en: 'This amount includes tax', fr: 'Ce montant comprend les taxes' },
+  includesTax: { en: 'This amount includes tax', fr: 'Taxes déjà comprises' },
   tip: { en: 'Tip', fr: 'Pourboire' },
   good: { en: 'Good service', fr: 'Bon service' },
   great: { en: 'Great service', fr: 'Très bon service' },

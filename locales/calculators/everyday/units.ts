@@ -18,7 +18,7 @@ export const unitNames = defineMessages('unitName', {
   ounce: { en: 'Ounces', fr: 'Onces' },
   pound: { en: 'Pounds', fr: 'Livres' },
   stone: { en: 'Stone', fr: 'Stones' },
-  shortTon: { en: 'Tons (2,000 lb)', fr: 'Tonnes courtes (2 000 lb)' },
+  shortTon: { en: 'Tons (2,000 lb)', fr: 'Tonnes (2 000 lb)' },
   troyOunce: { en: 'Troy ounces', fr: 'Onces troy' },
   celsius: { en: 'Celsius', fr: 'Celsius' },
   fahrenheit: { en: 'Fahrenheit', fr: 'Fahrenheit' },

@@ -1,4 +1,4 @@
-import { defineCalculator, type Line, type LineChart, type ValuesOf } from '@/calculators/model';
+import { defineCalculator, type Line, type LineChart, type Link, type ValuesOf } from '@/calculators/model';
 import { getCalendarYear } from '@/engine/dates';
 import { computeDrivingEnergy } from '@/engine/everyday/energy';
 import { type FederalIncentive, getFederalIncentive, getQuebecIncentive } from '@/engine/everyday/ev-incentives';
@@ -85,12 +85,27 @@ export const evSavings = defineCalculator({
         { title: everydayMessages.result, lines: [netLine, paybackLine, emissionLine] },
       ],
       estimatedInputs: { electricityPrice: electricity.figure },
-      links: [{ calculatorId: 'fuel-cost', values: { consumption: values.consumption, fuelPrice: values.fuelPrice } }],
+      links: listLinks(values),
       assumptions: [messages.purchaseAssumption, messages.steadyPriceAssumption, energyMessages.tailpipeAssumption],
       buildCharts: () => [createCostChart(purchase, running, values.yearsKept)],
     };
   },
 });
+
+function getSaleType({ origin }: Values): VehicleSale['saleType'] {
+  return origin === 'used' ? 'used' : 'new';
+}
+
+function listLinks(values: Values): Link[] {
+  const { evPrice, province, consumption, fuelPrice } = values;
+  return [
+    {
+      calculatorId: 'car-loan',
+      values: { price: evPrice, province, saleType: getSaleType(values), vehicleType: 'zeroEmission' },
+    },
+    { calculatorId: 'fuel-cost', values: { consumption, fuelPrice } },
+  ];
+}
 
 function getPurchaseTax(sale: VehicleSale): Cents {
   const luxuryTax = calculateLuxuryTax(sale);
@@ -99,7 +114,7 @@ function getPurchaseTax(sale: VehicleSale): Cents {
 
 function comparePurchaseCosts(values: Values): CostComparison {
   const { evPrice, gasVehiclePrice, province, chargerCost, otherIncentives } = values;
-  const saleType = values.origin === 'used' ? 'used' : 'new';
+  const saleType = getSaleType(values);
   const evTax = getPurchaseTax({ province, saleType, price: evPrice, vehicleType: 'zeroEmission' });
   const gasVehicleTax = getPurchaseTax({ province, saleType, price: gasVehiclePrice, vehicleType: 'passenger' });
   const federalIncentive = getFederalIncentive(values);

@@ -19,6 +19,8 @@ export interface Earner {
   /** On December 31. Omitted for an adult of working age. */
   age?: number | null;
   employmentIncome?: Cents;
+  /** RL-1 box A, which also holds benefits that only Quebec taxes. Defaults to `employmentIncome`. */
+  quebecEmploymentIncome?: Cents | null;
   /** Net of expenses; negative for a loss. */
   selfEmploymentIncome?: Cents;
   /** Fewer than 12 in the year that contributions start or stop; 0 for someone exempt or opted out. */
@@ -67,7 +69,8 @@ export function calculatePensionTiers(
   round: Rounder = roundToCents,
 ): PensionTiers {
   const plan = getPensionPlan(province);
-  const { employmentIncome = 0, selfEmploymentIncome = 0, pensionableMonths = MONTHS_PER_YEAR } = earner;
+  const { selfEmploymentIncome = 0, pensionableMonths = MONTHS_PER_YEAR } = earner;
+  const employmentIncome = (province === 'QC' ? earner.quebecEmploymentIncome : null) ?? earner.employmentIncome ?? 0;
   const age = earner.age ?? plan.firstAge;
   const isEmployment = source === 'employment';
   const lowerBound = isEmployment ? 0 : employmentIncome;

@@ -1,6 +1,6 @@
-import type { Line } from '@/calculators/model';
+import type { Line, Working } from '@/calculators/model';
 import type { ReturnComparison, ReturnTotals } from '@/engine/income-tax';
-import { multiplyCents } from '@/engine/money';
+import { type Cents, multiplyCents } from '@/engine/money';
 import { asMoney } from '@/lib/figure';
 import { returnMessages } from '@/locales/calculators/annual-return';
 import type { Message } from '@/locales/message';
@@ -17,6 +17,16 @@ interface DifferenceOptions {
   keyPrefix?: string;
 }
 
+export function createBeforeAfterWorking(before: Cents, after: Cents, rateGroup?: RateGroupId): Working {
+  return {
+    steps: [
+      { label: returnMessages.before, figure: asMoney(before) },
+      { label: returnMessages.after, figure: asMoney(after) },
+    ],
+    rateGroup,
+  };
+}
+
 /** One line per total that differs between two returns. The working shows the total on each return. */
 export function createDifferenceLines(
   { before, after, change }: ReturnComparison,
@@ -29,13 +39,7 @@ export function createDifferenceLines(
     figure: asMoney(multiplyCents(change[key], factor)),
     role,
     hideWhenZero: !isIncomeTaxKey(key),
-    working: {
-      steps: [
-        { label: returnMessages.before, figure: asMoney(before.household[key]) },
-        { label: returnMessages.after, figure: asMoney(after.household[key]) },
-      ],
-      rateGroup,
-    },
+    working: createBeforeAfterWorking(before.household[key], after.household[key], rateGroup),
   });
 
   return [

@@ -106,6 +106,11 @@ export function findNextRateChange(province: ProvinceCode, taxableIncome: Cents)
   return firstDollarOffLine === null ? null : toCents(firstDollarOffLine - 1);
 }
 
+/** The combined rate just above `threshold`. Its first dollar is skipped, because a rate can change within it. */
+export function getRateAbove(province: ProvinceCode, threshold: Cents, incomeKey?: AmountKey): number {
+  return getMarginalRate(createOrdinaryHousehold(province, addCents(threshold, ONE_DOLLAR)), incomeKey).combined;
+}
+
 /** The province's combined rates on ordinary income. The first call runs a few hundred returns; defer it. */
 export function listCombinedRateBands(province: ProvinceCode): readonly CombinedRateBand[] {
   const cachedBands = bandsByProvince.get(province);
@@ -114,10 +119,8 @@ export function listCombinedRateBands(province: ProvinceCode): readonly Combined
   const bands: CombinedRateBand[] = [];
   let from: Cents | null = ZERO_CENTS;
   while (from !== null) {
-    // A rate can change between two whole dollars, so the band's first dollar may mix two rates.
-    const income = addCents(from, ONE_DOLLAR);
-    const upTo = findNextRateChange(province, income);
-    bands.push({ from, upTo, rate: getMarginalRate(createOrdinaryHousehold(province, income)).combined });
+    const upTo = findNextRateChange(province, addCents(from, ONE_DOLLAR));
+    bands.push({ from, upTo, rate: getRateAbove(province, from) });
     from = upTo;
   }
   bandsByProvince.set(province, bands);

@@ -53,7 +53,8 @@ function getQuebecPensionSplit(filer: Filer | undefined): number {
 }
 
 function calculateIncome(filer: Filer, spouse: Filer | undefined, round: Rounder): IncomeParts {
-  const { taxpayer } = filer;
+  const { quebecEmploymentIncome: employmentIncome = null } = filer.taxpayer;
+  const taxpayer = employmentIncome === null ? filer.taxpayer : { ...filer.taxpayer, employmentIncome };
   const { rate, max } = quebecTaxTable.workersDeduction;
   const total = createTotalIncome(taxpayer, getQuebecPensionSplit(spouse), round);
   const net = openNetIncome(total, round);

@@ -1,0 +1,82 @@
+import type { Link } from '@/calculators/model';
+import { getLineAmount, type HouseholdReturn, type LineId, type ReturnPart, type TaxReturn } from '@/engine/income-tax';
+import { getFederalInstalmentThreshold } from '@/engine/instalments';
+import { addCents, type Cents, getExcess, maxCents, sumCents, toCents, ZERO_CENTS } from '@/engine/money';
+import { messages } from '@/locales/calculators/tax/tax-return';
+import { filingTable } from '@/rates/filing';
+
+import { countBenefitChildren } from './shared/family-benefits';
+import type { ReturnValues } from './shared/read-household';
+
+/** Paid by instalments, but outside the test that decides whether instalments are due. */
+const CONTRIBUTION_LINE_IDS: readonly LineId[] = ['cppPayable', 'qpipPayable', 'healthFund', 'drugPremium'];
+
+function sumContributions(balance: ReturnPart): Cents {
+  return sumCents(CONTRIBUTION_LINE_IDS.map((id) => getLineAmount(balance, id)));
+}
+
+function getNetTaxOwing(balance: ReturnPart): Cents {
+  return getExcess(addCents(balance.total, getLineAmount(balance, 'instalments')), sumContributions(balance));
+}
+
+function listInstalmentLinks({ province, balance, quebec }: TaxReturn): Link[] {
+  const owingTaxYear = getNetTaxOwing(balance);
+  const quebecOwingTaxYear = quebec ? getNetTaxOwing(quebec.balance) : ZERO_CENTS;
+  const exceedsThreshold =
+    owingTaxYear > getFederalInstalmentThreshold(province) ||
+    quebecOwingTaxYear > toCents(filingTable.quebec.instalmentThreshold);
+  const values = {
+    province,
+    owingTaxYear,
+    quebecOwingTaxYear,
+    cppPayableTaxYear: sumContributions(quebec?.balance ?? balance),
+  };
+  return exceedsThreshold ? [{ calculatorId: 'tax-instalments', values }] : [];
+}
+
+function listLateFilingLinks({ province, balance, quebec }: TaxReturn, selfEmployed: boolean): Link[] {
+  const values = {
+    province,
+    selfEmployed,
+    balance: maxCents(ZERO_CENTS, balance.total),
+    quebecBalance: maxCents(ZERO_CENTS, quebec?.balance.total ?? ZERO_CENTS),
+  };
+  return values.balance > 0 || values.quebecBalance > 0 ? [{ calculatorId: 'late-filing', values }] : [];
+}
+
+function listChildBenefitLinks({ province, hasSpouse, children }: ReturnValues, familyNetIncome: Cents): Link[] {
+  const { childCount, childrenUnder6, children6To17, disabledChildCount } = countBenefitChildren(children);
+  const values = {
+    province,
+    hasSpouse,
+    familyNetIncome,
+    under6: childrenUnder6,
+    age6to17: children6To17,
+    disabledChildren: disabledChildCount,
+  };
+  return childCount > 0 ? [{ calculatorId: 'canada-child-benefit', values }] : [];
+}
+
+export function hasSelfEmployment(values: ReturnValues): boolean {
+  return values.selfEmploymentIncome !== 0 || values.spouseSelfEmploymentIncome !== 0;
+}
+
+export function createReturnLinks(
+  values: ReturnValues,
+  { person, household }: HouseholdReturn,
+  clearingContribution: Cents | null,
+): Link[] {
+  return [
+    clearingContribution === null
+      ? { calculatorId: 'rrsp-tax-savings', values }
+      : {
+          calculatorId: 'rrsp-tax-savings',
+          values: { ...values, contribution: clearingContribution },
+          label: messages.clearWithRrsp,
+        },
+    ...listInstalmentLinks(person),
+    ...listLateFilingLinks(person, hasSelfEmployment(values)),
+    ...listChildBenefitLinks(values, household.netIncome),
+    { calculatorId: 'marginal-rate', values: { province: values.province, taxableIncome: person.taxableIncome } },
+  ];
+}

@@ -1,0 +1,87 @@
+import { defineCalculator, isRejection, type Notice } from '@/calculators/model';
+import { getContributionLabels } from '@/calculators/shared/contribution-labels';
+import { calculateReturn } from '@/engine/income-tax';
+import { findClearingContribution } from '@/engine/income-tax/rrsp-plan';
+import type { Cents } from '@/engine/money';
+import { asDate, asMoney, asShortMoney } from '@/lib/figure';
+import { returnLineNames } from '@/locales/calculators/return-lines';
+import { messages } from '@/locales/calculators/tax/tax-return';
+import type { Message } from '@/locales/message';
+import { shortProvinceNames } from '@/locales/province-phrases';
+import { filingTable } from '@/rates/filing';
+import { registeredAccountsTable } from '@/rates/registered-accounts';
+
+import { createOutcomeLine } from './shared/balance-lines';
+import { createAverageRateLine } from './shared/rate-lines';
+import { readHousehold, type ReturnValues } from './shared/read-household';
+import { returnInputs } from './shared/return-inputs';
+import { listMinimumTaxNotices, listWorkersBenefitAssumptions } from './shared/return-notes';
+import { createReturnLinks, hasSelfEmployment } from './tax-return-links';
+import { createHouseholdSections } from './tax-return-sections';
+
+const RRSP_DEADLINE = registeredAccountsTable.rrspDeadline.date;
+
+export const taxReturn = defineCalculator({
+  id: 'tax-return',
+  inputs: returnInputs,
+  compute(values, { today }) {
+    const reading = readHousehold(values);
+    if (isRejection(reading)) return reading;
+
+    const result = calculateReturn(reading.household);
+    const { person, spouse, household } = result;
+    const returns = spouse ? [person, spouse] : [person];
+    const canContribute = today <= RRSP_DEADLINE && (values.age ?? 0) < registeredAccountsTable.rrsp.lastAge;
+    const clearingContribution = canContribute ? findClearingContribution(reading.household, result) : null;
+
+    return {
+      headline: createOutcomeLine(household.balanceOwing),
+      summary: createSummary(values, household.balanceOwing),
+      sideFigures: [
+        { key: 'householdFederalTax', label: returnLineNames.federalTax, figure: asMoney(household.federalTax) },
+        {
+          key: 'householdProvincialTax',
+          label: messages.provincialTax({ province: shortProvinceNames[values.province] }),
+          figure: asMoney(household.provincialTax),
+        },
+        createAverageRateLine(household),
+      ],
+      notices: [
+        ...listNotices(reading.isWithholdingEstimated, clearingContribution),
+        ...listMinimumTaxNotices(returns),
+      ],
+      sections: createHouseholdSections(result),
+      links: createReturnLinks(values, result, clearingContribution),
+      assumptions: [
+        messages.residencyAssumption,
+        messages.contributionsAssumption({ contributions: getContributionLabels(values.province).all }),
+        ...(values.children.length > 0 ? [messages.childrenAssumption] : []),
+        ...listWorkersBenefitAssumptions(returns),
+        messages.exclusionsAssumption,
+      ],
+      estimatedInputs: reading.estimatedInputs,
+    };
+  },
+});
+
+function createSummary(values: ReturnValues, balanceOwing: Cents): Message {
+  if (balanceOwing === 0) return messages.evenSummary;
+  const { payment, filing, selfEmployedFiling } = filingTable.deadlines;
+  const summary =
+    balanceOwing > 0
+      ? messages.owingSummary({ date: asDate(payment) })
+      : messages.refundSummary({ date: asDate(hasSelfEmployment(values) ? selfEmployedFiling : filing) });
+  return values.hasSpouse ? messages.coupleSummary({ summary }) : summary;
+}
+
+function listNotices(isWithholdingEstimated: boolean, clearingContribution: Cents | null): Notice[] {
+  const notices: Notice[] = [];
+  if (isWithholdingEstimated) notices.push({ tone: 'info', message: messages.withholdingEstimated });
+  if (clearingContribution !== null) {
+    notices.push({
+      tone: 'info',
+      message: messages.rrspNotice({ amount: asShortMoney(clearingContribution), date: asDate(RRSP_DEADLINE) }),
+    });
+  }
+  return notices;
+}

@@ -1,0 +1,1 @@
+export { default as taxFormsTable } from './2026/tax-forms.json';

@@ -1,9 +1,9 @@
-import { defineCalculator, isRejection, type LineChart } from '@/calculators/model';
+import { defineCalculator, isRejection, type LineChart, type Link } from '@/calculators/model';
 import { employmentIncomeInput } from '@/calculators/shared/income-inputs';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addAmounts, calculateReturn } from '@/engine/income-tax';
 import { planRrspContribution, type RrspPlan } from '@/engine/income-tax/rrsp-plan';
-import { getRatio, maxCents, minCents, multiplyCents, subtractCents, toCents } from '@/engine/money';
+import { addCents, getRatio, maxCents, minCents, multiplyCents, subtractCents, toCents } from '@/engine/money';
 import { asDate, asMoney, asPercent, asShortMoney } from '@/lib/figure';
 import { groupNames } from '@/locales/calculators/tax/return-inputs';
 import { messages } from '@/locales/calculators/tax/rrsp-tax-savings';
@@ -11,7 +11,7 @@ import { messages as returnMessages } from '@/locales/calculators/tax/tax-return
 import { registeredAccountsTable } from '@/rates/registered-accounts';
 
 import { createPlanSections, listPlanNotices } from './rrsp-tax-savings-report';
-import { readHousehold } from './shared/read-household';
+import { readHousehold, type ReturnValues } from './shared/read-household';
 import { returnInputs } from './shared/return-inputs';
 
 const CURVE_STEP_COUNT = 20;
@@ -44,7 +44,6 @@ export const rrspTaxSavings = defineCalculator({
 
     const plan = planRrspContribution(reading.household, contribution, rrspRoom);
     const netCost = subtractCents(contribution, plan.taxSaved);
-    const { after } = plan.comparison;
 
     return {
       headline: createMoneyLine(messages, 'taxSaved', plan.taxSaved),
@@ -60,13 +59,7 @@ export const rrspTaxSavings = defineCalculator({
       ],
       notices: listPlanNotices(plan, today),
       sections: createPlanSections(plan),
-      links: [
-        { calculatorId: 'tax-return', values: { ...values, rrspDeduction: values.rrspDeduction + plan.deduction } },
-        {
-          calculatorId: 'marginal-rate',
-          values: { province: values.province, taxableIncome: after.person.taxableIncome },
-        },
-      ],
+      links: createLinks(values, plan),
       assumptions: [
         ...(rrspRoom === null ? [messages.roomAssumption] : []),
         messages.withdrawalAssumption,
@@ -78,6 +71,14 @@ export const rrspTaxSavings = defineCalculator({
     };
   },
 });
+
+function createLinks(values: ReturnValues, { deduction, comparison }: RrspPlan): Link[] {
+  const { taxableIncome } = comparison.after.person;
+  return [
+    { calculatorId: 'tax-return', values: { ...values, rrspDeduction: addCents(values.rrspDeduction, deduction) } },
+    { calculatorId: 'marginal-rate', values: { province: values.province, taxableIncome } },
+  ];
+}
 
 function createSavingCurve({ household, comparison, deduction, room }: RrspPlan): LineChart {
   const preferredEnd = maxCents(MIN_CURVE_END, multiplyCents(deduction, 2));

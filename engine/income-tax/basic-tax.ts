@@ -26,7 +26,7 @@ import {
 import { Ledger } from './ledger';
 import type { LineId } from './line-ids';
 import { type CreditAmount, listPersonalAmounts } from './personal-amounts';
-import { isSenior } from './rules';
+import { getMedicalThreshold, isSenior } from './rules';
 import type { TuitionUse } from './tax-return';
 import { allocateTuition, getCurrentTuitionAmount } from './tuition';
 
@@ -110,7 +110,7 @@ export function calculateBasicTax(rates: CreditRates, family: Family, filer: Fil
   const { bracketTax, amounts, tuition } = calculateOwnClaims(rates, family, filer);
   const medical = calculateMedicalAmount(
     filer.medicalExpenses,
-    Math.min(family.round(netIncome * rates.medical.netIncomeRate), toCents(rates.medical.thresholdCap)),
+    getMedicalThreshold(rates.medical, netIncome, family.round),
   );
   amounts.push(
     { id: 'tuitionCredit', value: createAmount(tuition.used) },

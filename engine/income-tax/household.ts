@@ -65,8 +65,8 @@ export interface Taxpayer extends Earner {
   drugPlanMonths?: number;
 
   /** T4 box 22 and the like. Federal tax only in Quebec. */
-  taxWithheld?: Cents;
-  quebecTaxWithheld?: Cents;
+  taxWithheld?: Cents | null;
+  quebecTaxWithheld?: Cents | null;
   instalments?: Cents;
   quebecInstalments?: Cents;
   workersBenefitAdvances?: Cents;

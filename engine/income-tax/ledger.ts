@@ -3,6 +3,8 @@ import { type Cents, ZERO_CENTS } from '../money';
 import type { LineId } from './line-ids';
 import type { ReturnLine, ReturnPart } from './tax-return';
 
+type Entry = Derivation | number | null | undefined;
+
 /** Builds a part of the return. Each line is rounded once, and the total is always the sum of the lines. */
 export class Ledger implements ReturnPart {
   readonly lines: ReturnLine[] = [];
@@ -15,17 +17,17 @@ export class Ledger implements ReturnPart {
   }
 
   /** Returns the rounded amount. */
-  add(id: LineId, value: Derivation | number | undefined): Cents {
+  add(id: LineId, value: Entry): Cents {
     return value ? this.post(id, value, false, Infinity) : ZERO_CENTS;
   }
 
   /** Subtracts in full, so the total may become negative. */
-  subtract(id: LineId, value: Derivation | number | undefined): Cents {
+  subtract(id: LineId, value: Entry): Cents {
     return value ? this.post(id, value, true, Infinity) : ZERO_CENTS;
   }
 
   /** Subtracts no more than the total, as for a deduction or a non-refundable credit. Returns the amount used. */
-  deduct(id: LineId, value: Derivation | number | undefined): Cents {
+  deduct(id: LineId, value: Entry): Cents {
     return value ? this.post(id, value, true, this.total) : ZERO_CENTS;
   }
 

@@ -31,7 +31,7 @@ export interface CreditAmount {
   value: Derivation;
 }
 
-export function calculateBasicAmount({ max, phaseOut }: CreditRates['basicAmount'], netIncome: number): Derivation {
+export function calculateBasicAmount({ max, phaseOut }: Pick<CreditRates['basicAmount'], 'max' | 'phaseOut'>, netIncome: number): Derivation {
   if (!phaseOut || netIncome <= toCents(phaseOut.from)) return createAmount(toCents(max));
   const lostShare = Math.min(1, (netIncome - toCents(phaseOut.from)) / toCents(phaseOut.to - phaseOut.from));
   return reduceForIncome(toCents(max), lostShare * toCents(max - phaseOut.min));

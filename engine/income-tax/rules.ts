@@ -1,9 +1,10 @@
 // Single rules of the return that calculators also use on their own.
 import { federalTaxTable } from '@/rates/federal-tax';
 import { oldAgeSecurityTable } from '@/rates/old-age-security';
+import type { CreditRates } from '@/rates/provincial-tax';
 
-import { applyMaximum, applyRate, applyRateAbove, createTerm, type Derivation } from '../derivation';
-import { type Cents, floorToCents, sumCents, toCents } from '../money';
+import { applyMaximum, applyRate, applyRateAbove, createTerm, type Derivation, type Rounder } from '../derivation';
+import { type Cents, floorToCents, roundToCents, sumCents, toCents } from '../money';
 import type { Child, Taxpayer } from './household';
 
 export type DividendKind = 'eligible' | 'nonEligible';
@@ -47,6 +48,11 @@ export function getEligiblePensionIncome(taxpayer: Taxpayer): number {
 
 export function getMaxPensionSplit(taxpayer: Taxpayer): Cents {
   return floorToCents(getEligiblePensionIncome(taxpayer) * federalTaxTable.pensionSplitting.maxShare);
+}
+
+/** Only medical expenses above this amount earn a credit. */
+export function getMedicalThreshold(rule: CreditRates['medical'], netIncome: Cents, round: Rounder = roundToCents): Cents {
+  return round(Math.min(netIncome * rule.netIncomeRate, toCents(rule.thresholdCap)));
 }
 
 /** The per-child limits on child care expenses, added together. */

@@ -1,5 +1,6 @@
 // The credit amounts of T1 lines 30000 to 31800, and their provincial counterparts.
 import { federalTaxTable } from '@/rates/federal-tax';
+import type { Provenance } from '@/rates/provenance';
 import type { CreditRates } from '@/rates/provincial-tax';
 
 import {
@@ -31,7 +32,10 @@ export interface CreditAmount {
   value: Derivation;
 }
 
-export function calculateBasicAmount({ max, phaseOut }: Pick<CreditRates['basicAmount'], 'max' | 'phaseOut'>, netIncome: number): Derivation {
+export function calculateBasicAmount(
+  { max, phaseOut }: Pick<CreditRates['basicAmount'], 'max' | 'phaseOut'> & Partial<Provenance>,
+  netIncome: number,
+): Derivation {
   if (!phaseOut || netIncome <= toCents(phaseOut.from)) return createAmount(toCents(max));
   const lostShare = Math.min(1, (netIncome - toCents(phaseOut.from)) / toCents(phaseOut.to - phaseOut.from));
   return reduceForIncome(toCents(max), lostShare * toCents(max - phaseOut.min));

@@ -51,7 +51,11 @@ export function getMaxPensionSplit(taxpayer: Taxpayer): Cents {
 }
 
 /** Only medical expenses above this amount earn a credit. */
-export function getMedicalThreshold(rule: CreditRates['medical'], netIncome: Cents, round: Rounder = roundToCents): Cents {
+export function getMedicalThreshold(
+  rule: CreditRates['medical'],
+  netIncome: Cents,
+  round: Rounder = roundToCents,
+): Cents {
   return round(Math.min(netIncome * rule.netIncomeRate, toCents(rule.thresholdCap)));
 }
 

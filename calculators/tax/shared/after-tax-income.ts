@@ -4,7 +4,7 @@ import { createChargeLines } from '@/calculators/shared/return-charges';
 import type { ProvinceCode } from '@/constants/provinces';
 import { calculateReturn, type Taxpayer } from '@/engine/income-tax';
 import { subtractCents, ZERO_CENTS } from '@/engine/money';
-import { computeTerritorialPayrollTax } from '@/engine/payroll/territorial-tax';
+import { computeTerritorialPayrollTax } from '@/engine/payroll';
 import { messages } from '@/locales/calculators/tax/income-tax';
 
 export type YearResult = ReturnType<typeof calculateYear>;

@@ -27,7 +27,7 @@ export const ReportDetails = memo(function ReportDetails({ report, province, onO
   const { charts, tables } = useMemo(() => buildReportDetails(report), [report]);
   const { links = [], assumptions = [] } = report;
   return (
-    <>
+    <View testID="report-details" style={styles.details}>
       {charts.map((chart, index) => (
         <ChartCard key={index} chart={chart} />
       ))}
@@ -59,11 +59,12 @@ export const ReportDetails = memo(function ReportDetails({ report, province, onO
           ))}
         </Card>
       )}
-    </>
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
+  details: { gap: SPACE.md },
   links: { gap: SPACE.sm, marginVertical: SPACE.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   assumptions: { gap: SPACE.sm },

@@ -45,8 +45,9 @@ async function captureScreens(targets: readonly string[]): Promise<void> {
 
   for (const target of targets) {
     await page.setViewportSize({ width: Number(options.width), height: VIEWPORT_HEIGHT });
-    await page.goto(server.url + (target.startsWith('/') ? target : `/calculator/${target}`));
-    await page.getByRole('main').waitFor();
+    const isCalculator = !target.startsWith('/');
+    await page.goto(server.url + (isCalculator ? `/calculator/${target}` : target));
+    await (isCalculator ? page.getByTestId('report-details') : page.getByRole('main')).waitFor();
     await page.waitForTimeout(SETTLE_TIME_MS);
     if (options.expand) {
       await page

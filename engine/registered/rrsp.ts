@@ -1,6 +1,6 @@
 import { registeredAccountsTable } from '@/rates/registered-accounts';
 
-import { addCents, type Cents, getExcess, minCents, multiplyCents, toCents, ZERO_CENTS } from '../money';
+import { addCents, type Cents, getExcess, minCents, multiplyCents, subtractCents, toCents, ZERO_CENTS } from '../money';
 
 const { rrsp, rrspExcess, taxYear } = registeredAccountsTable;
 
@@ -42,4 +42,17 @@ export function calculateRrspRoom(input: RrspRoomInput): RrspRoom {
 export function calculateRrspExcessTax(excess: Cents): { taxableExcess: Cents; monthlyTax: Cents } {
   const taxableExcess = getExcess(excess, toCents(rrspExcess.cushion));
   return { taxableExcess, monthlyTax: multiplyCents(taxableExcess, rrspExcess.monthlyTaxRate) };
+}
+
+export interface RrspValue {
+  balance: Cents;
+  taxRate: number;
+  tax: Cents;
+  afterTax: Cents;
+}
+
+/** What `balance` is worth once all of it has been withdrawn at an assumed `taxRate`. */
+export function calculateRrspValue(balance: Cents, taxRate: number): RrspValue {
+  const tax = multiplyCents(balance, taxRate);
+  return { balance, taxRate, tax, afterTax: subtractCents(balance, tax) };
 }

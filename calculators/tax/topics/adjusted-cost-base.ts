@@ -3,12 +3,19 @@ import {
   defineCalculator,
   defineInputs,
   getCellKey,
+  type Link,
   rejectInput,
   type ValuesOf,
 } from '@/calculators/model';
-import { buildCostBaseLedger, listPositions, type Transaction, TRANSACTION_KINDS } from '@/engine/adjusted-cost-base';
+import {
+  buildCostBaseLedger,
+  type CostBaseEntry,
+  listPositions,
+  type Transaction,
+  TRANSACTION_KINDS,
+} from '@/engine/adjusted-cost-base';
 import { createIsoDate, getCalendarYear } from '@/engine/dates';
-import { getRatio, multiplyCents, toCents, toDollars, ZERO_CENTS } from '@/engine/money';
+import { addCents, getRatio, multiplyCents, subtractCents, toCents, toDollars, ZERO_CENTS } from '@/engine/money';
 import { asDuration, asMoney, asUnitPrice } from '@/lib/figure';
 import { messages } from '@/locales/calculators/tax/adjusted-cost-base';
 import { dispositionsTable } from '@/rates/dispositions';
@@ -109,6 +116,7 @@ export const adjustedCostBase = defineCalculator({
       ],
       notices: deniedLoss > 0 ? [{ tone: 'warning', message: superficialMessage }] : [],
       sections: [createCostBaseSection(ledger, costBase), createGainSection(ledger, yearEntries, taxYear)],
+      links: sumEntries(yearEntries, 'gain') > 0 ? [createCapitalGainsLink(yearEntries)] : [],
       assumptions: [messages.accountsAssumption, messages.currencyAssumption],
       buildTables: () => [createHistoryTable(ledger)],
     };
@@ -127,5 +135,17 @@ function toTransaction(row: ValuesOf<typeof columns>): Transaction {
     units: kind === 'split' ? row.splitRatio : row.units,
     amount: isTrade(row) ? toCents(row.units * row.price * exchangeRate) : multiplyCents(row.amount, exchangeRate),
     commission: multiplyCents(row.commission, exchangeRate),
+  };
+}
+
+/** `cost` takes in commissions and denied losses, so that the target arrives at the same gain. */
+function createCapitalGainsLink(yearEntries: readonly CostBaseEntry[]): Link {
+  const proceeds = addCents(
+    sumEntries(yearEntries, 'amount', 'sell'),
+    sumEntries(yearEntries, 'gain', 'returnOfCapital'),
+  );
+  return {
+    calculatorId: 'capital-gains',
+    values: { proceeds, cost: subtractCents(proceeds, sumEntries(yearEntries, 'gain')) },
   };
 }

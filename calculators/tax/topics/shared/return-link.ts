@@ -1,0 +1,19 @@
+import type { Link } from '@/calculators/model';
+import type { Household } from '@/engine/income-tax';
+
+import { getSpouseKey } from '../../shared/spouse-inputs';
+
+/** Opens the full return, whose input keys are those of `Household` and `Taxpayer`. */
+export function createReturnLink({ person, spouse, children, ...sharedValues }: Household): Link {
+  const spouseValues = Object.entries(spouse ?? {}).map(([key, value]) => [getSpouseKey(key), value]);
+  return {
+    calculatorId: 'tax-return',
+    values: {
+      ...sharedValues,
+      ...person,
+      ...Object.fromEntries(spouseValues),
+      hasSpouse: Boolean(spouse),
+      ...(children && { children }),
+    },
+  };
+}

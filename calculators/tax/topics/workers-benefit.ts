@@ -1,0 +1,162 @@
+import {
+  defineCalculator,
+  defineInputs,
+  type Line,
+  type LineChart,
+  provinceInput,
+  type ValuesOf,
+} from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
+import { createReturnLine, joinKey } from '@/calculators/shared/return-lines';
+import { MONTHS_PER_YEAR } from '@/engine/derivation';
+import {
+  calculateReturn,
+  getLineAmount,
+  getWorkersBenefitRates,
+  type Household,
+  type HouseholdReturn,
+  type ReturnLine,
+  type TaxReturn,
+} from '@/engine/income-tax';
+import { getFamilyType } from '@/engine/income-tax/family';
+import { type Cents, getExcess, minCents, sumCents, toCents } from '@/engine/money';
+import { asMoney, asShortMoney } from '@/lib/figure';
+import { returnLineNames } from '@/locales/calculators/return-lines';
+import { benefitMessages } from '@/locales/calculators/tax/benefits';
+import { topicMessages } from '@/locales/calculators/tax/topics';
+import { messages } from '@/locales/calculators/tax/workers-benefit';
+import { reportMessages } from '@/locales/report';
+import { federalTaxTable } from '@/rates/federal-tax';
+import { isProvisional } from '@/rates/provenance';
+
+import { createBenefitCurve } from './shared/benefit-report';
+import { earnerInputs, situationInputs, spouseInputs, toHousehold } from './shared/household-inputs';
+import { createReturnLink } from './shared/return-link';
+
+const CURVE_MAX_DOLLARS = 70_000;
+const { minimumAge, maxStudyWeeks } = federalTaxTable.workersBenefitEligibility;
+const group = messages.studiesAndDisability;
+const studyMonthsInput = { type: 'integer', max: MONTHS_PER_YEAR, step: 1, group } as const;
+
+const inputs = defineInputs({
+  employmentIncome: {
+    ...earnerInputs.employmentIncome,
+    example: 24_000,
+    quickValues: [10_000, 18_000, 24_000, 30_000, 36_000],
+  },
+  province: provinceInput,
+  ...spouseInputs,
+  hasChildren: { type: 'switch', label: messages.hasChildren({ age: minimumAge }) },
+  ...situationInputs,
+  advances: { type: 'money', label: messages.advances, help: messages.advancesHelp, group: topicMessages.situation },
+  fullTimeStudyMonths: { ...studyMonthsInput, label: messages.studyMonths },
+  hasDisability: { type: 'switch', label: topicMessages.hasDisability, group },
+  spouseFullTimeStudyMonths: { ...studyMonthsInput, label: messages.spouseStudyMonths, showWhen: { hasSpouse: true } },
+  spouseHasDisability: { type: 'switch', label: messages.spouseHasDisability, showWhen: { hasSpouse: true }, group },
+});
+
+export const workersBenefit = defineCalculator({
+  id: 'workers-benefit',
+  inputs,
+  compute(values) {
+    const household = toClaimingHousehold(values);
+    const returns = calculateReturn(household);
+    const yearly = sumBenefit(returns);
+    const rates = getWorkersBenefitRates(values.province);
+    const { max, floor } = rates.basic[getFamilyType(values.hasSpouse ? 2 : 1, values.hasChildren)];
+    const yearlyLine: Line = {
+      key: 'yearly',
+      label: benefitMessages.yearlyBenefit,
+      figure: asMoney(yearly),
+      role: 'total',
+    };
+    const workPremium = getLineAmount(returns.person.refundable, 'workPremium');
+
+    return {
+      headline: yearlyLine,
+      summary: yearly > 0 ? messages.summary : messages.noBenefitSummary,
+      sideFigures: [
+        createMoneyLine(messages, 'familyNetIncome', returns.household.netIncome),
+        createMoneyLine(messages, 'basicMaximum', toCents(max)),
+      ],
+      notices:
+        workPremium > 0
+          ? [{ tone: 'success', message: messages.workPremiumNotice({ amount: asMoney(workPremium) }) }]
+          : [],
+      sections: [
+        {
+          title: reportMessages.breakdown,
+          lines: [...createBenefitLines(returns), yearlyLine, ...createAdvanceLines(yearly, values.advances)],
+          note: messages.eligibilityNote({
+            floor: asShortMoney(toCents(floor)),
+            age: minimumAge,
+            weeks: maxStudyWeeks,
+          }),
+        },
+      ],
+      // The child in `household` has no real age, so it is not carried.
+      links: [createReturnLink({ ...household, children: undefined })],
+      assumptions: [messages.residenceAssumption, ...(isProvisional(rates) ? [messages.provisionalAssumption] : [])],
+      buildCharts: () => [createIncomeCurve(household, values.employmentIncome)],
+    };
+  },
+});
+
+function toClaimingHousehold(values: ValuesOf<typeof inputs>): Household {
+  const { province, person, spouse } = toHousehold(values);
+  const { hasDisability, fullTimeStudyMonths } = values;
+  return {
+    province,
+    person: { ...person, hasDisability, fullTimeStudyMonths, workersBenefitAdvances: values.advances },
+    spouse: spouse && {
+      ...spouse,
+      hasDisability: values.spouseHasDisability,
+      fullTimeStudyMonths: values.spouseFullTimeStudyMonths,
+    },
+    // Neither the number of children nor their ages change the benefit.
+    children: values.hasChildren ? [{ age: 0 }] : [],
+  };
+}
+
+function listBenefitParts(taxReturn: TaxReturn | null): ReturnLine[] {
+  return (
+    taxReturn?.refundable.lines.filter(({ id }) => id === 'workersBenefit' || id === 'workersDisabilitySupplement') ??
+    []
+  );
+}
+
+function sumBenefit({ person, spouse }: HouseholdReturn): Cents {
+  return sumCents([person, spouse].flatMap(listBenefitParts).map(({ amount }) => amount));
+}
+
+function createBenefitLines({ person, spouse }: HouseholdReturn): Line[] {
+  return [
+    ...listBenefitParts(person).map((part) => createReturnLine(part, person.province)),
+    ...listBenefitParts(spouse).map((part) => ({
+      ...createReturnLine(part, person.province),
+      key: joinKey('spouse', part.id),
+      note: messages.onSpouseReturn,
+    })),
+  ];
+}
+
+function createAdvanceLines(yearly: Cents, advances: Cents): Line[] {
+  if (advances === 0) return [];
+  return [
+    createMoneyLine(messages, 'advances', minCents(advances, yearly), {
+      role: 'subtract',
+      note: advances > yearly ? messages.excessAdvancesNote : undefined,
+    }),
+    createMoneyLine(messages, 'paidWithReturn', getExcess(yearly, advances), { role: 'total' }),
+  ];
+}
+
+function createIncomeCurve(household: Household, ownIncome: Cents): LineChart {
+  const getYearlyAmount = (employmentIncome: Cents) =>
+    sumBenefit(calculateReturn({ ...household, person: { ...household.person, employmentIncome } }));
+  return {
+    ...createBenefitCurve(ownIncome, CURVE_MAX_DOLLARS, [{ label: benefitMessages.yearlyBenefit, getYearlyAmount }]),
+    title: messages.byEmploymentIncome,
+    xAxis: { unit: 'money', label: returnLineNames.employmentIncome },
+  };
+}

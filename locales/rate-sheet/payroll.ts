@@ -1,0 +1,31 @@
+import { defineMessages } from '@/locales/message';
+
+export const messages = defineMessages('rateSheetPayroll', {
+  cpp: { en: 'Canada Pension Plan', fr: 'Régime de pensions du Canada' },
+  qpp: { en: 'Québec Pension Plan', fr: 'Régime de rentes du Québec' },
+  exemption: { en: 'Basic exemption', fr: 'Exemption de base' },
+  ceiling: { en: 'Earnings ceiling', fr: 'Plafond des gains' },
+  secondCeiling: { en: 'Second earnings ceiling', fr: 'Deuxième plafond des gains' },
+  secondRate: { en: 'Rate between the two ceilings', fr: 'Taux entre les deux plafonds' },
+  premiums: { en: 'Premiums', fr: 'Cotisations' },
+  maxInsurable: { en: 'Maximum insurable earnings', fr: 'Rémunération assurable maximale' },
+  employeeRate: { en: 'Employee rate', fr: 'Taux de l’employé' },
+  employerRate: { en: 'Employer rate', fr: 'Taux de l’employeur' },
+  selfEmployedRate: { en: 'Self-employed rate', fr: 'Taux du travailleur autonome' },
+  employeeMaximum: { en: 'Employee maximum', fr: 'Maximum de l’employé' },
+  employerMaximum: { en: 'Employer maximum', fr: 'Maximum de l’employeur' },
+  selfEmployedMaximum: { en: 'Self-employed maximum', fr: 'Maximum du travailleur autonome' },
+  payDates: { en: 'Pay dated %{from} to %{to}', fr: 'Paies du %{from} au %{to}' },
+  basicClaim: { en: '%{jurisdiction}: basic amount', fr: '%{jurisdiction} : montant de base' },
+  lowestRate: { en: '%{jurisdiction}: lowest rate', fr: '%{jurisdiction} : taux le plus bas' },
+  highestRate: { en: '%{jurisdiction}: highest rate', fr: '%{jurisdiction} : taux le plus élevé' },
+  rrspWithdrawals: { en: 'Withheld on RRSP withdrawals', fr: 'Retenue sur les retraits d’un REER' },
+  withdrawal: { en: 'Withdrawal', fr: 'Retrait' },
+  quebecWithdrawalNote: {
+    en: 'These are the federal rates. Revenu Québec withholds a further %{rate}.',
+    fr: 'Ce sont les taux fédéraux. Revenu Québec retient %{rate} de plus.',
+  },
+  payrollTax: { en: 'Territorial payroll tax', fr: 'Impôt territorial sur le salaire' },
+  federallyRegulated: { en: 'Federally regulated work', fr: 'Emplois sous réglementation fédérale' },
+  hourlyFrom: { en: 'Per hour, from %{date}', fr: 'Taux horaire au %{date}' },
+});

@@ -116,7 +116,7 @@ export const cca = defineCalculator({
       buildTables: () => [
         {
           title: messages.laterYears,
-          headings: [reportMessages.year, messages.claim, messages.closingBalance],
+          headings: [reportMessages.year, messages.claim, messages.balance],
           rows: projectClaims(activity.assetClass, year, PROJECTED_YEAR_COUNT).map((claim, index) => ({
             label: asCalendarYear(taxYear + index),
             cells: [asMoney(claim.allowance), asMoney(claim.closingBalance)],

@@ -56,7 +56,7 @@ test('an owner’s salary is the profit less the employer’s CPP, with no EI', 
   expect(values).toMatchObject({ allSalaryGrossSalary: 95_353.55, allSalaryRrspRoom: 17_163.64 });
 });
 
-test('dividends are paid after corporate tax and taxed again personally', () => {
+test('a small dividend bears corporate tax only', () => {
   // 30,000 × (1 − 11%) = 26,700. Grossed up to 30,705, its basic and dividend credits exceed the federal tax.
   // Alberta: 8% × (30,705 − 22,769) = 634.88, below its dividend credit of 2.18%.
   expect(calculateValues('salary-vs-dividend', { province: 'AB', profit: 30_000 }).allDividendsKept).toBe(26_700);
@@ -76,6 +76,10 @@ test('a company retains the profit left after salary, CPP and corporate tax', ()
   expect(calculateValues('incorporation', { province: 'AB', profit: 202_500, salary: 100_000 }).retained).toBe(
     84_864.66,
   );
+});
+
+test('an owner’s salary pays Nunavut’s payroll tax', () => {
+  expect(calculateValues('incorporation', { province: 'NU', salary: 70_000 }).territorialPayrollTax).toBe(1400);
 });
 
 test('a salary that the profit cannot cover is rejected', () => {

@@ -11,7 +11,8 @@ import { reportMessages } from '@/locales/report';
 import { createRatedLine } from './shared/lines';
 
 const COST_KEYS = ['rent', 'utilities', 'maintenance', 'mortgageInterest', 'taxAndInsurance'] as const;
-const ownerCostInput = { type: 'money', showWhen: { worker: 'selfEmployed' } } as const;
+const costInput = { type: 'money', suffix: messages.perYear } as const;
+const selfEmployedCostInput = { ...costInput, showWhen: { worker: 'selfEmployed' } } as const;
 
 export const homeOffice = defineCalculator({
   id: 'home-office',
@@ -33,11 +34,11 @@ export const homeOffice = defineCalculator({
       max: HOURS_PER_WEEK,
       showWhen: { isShared: true },
     },
-    rent: { type: 'money', label: messages.rent, help: messages.rentHelp, example: 21_600 },
-    utilities: { type: 'money', label: messages.utilities, example: 3000 },
-    maintenance: { type: 'money', label: messages.maintenance },
-    mortgageInterest: { ...ownerCostInput, label: messages.mortgageInterest },
-    taxAndInsurance: { ...ownerCostInput, label: messages.taxAndInsurance },
+    rent: { ...costInput, label: messages.rent, help: messages.rentHelp, example: 21_600 },
+    utilities: { ...costInput, label: messages.utilities, example: 3000 },
+    maintenance: { ...costInput, label: messages.maintenance },
+    mortgageInterest: { ...selfEmployedCostInput, label: messages.mortgageInterest },
+    taxAndInsurance: { ...selfEmployedCostInput, label: messages.taxAndInsurance },
     income: {
       type: 'money',
       label: messages.businessIncome,

@@ -34,8 +34,8 @@ export const incorporation = defineCalculator({
 
     const proprietor = calculateReturn({ province, person: { selfEmploymentIncome: profit } }).person;
     const retained = calculateOwnerPay(company, salary, 'retained');
-    const keptWithRetained = addCents(retained.personalReturn.afterTaxIncome, retained.surplus);
-    const keptIfPaidOut = calculateOwnerPay(company, salary, 'dividends').personalReturn.afterTaxIncome;
+    const keptWithRetained = addCents(retained.kept, retained.surplus);
+    const keptIfPaidOut = calculateOwnerPay(company, salary, 'dividends').kept;
     const profitLine = createMoneyLine(corporationMessages, 'profit', profit);
     const retainedLine = createMoneyLine(messages, 'retained', retained.surplus);
     const createAdvantageFigure = (key: 'advantage' | 'advantageIfPaidOut', kept: Cents) => ({
@@ -65,7 +65,7 @@ export const incorporation = defineCalculator({
             ...createOwnerChargeLines(retained),
             createMoneyLine(messages, 'keptWithRetained', keptWithRetained, { role: 'total' }),
             { ...retainedLine, role: 'subtract' },
-            createMoneyLine(corporationMessages, 'kept', retained.personalReturn.afterTaxIncome, { role: 'total' }),
+            createMoneyLine(corporationMessages, 'kept', retained.kept, { role: 'total' }),
           ],
         },
       ],

@@ -55,6 +55,7 @@ export const payroll = defineCalculator({
       type: 'amountOrPercent',
       label: messages.workersCompensation,
       help: messages.workersCompensationHelp,
+      default: { mode: 'percent', value: 0 },
       percentOf: 'salary',
     },
     benefits: {

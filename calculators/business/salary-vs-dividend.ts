@@ -14,7 +14,6 @@ import { prefixKeys } from './shared/lines';
 
 interface PayOption extends OwnerPay {
   id: 'allSalary' | 'allDividends' | 'mix';
-  kept: Cents;
 }
 
 export const salaryVsDividend = defineCalculator({
@@ -29,10 +28,10 @@ export const salaryVsDividend = defineCalculator({
     const largestSalary = findLargestSalary(company);
     if (salary > largestSalary) return rejectSalary(largestSalary);
 
-    const createOption = (id: PayOption['id'], optionSalary: Cents): PayOption => {
-      const pay = calculateOwnerPay(company, optionSalary, 'dividends');
-      return { ...pay, id, kept: pay.personalReturn.afterTaxIncome };
-    };
+    const createOption = (id: PayOption['id'], optionSalary: Cents): PayOption => ({
+      id,
+      ...calculateOwnerPay(company, optionSalary, 'dividends'),
+    });
     const allSalary = createOption('allSalary', largestSalary);
     const allDividends = createOption('allDividends', ZERO_CENTS);
     const options = [allSalary, allDividends, ...(salary > 0 ? [createOption('mix', salary)] : [])];

@@ -62,7 +62,7 @@ export const loanEntries = defineEntries('loans', [
   {
     id: 'debt-payoff',
     icon: 'snow-outline',
-    title: { en: 'Debt payoff plan', fr: 'Remboursement de dettes' },
+    title: { en: 'Debt payoff plan', fr: 'Rembourser ses dettes' },
     purpose: {
       en: 'Avalanche against snowball, for all your debts',
       fr: 'Avalanche ou boule de neige, pour toutes vos dettes',

@@ -8,7 +8,7 @@ import { loanMessages } from '@/locales/calculators/loans/shared';
 
 import { interestRateInput, termInput, vehiclePriceInput, vehicleTypeInput } from './shared/loan-inputs';
 import { createPaymentFigure } from './shared/loan-report';
-import { createLuxuryTaxLine, createVehicleTaxLines } from './shared/vehicle-lines';
+import { createLuxuryTaxLine, createVehicleTaxLines, vehicleTaxBadge } from './shared/vehicle-lines';
 
 export const carLease = defineCalculator({
   id: 'car-lease',
@@ -60,6 +60,7 @@ export const carLease = defineCalculator({
         { key: 'dueAtSigning', label: messages.dueAtSigning, figure: asMoney(addCents(upfrontCost, payment)) },
         totalLine,
       ],
+      badge: vehicleTaxBadge,
       sections: [
         {
           title: messages.eachMonth,

@@ -19,7 +19,7 @@ import {
   createLedgerReport,
   createPaymentFigure,
 } from './shared/loan-report';
-import { createLuxuryTaxLine, createVehicleTaxLines } from './shared/vehicle-lines';
+import { createLuxuryTaxLine, createVehicleTaxLines, vehicleTaxBadge } from './shared/vehicle-lines';
 
 const tradeInInput = { type: 'money', group: messages.tradeInGroup, showWhen: { saleType: ['new', 'used'] } } as const;
 
@@ -77,6 +77,7 @@ export const carLoan = defineCalculator({
     return {
       ...createLedgerReport(loan, loan.periodsPerYear),
       headline: createPaymentFigure(loan.payment, frequency),
+      badge: vehicleTaxBadge,
       notices: createCriminalRateNotices(rate),
       sections: [{ title: messages.purchase, lines: purchaseLines }, createCostSection(loan)],
       assumptions: [

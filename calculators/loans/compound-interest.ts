@@ -26,7 +26,7 @@ export const compoundInterest = defineCalculator({
   id: 'compound-interest',
   inputs: {
     amount: { ...amountInvestedInput, label: growthMessages.openingBalance },
-    deposit: { type: 'money', label: messages.deposit, quickValues: [50, 100, 250, 500] },
+    deposit: { type: 'money', label: messages.deposit, example: 250, quickValues: [0, 100, 250, 500] },
     frequency: {
       type: 'choice',
       label: messages.depositFrequency,

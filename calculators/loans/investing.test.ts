@@ -10,9 +10,10 @@ test('compound interest adds an annuity to the lump sum', () => {
 
 test('compound interest is restated in today’s dollars', () => {
   // 10,000 × 1.05^10 / 1.02^10
-  expect(calculateValues('compound-interest', { amount: 10_000, rate: 5, years: 10, inflation: 2 }).todaysDollars).toBe(
-    13_362.61,
-  );
+  expect(
+    calculateValues('compound-interest', { amount: 10_000, deposit: 0, rate: 5, years: 10, inflation: 2 })
+      .todaysDollars,
+  ).toBe(13_362.61);
 });
 
 test.each([
@@ -98,6 +99,12 @@ test.each([
   // 1,000 × 1.1² ± 500 × 1.1
   const flows = [{ kind, amount: 500, date: '2022-01-01' }];
   expect(calculateValues('rate-of-return', { ...TWO_YEARS, endValue, flows }).yearlyReturn).toBeCloseTo(10, 4);
+});
+
+test('a period longer than a century does not overflow the search', () => {
+  const flows = [{ kind: 'withdrawal', amount: 100, date: '1901-01-01' }];
+  const inputs = { startValue: 1000, startDate: '1900-01-01', endValue: 900, flows };
+  expect(calculateValues('rate-of-return', inputs).yearlyReturn).toBe(0);
 });
 
 test('a transaction outside the period is rejected on its date', () => {

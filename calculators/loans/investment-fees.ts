@@ -1,8 +1,8 @@
-import { defineCalculator, rejectInput } from '@/calculators/model';
+import { defineCalculator } from '@/calculators/model';
 import { createGrowthChart, createTodaysDollarsLine, inflationInput } from '@/calculators/shared/growth-report';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { projectGrowth } from '@/engine/growth';
-import { subtractCents } from '@/engine/money';
+import { roundToCents, subtractCents } from '@/engine/money';
 import { asDuration, asMoney, asRate } from '@/lib/figure';
 import { growthMessages } from '@/locales/calculators/growth';
 import { investingMessages } from '@/locales/calculators/loans/investing';
@@ -23,14 +23,12 @@ export const investmentFees = defineCalculator({
       example: 2,
       quickValues: [0.5, 1, 1.5, 2, 2.5],
     },
-    lowerFee: { type: 'percent', label: messages.lowerFee, default: 0.25 },
+    otherFee: { type: 'percent', label: messages.otherFee, default: 0.25 },
     annualReturn: { type: 'percent', label: messages.grossReturn, default: 6 },
     years: yearsInput,
     inflation: inflationInput,
   },
-  compute({ amount, monthlyDeposit, fee, lowerFee, annualReturn, years, inflation }) {
-    if (lowerFee > fee) return rejectInput('lowerFee', messages.lowerFeeTooHigh({ fee: asRate(fee) }));
-
+  compute({ amount, monthlyDeposit, fee, otherFee, annualReturn, years, inflation }) {
     const projectWithFee = (feeRate: number) => ({
       label: messages.atFee({ fee: asRate(feeRate) }),
       ...projectGrowth({
@@ -44,20 +42,21 @@ export const investmentFees = defineCalculator({
     });
     const withoutFee = projectWithFee(0);
     const withFee = projectWithFee(fee);
-    const withLowerFee = projectWithFee(lowerFee);
+    const withOtherFee = projectWithFee(otherFee);
     const feeCost = subtractCents(withoutFee.closingBalance, withFee.closingBalance);
     const headline = createMoneyLine(messages, 'feeCost', feeCost, { role: 'total', note: messages.feeCostNote });
+    const summaryParams = {
+      fee: asRate(otherFee),
+      difference: asMoney(roundToCents(Math.abs(withOtherFee.closingBalance - withFee.closingBalance))),
+      years: asDuration(years, 'years'),
+    };
 
     return {
       headline,
-      summary: messages.summary({
-        fee: asRate(lowerFee),
-        savings: asMoney(subtractCents(withLowerFee.closingBalance, withFee.closingBalance)),
-        years: asDuration(years, 'years'),
-      }),
+      summary: otherFee <= fee ? messages.lowerFeeSummary(summaryParams) : messages.higherFeeSummary(summaryParams),
       sideFigures: [
         { key: 'balanceWithFee', label: withFee.label, figure: asMoney(withFee.closingBalance) },
-        { key: 'balanceWithLowerFee', label: withLowerFee.label, figure: asMoney(withLowerFee.closingBalance) },
+        { key: 'balanceWithOtherFee', label: withOtherFee.label, figure: asMoney(withOtherFee.closingBalance) },
       ],
       badge: null,
       sections: [
@@ -75,7 +74,7 @@ export const investmentFees = defineCalculator({
       buildCharts: () => [
         {
           ...createGrowthChart(withFee),
-          series: [withFee, withLowerFee].map((projection) => ({
+          series: [withFee, withOtherFee].map((projection) => ({
             label: projection.label,
             values: [amount, ...projection.years.map((year) => year.closingBalance)],
           })),

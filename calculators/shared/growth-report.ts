@@ -2,9 +2,11 @@ import type { Line, LineChart, Table } from '@/calculators/model';
 import { type GrowthProjection, toTodaysDollars } from '@/engine/growth';
 import { addCents, type Cents, subtractCents } from '@/engine/money';
 import { asMoney, asNumber, asRate } from '@/lib/figure';
+import { shiftDecimalPoint } from '@/lib/format-number';
 import { growthMessages } from '@/locales/calculators/growth';
 import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
+import { consumerPriceTable } from '@/rates/consumer-prices';
 
 export const annualReturnInput = {
   type: 'percent',
@@ -14,7 +16,11 @@ export const annualReturnInput = {
   quickValues: [2, 4, 5, 6, 8],
 } as const;
 
-export const inflationInput = { type: 'percent', label: growthMessages.inflation, default: 2 } as const;
+export const inflationInput = {
+  type: 'percent',
+  label: growthMessages.inflation,
+  default: shiftDecimalPoint(consumerPriceTable.inflationTarget.rate, 2),
+} as const;
 
 interface GrowthDisplay {
   /** Counts by age instead of by year. Each year is labelled with the age reached at its end. */

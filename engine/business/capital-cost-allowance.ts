@@ -108,7 +108,7 @@ export function calculateClassYear(activity: ClassActivity): ClassYear {
   };
 }
 
-export type YearlyClaim = Pick<ClassYear, 'allowance' | 'closingBalance'>;
+type YearlyClaim = Pick<ClassYear, 'allowance' | 'closingBalance'>;
 
 /** `firstYear` and the largest claims that follow it, until the balance is gone or `maxYearCount` is reached. */
 export function projectClaims(assetClass: AssetClass, firstYear: YearlyClaim, maxYearCount: number): YearlyClaim[] {

@@ -30,7 +30,7 @@ export interface Corporation {
   taxableCapital?: Cents;
 }
 
-export interface JurisdictionTax {
+interface JurisdictionTax {
   businessLimit: Cents;
   /** The small business, general and investment parts. */
   parts: RatedAmount[];

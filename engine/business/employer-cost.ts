@@ -19,7 +19,7 @@ const NO_TAX = createRatedAmount(0, ZERO_CENTS);
 const BASIS_POINTS_PER_UNIT = 10_000;
 const DOLLARS_PER_MILLION = 1_000_000;
 
-export interface Employment {
+interface Employment {
   province: ProvinceCode;
   salary: Cents;
   isEiExempt: boolean;

@@ -1,9 +1,11 @@
 import { calculateReturn, type TaxReturn } from '@/engine/income-tax';
 import { type Cents, getExcess, minCents, subtractCents, ZERO_CENTS } from '@/engine/money';
+import { computeTerritorialPayrollTax } from '@/engine/payroll';
 import { findLargestInteger } from '@/engine/solver';
 
 import { calculateCorporateTax, type CorporateTax, type Corporation } from './corporate-tax';
 import { calculateEmployerCost } from './employer-cost';
+import type { RatedAmount } from './rated-amount';
 
 /** A corporation whose only shareholder is also its only employee. */
 export interface OwnerCompany extends Pick<Corporation, 'province' | 'paidHours'> {
@@ -18,6 +20,9 @@ export interface OwnerPay {
   /** The profit left after the salary, its costs and corporate tax. */
   surplus: Cents;
   personalReturn: TaxReturn;
+  territorialPayrollTax: RatedAmount;
+  /** The owner's cash after everything that they pay personally. */
+  kept: Cents;
 }
 
 /** An owner who controls the company is not insurable under EI. */
@@ -52,5 +57,7 @@ export function calculateOwnerPay(
       nonEligibleDividends: getExcess(dividends, corporateTax.eligibleDividendRoom),
     },
   });
-  return { salary, employerCost, corporateTax, surplus, personalReturn };
+  const territorialPayrollTax = computeTerritorialPayrollTax(province, salary);
+  const kept = subtractCents(personalReturn.afterTaxIncome, territorialPayrollTax.amount);
+  return { salary, employerCost, corporateTax, surplus, personalReturn, territorialPayrollTax, kept };
 }

@@ -1,7 +1,7 @@
 import { projectGrowth } from '@/engine/growth';
 import { type Cents, multiplyCents, subtractCents } from '@/engine/money';
 
-export interface GicTerms {
+interface GicTerms {
   principal: Cents;
   annualRate: number;
   termMonths: number;

@@ -25,9 +25,14 @@ export function calculateMoneyWeightedReturn(
     amount: kind === 'deposit' ? amount : -amount,
     yearCount: countYearsBetween(date, endDate),
   }));
-  return findSmallestRate(
-    -1,
-    (rate) =>
-      signedFlows.reduce((value, { amount, yearCount }) => value + amount * (1 + rate) ** yearCount, 0) >= endValue,
-  );
+  signedFlows.push({ amount: -endValue, yearCount: 0 });
+  const totalYearCount = Math.max(...signedFlows.map(({ yearCount }) => yearCount));
+
+  return findSmallestRate(-1, (rate) => {
+    // Valuing at the first date for a gain and at the last for a loss keeps every power from overflowing.
+    const yearOffset = rate > 0 ? totalYearCount : 0;
+    return (
+      signedFlows.reduce((value, flow) => value + flow.amount * (1 + rate) ** (flow.yearCount - yearOffset), 0) >= 0
+    );
+  });
 }

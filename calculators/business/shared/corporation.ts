@@ -6,6 +6,7 @@ import type { TaxReturn } from '@/engine/income-tax';
 import { type Cents, subtractCents } from '@/engine/money';
 import { asNumber, asShortMoney } from '@/lib/figure';
 import { corporationMessages } from '@/locales/calculators/business/corporation';
+import { messages as payrollMessages } from '@/locales/calculators/business/payroll';
 import { corporateTaxTable } from '@/rates/corporate-tax';
 
 import { createRatedLine } from './lines';
@@ -39,7 +40,12 @@ export function createPersonalChargeLines({ province, cpp, qpip, netCharges }: T
 }
 
 /** Everything that the company and its owner pay out of the profit. */
-export function createOwnerChargeLines({ employerCost, corporateTax, personalReturn }: OwnerPay): Line[] {
+export function createOwnerChargeLines({
+  employerCost,
+  corporateTax,
+  personalReturn,
+  territorialPayrollTax,
+}: OwnerPay): Line[] {
   const options = { role: 'subtract', hideWhenZero: true } as const;
   return [
     createMoneyLine(corporationMessages, 'employerCost', employerCost, options),
@@ -50,6 +56,7 @@ export function createOwnerChargeLines({ employerCost, corporateTax, personalRet
       options,
     ),
     ...createPersonalChargeLines(personalReturn),
+    createRatedLine(payrollMessages, 'territorialPayrollTax', [territorialPayrollTax], options),
   ];
 }
 

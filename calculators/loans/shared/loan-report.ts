@@ -42,7 +42,7 @@ function createTotalFigures(ledger: Ledger): [interest: LabelledFigure, paid: La
 export function createCostSection(ledger: Ledger): Section {
   const [interestLine, paidLine] = createTotalFigures(ledger);
   return {
-    title: loanMessages.costOfBorrowing,
+    title: loanMessages.repayment,
     lines: [
       { key: 'principal', label: loanMessages.principal, figure: asMoney(getPrincipal(ledger)) },
       interestLine,

@@ -7,6 +7,8 @@ import { asMoney, asRate, asShortMoney } from '@/lib/figure';
 import { loanMessages } from '@/locales/calculators/loans/shared';
 import { vehicleTaxTable } from '@/rates/vehicle-taxes';
 
+export const vehicleTaxBadge = loanMessages.vehicleBadge({ year: vehicleTaxTable.taxYear });
+
 export function createLuxuryTaxLine(luxuryTax: Cents): Line {
   const { threshold, rateOnPrice, rateOnExcess } = vehicleTaxTable.luxuryTax;
   return {

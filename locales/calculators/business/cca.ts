@@ -49,8 +49,8 @@ export const messages = defineMessages('cca', {
   },
   allowance: { en: 'Maximum CCA', fr: 'DPA maximale' },
   allowanceSummary: {
-    en: 'You may claim any amount up to this. What you don’t claim stays for later years.',
-    fr: 'Vous pouvez déduire jusqu’à ce montant. Le reste demeure pour les années suivantes.',
+    en: 'You may claim any amount up to this. The rest stays for later years.',
+    fr: 'Vous pouvez déduire jusqu’à ce montant et garder le reste pour plus tard.',
   },
   recapture: { en: 'Recapture', fr: 'Récupération' },
   recaptureSummary: {
@@ -82,6 +82,7 @@ export const messages = defineMessages('cca', {
     en: 'These are the federal rules. Straight-line classes 13 and 14 and the extra allowances for some buildings are not covered.',
     fr: 'Ce sont les règles fédérales. Les catégories 13 et 14 (linéaires) et les déductions supplémentaires pour certains bâtiments ne sont pas traitées.',
   },
+  balance: { en: 'Balance', fr: 'Solde' },
 });
 
 export const assetNames = defineMessages('ccaAsset', {

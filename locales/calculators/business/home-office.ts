@@ -16,15 +16,12 @@ export const messages = defineMessages('homeOffice', {
     fr: 'Par exemple, une table de cuisine ou une chambre d’amis.',
   },
   weeklyHours: { en: 'Time worked there each week', fr: 'Temps de travail par semaine' },
-  rent: { en: 'Yearly rent', fr: 'Loyer annuel' },
+  rent: { en: 'Rent', fr: 'Loyer' },
   rentHelp: { en: 'Enter 0 if you own your home.', fr: 'Entrez 0 si vous êtes propriétaire.' },
-  utilities: { en: 'Yearly heat, power, water and internet', fr: 'Chauffage, électricité, eau et Internet, par an' },
-  maintenance: { en: 'Yearly upkeep and minor repairs', fr: 'Entretien et petites réparations, par an' },
-  mortgageInterest: { en: 'Yearly mortgage interest', fr: 'Intérêts hypothécaires, par an' },
-  taxAndInsurance: {
-    en: 'Yearly property tax and home insurance',
-    fr: 'Impôt foncier et assurance habitation, par an',
-  },
+  utilities: { en: 'Heat, power, water and internet', fr: 'Chauffage, électricité, eau et Internet' },
+  maintenance: { en: 'Upkeep and minor repairs', fr: 'Entretien et petites réparations' },
+  mortgageInterest: { en: 'Mortgage interest', fr: 'Intérêts hypothécaires' },
+  taxAndInsurance: { en: 'Property tax and home insurance', fr: 'Impôt foncier et assurance habitation' },
   businessIncome: { en: 'Business profit before this deduction', fr: 'Bénéfice avant cette déduction' },
   employmentIncome: { en: 'Employment income', fr: 'Revenu d’emploi' },
   workAreaTooLarge: {
@@ -56,4 +53,5 @@ export const messages = defineMessages('homeOffice', {
     en: 'This is the federal deduction. Revenu Québec allows the self-employed only part of some costs, so the Quebec amount and the tax saved are not covered.',
     fr: 'Il s’agit de la déduction fédérale. Revenu Québec n’admet qu’une partie de certains frais des travailleurs autonomes; le montant du Québec et l’économie d’impôt ne sont pas calculés.',
   },
+  perYear: { en: '/year', fr: '/an' },
 });

@@ -15,12 +15,12 @@ export const messages = defineMessages('incorporation', {
     en: 'These costs take the whole profit. Enter a smaller amount.',
     fr: 'Ces frais absorbent tout le bénéfice. Entrez un montant moins élevé.',
   },
-  advantage: { en: 'Gain from incorporating', fr: 'Gain avec une société' },
+  advantage: { en: 'Gain this year', fr: 'Gain cette année' },
   advantageIfPaidOut: { en: 'If all paid out', fr: 'Si tout est versé' },
   retained: { en: 'Left in the company', fr: 'Reste dans la société' },
   aheadSummary: {
-    en: 'You keep more this year, but the money left in the company is taxed again when you take it out.',
-    fr: 'Vous gardez davantage cette année, mais l’argent laissé dans la société sera imposé de nouveau à sa sortie.',
+    en: 'A company defers tax: the money left in it is taxed again when you take it out.',
+    fr: 'Une société reporte l’impôt : l’argent qui y reste sera imposé à sa sortie.',
   },
   behindSummary: {
     en: 'At this profit and salary, a company doesn’t leave you with more.',

@@ -19,8 +19,8 @@ export const messages = defineMessages('employerPayroll', {
   },
   benefits: { en: 'Benefits', fr: 'Avantages sociaux' },
   benefitsHelp: {
-    en: 'Their yearly cost. Add taxable ones to the salary instead.',
-    fr: 'Leur coût annuel. Ajoutez plutôt au salaire ceux qui sont imposables.',
+    en: 'The yearly cost of benefits that aren’t taxable.',
+    fr: 'Le coût annuel des avantages non imposables.',
   },
   payDate: { en: 'Pay date', fr: 'Date de la paie' },
   isEiExempt: { en: 'Exempt from EI', fr: 'Exempté de l’AE' },
@@ -29,7 +29,7 @@ export const messages = defineMessages('employerPayroll', {
     fr: 'Par exemple, l’actionnaire qui contrôle la société.',
   },
   isPrimarySector: { en: 'Primary or manufacturing sector', fr: 'Secteur primaire ou manufacturier' },
-  yearlyCost: { en: 'Yearly cost to you', fr: 'Coût annuel pour vous' },
+  yearlyCost: { en: 'Yearly cost', fr: 'Coût annuel' },
   summary: {
     en: 'You pay %{amount} on top of the salary, or %{share} more.',
     fr: 'Vous payez %{amount} en plus du salaire, soit %{share} de plus.',
@@ -40,7 +40,7 @@ export const messages = defineMessages('employerPayroll', {
   payrollTax: { en: 'Provincial payroll tax', fr: 'Impôt provincial sur la masse salariale' },
   healthFund: { en: 'Health services fund', fr: 'Fonds des services de santé' },
   labourStandards: { en: 'Labour standards', fr: 'Normes du travail' },
-  territorialPayrollTax: { en: 'Payroll tax withheld', fr: 'Impôt sur le salaire retenu' },
+  territorialPayrollTax: { en: 'Territorial payroll tax', fr: 'Impôt territorial sur le salaire' },
   withoutEmployee: { en: 'Owed without this employee', fr: 'Dû sans cet employé' },
   bothShares: { en: 'Employee and employer', fr: 'Employé et employeur' },
   cra: { en: 'To the CRA, per pay', fr: 'À l’ARC, par paie' },

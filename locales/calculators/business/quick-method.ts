@@ -3,8 +3,8 @@ import { defineMessages } from '@/locales/message';
 export const messages = defineMessages('quickMethod', {
   sales: { en: 'Yearly sales before tax', fr: 'Ventes annuelles avant taxes' },
   salesHelp: {
-    en: 'Taxable sales at home. Leave out exports and exempt sales.',
-    fr: 'Vos ventes taxables locales, sans les exportations ni les ventes exonérées.',
+    en: 'Taxable sales in your own province or territory, without exports or exempt sales.',
+    fr: 'Vos ventes taxables dans votre province ou territoire, sans les exportations ni les ventes exonérées.',
   },
   expenses: { en: 'Yearly taxable expenses, before tax', fr: 'Dépenses taxables annuelles, avant taxes' },
   expensesHelp: {
@@ -22,16 +22,16 @@ export const messages = defineMessages('quickMethod', {
   otherSales: { en: 'By where the customer is', fr: 'Selon le lieu du client' },
   destination: { en: 'Destination', fr: 'Destination' },
   addDestination: { en: 'Add a destination', fr: 'Ajouter une destination' },
-  quickRemittance: { en: 'Quick method remittance', fr: 'À verser, méthode rapide' },
+  quickRemittance: { en: 'Quick method remittance', fr: 'Méthode rapide' },
   regularRemittance: { en: 'Regular method', fr: 'Méthode habituelle' },
   savings: { en: 'You save', fr: 'Économie' },
   quickSaves: {
-    en: 'The quick method leaves you %{difference} more a year.',
-    fr: 'La méthode rapide vous laisse %{difference} de plus par année.',
+    en: 'You remit %{difference} less a year than with the regular method.',
+    fr: 'Vous versez %{difference} de moins par année qu’avec la méthode habituelle.',
   },
   regularSaves: {
-    en: 'The regular method leaves you %{difference} more a year.',
-    fr: 'La méthode habituelle vous laisse %{difference} de plus par année.',
+    en: 'You remit %{difference} more a year than with the regular method.',
+    fr: 'Vous versez %{difference} de plus par année qu’avec la méthode habituelle.',
   },
   salesLimitNotice: {
     en: 'With sales above %{limit} a year, GST/HST included, you can’t choose the quick method or stay on it.',

@@ -6,7 +6,7 @@ export const messages = defineMessages('salaryVsDividend', {
     en: 'Adds a third option: this salary, and the rest in dividends.',
     fr: 'Ajoute une troisième option : ce salaire, et le reste en dividendes.',
   },
-  bestOption: { en: 'Most cash this year', fr: 'Plus payant cette année' },
+  bestOption: { en: 'Most cash this year', fr: 'Le plus payant' },
   allSalary: { en: 'Salary', fr: 'Salaire' },
   allDividends: { en: 'Dividends', fr: 'Dividendes' },
   mix: { en: 'Mix', fr: 'Mixte' },

@@ -28,7 +28,7 @@ export const messages = defineMessages('carLease', {
     fr: { one: '%{count} versement', other: '%{count} versements' },
   },
   upfrontTax: { en: 'Sales tax paid up front', fr: 'Taxes payées à la signature' },
-  financeInstead: { en: 'Finance it instead', fr: 'Le financer plutôt' },
+  financeInstead: { en: 'Finance it instead', fr: 'Comparer avec un prêt auto' },
   timingAssumption: {
     en: 'Payments are due at the start of each month, and any luxury tax at signing. Charges for wear and extra kilometres are left out.',
     fr: 'Les versements sont dus en début de mois et toute taxe de luxe, à la signature. Les frais d’usure et de kilométrage excédentaire sont exclus.',

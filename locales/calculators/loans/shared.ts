@@ -65,6 +65,8 @@ export const loanMessages = defineMessages('loans', {
     en: 'Insurance, registration and rebates are not included.',
     fr: 'L’assurance, l’immatriculation et les rabais ne sont pas compris.',
   },
+  repayment: { en: 'Repayment', fr: 'Remboursement' },
+  vehicleBadge: { en: '%{year} sales taxes', fr: 'Taxes de %{year}' },
 });
 
 export const paymentLabels = defineMessages('loanPayment', {

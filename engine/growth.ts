@@ -1,7 +1,7 @@
 import { addCents, type Cents, divideCents, roundToCents, subtractCents, sumCents } from './money';
 
 /** The money that moves in one period. All amounts are positive. */
-export interface CashFlow {
+interface CashFlow {
   deposit?: Cents;
   /** Money added by someone else, such as a government grant. */
   grant?: Cents;
@@ -10,7 +10,7 @@ export interface CashFlow {
 }
 
 /** Indexes count from 0. */
-export interface GrowthPeriod {
+interface GrowthPeriod {
   periodIndex: number;
   yearIndex: number;
   indexInYear: number;
@@ -33,7 +33,7 @@ export interface GrowthPlan {
 }
 
 /** closingBalance = openingBalance + deposits + grants + growth − withdrawals, to the cent. */
-export interface GrowthTotals {
+interface GrowthTotals {
   openingBalance: Cents;
   deposits: Cents;
   grants: Cents;

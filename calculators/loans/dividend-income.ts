@@ -61,6 +61,7 @@ export const dividendIncome = defineCalculator({
           ],
         },
       ],
+      links: [{ calculatorId: 'dividend-tax', values: { eligibleDividends: firstYearDividends } }],
       assumptions: [
         messages.steadyYieldAssumption,
         growthMessages.futureDollarsAssumption,

@@ -8,7 +8,7 @@ import { calculateEmployerCost } from './employer-cost';
 import type { RatedAmount } from './rated-amount';
 
 /** A corporation whose only shareholder is also its only employee. */
-export interface OwnerCompany extends Pick<Corporation, 'province' | 'paidHours'> {
+interface OwnerCompany extends Pick<Corporation, 'province' | 'paidHours'> {
   /** Before the owner's pay and corporate tax. */
   profit: Cents;
 }

@@ -186,7 +186,7 @@ export const mortgageEntries = defineEntries('mortgage', [
   {
     id: 'mortgage-prepayment',
     icon: 'play-forward-outline',
-    title: { en: 'Mortgage prepayment', fr: 'Remboursement anticipé' },
+    title: { en: 'Mortgage prepayment', fr: 'Paiements anticipés' },
     purpose: {
       en: 'Interest and years saved by paying extra',
       fr: 'Les intérêts et les années épargnés en payant plus',
@@ -198,6 +198,7 @@ export const mortgageEntries = defineEntries('mortgage', [
       'mortgage-free',
       'double up',
       'prepay',
+      'remboursement anticipé',
       'somme forfaitaire',
       'versement supplémentaire',
       'rembourser plus vite',

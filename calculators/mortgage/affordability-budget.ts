@@ -1,7 +1,7 @@
 import type { DonutChart, LabelledFigure, Line, Section } from '@/calculators/model';
 import type { ProvinceCode } from '@/constants/provinces';
 import { calculateReturn } from '@/engine/income-tax';
-import { type Cents, getRatio, divideCents, subtractCents, sumCents } from '@/engine/money';
+import { type Cents, divideCents, getRatio, subtractCents, sumCents } from '@/engine/money';
 import type { Assessment } from '@/engine/mortgage/qualification';
 import type { PaymentPlan } from '@/engine/mortgage/repayment';
 import { asMoney, asPercent, asShortMoney } from '@/lib/figure';

@@ -1,12 +1,12 @@
 import {
   defineCalculator,
   defineInputs,
-  type Line,
   rejectInput,
   type Report,
   type Section,
   type ValuesOf,
 } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { IsoDate } from '@/engine/dates';
 import { toCents, ZERO_CENTS } from '@/engine/money';
 import { assessPurchase, findMaxPurchase, type MaxPurchase } from '@/engine/mortgage/affordability';
@@ -146,12 +146,7 @@ function describeConstraint({ constraint }: MaxPurchase, assessment: Assessment)
 }
 
 function createCashSection(purchase: Purchase, closing: Closing): Section {
-  const totalLine: Line = {
-    key: 'cashNeeded',
-    label: purchaseMessages.cashNeeded,
-    figure: asMoney(closing.cashNeeded),
-    role: 'total',
-  };
+  const totalLine = createMoneyLine(purchaseMessages, 'cashNeeded', closing.cashNeeded, { role: 'total' });
   return {
     title: purchaseMessages.cashNeeded,
     lines: [createDownPaymentLine(purchase), createClosingCostsLine(closing), totalLine],

@@ -2,7 +2,7 @@ import { type ColumnChart, defineCalculator } from '@/calculators/model';
 import { groupScheduleByYear } from '@/calculators/model/schedule';
 import { sumLedgerRows } from '@/engine/amortization';
 import { amortizeMortgage, type Repayment } from '@/engine/mortgage/repayment';
-import { asDate, asMoney, asNumber } from '@/lib/figure';
+import { asDate, asMoney, asText } from '@/lib/figure';
 import { messages } from '@/locales/calculators/mortgage/amortization';
 import { repaymentMessages } from '@/locales/calculators/mortgage/repayment';
 
@@ -43,7 +43,10 @@ export const amortization = defineCalculator({
         interest: asMoney(firstPayment.interest),
         principal: asMoney(firstPayment.principal),
       }),
-      sideFigures: [createTotalInterestFigure(repayment), createPayoffTimeLine(repayment)],
+      sideFigures: [
+        createTotalInterestFigure(repayment),
+        { ...createPayoffTimeLine(repayment), label: messages.duration },
+      ],
       badge: null,
       sections: [createPaymentsSection(repayment, values.startDate ?? today), createLifetimeSection(repayment)],
       links: [createLink('mortgage-prepayment', values), createLink('mortgage-renewal', values)],
@@ -61,7 +64,7 @@ function createYearlySplitChart(repayment: Repayment): ColumnChart {
     type: 'columns',
     title: messages.yearlySplit,
     yUnit: 'money',
-    columnLabels: years.map(({ year }) => asNumber(year)),
+    columnLabels: years.map(({ year }) => asText(String(year), messages.shortYear({ year }))),
     series: [
       { label: repaymentMessages.principalRepaid, values: years.map(({ totals }) => totals.principal) },
       { label: repaymentMessages.interest, values: years.map(({ totals }) => totals.interest) },

@@ -1,4 +1,5 @@
 import { defineCalculator, defineInputs, type Line, provinceInput, rejectInput } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getRatio, subtractCents, toDollars } from '@/engine/money';
 import { calculateClosing, ESTIMATED_SERVICE_FEES } from '@/engine/mortgage/closing';
 import { asDate, asMoney, asPercent, asShortMoney } from '@/lib/figure';
@@ -66,24 +67,11 @@ export const closingCosts = defineCalculator({
     );
     const { financing, transferCosts } = closing;
     const downPaymentLine = createDownPaymentLine(purchase);
-    const costsLine: Line = {
-      key: 'closingCosts',
-      label: purchaseMessages.closingCosts,
-      figure: asMoney(closing.closingCosts),
-    };
-    const cashLine: Line = {
-      key: 'cashToClose',
-      label: messages.cashToClose,
-      figure: asMoney(subtractCents(closing.cashNeeded, values.deposit)),
+    const costsLine = createMoneyLine(purchaseMessages, 'closingCosts', closing.closingCosts);
+    const cashLine = createMoneyLine(messages, 'cashToClose', subtractCents(closing.cashNeeded, values.deposit), {
       role: 'total',
-    };
-    const depositLine: Line = {
-      key: 'deposit',
-      label: messages.deposit,
-      figure: asMoney(values.deposit),
-      role: 'subtract',
-      hideWhenZero: true,
-    };
+    });
+    const depositLine = createMoneyLine(messages, 'deposit', values.deposit, { role: 'subtract', hideWhenZero: true });
     const creditLines: Line[] = transferCosts.quebecCredit
       ? [{ ...createQuebecCreditLine(transferCosts.quebecCredit), role: 'info' }]
       : [];

@@ -1,4 +1,5 @@
 import { defineCalculator, type Table } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { type Cents, getRatio, multiplyCents, toCents } from '@/engine/money';
 import {
   calculateFinancing,
@@ -23,7 +24,11 @@ const { priceLimit, maxAmortizationYears: amortizationYears } = mortgageRulesTab
 
 export const downPayment = defineCalculator({
   id: 'down-payment',
-  inputs: { price: priceInputs.price, rate: rateInput },
+  inputs: {
+    price: priceInputs.price,
+    // A default, because the minimum must not wait for a rate that only the comparison uses.
+    rate: { type: 'percent', label: rateInput.label, default: rateInput.example },
+  },
   compute(values) {
     const { price, rate } = values;
     const minimum = calculateMinimumDownPayment(price).amount;
@@ -32,7 +37,7 @@ export const downPayment = defineCalculator({
     const share = asPercent(getRatio(minimum, price), { maxDecimals: 2 });
     const minimumDownValues = { ...values, downPayment: { mode: 'amount', value: minimum } } as const;
     return {
-      headline: createMinimumDownLine(price),
+      headline: { ...createMinimumDownLine(price), label: messages.minimum },
       summary: isInsurablePrice(price)
         ? messages.summary({ share, amount: asShortMoney(uninsuredDown) })
         : purchaseMessages.uninsurable({
@@ -45,7 +50,7 @@ export const downPayment = defineCalculator({
           title: purchaseMessages.downPayment,
           lines: [
             createMinimumDownLine(price),
-            { key: 'uninsuredDown', label: messages.uninsuredDown, figure: asMoney(uninsuredDown), role: 'info' },
+            createMoneyLine(messages, 'uninsuredDown', uninsuredDown, { role: 'info' }),
           ],
         },
         { title: messages.withMinimum, lines: createFinancingLines(purchase, calculateFinancing(purchase)) },

@@ -1,4 +1,5 @@
 import { createRateStep, defineCalculator, type Line, rejectInput } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { type Cents, minCents, multiplyCents, subtractCents } from '@/engine/money';
 import { calculateHelocLimit, type HelocLimit } from '@/engine/mortgage/equity';
 import { asDate, asMoney, asRate, asShortMoney } from '@/lib/figure';
@@ -83,13 +84,8 @@ function createCapLines(
   });
   return [
     createCapLine('combinedCap', maxCombinedLoanToValue, combinedCap),
-    {
-      key: 'usedByMortgage',
-      label: messages.usedByMortgage,
-      figure: asMoney(minCents(balance, combinedCap)),
-      role: 'subtract',
-    },
-    { key: 'combinedRoom', label: messages.combinedRoom, figure: asMoney(combinedRoom), role: 'total' },
+    createMoneyLine(messages, 'usedByMortgage', minCents(balance, combinedCap), { role: 'subtract' }),
+    createMoneyLine(messages, 'combinedRoom', combinedRoom, { role: 'total' }),
     { ...createCapLine('revolvingCap', maxRevolvingLoanToValue, revolvingCap), role: 'info' },
   ];
 }

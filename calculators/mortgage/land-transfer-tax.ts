@@ -1,8 +1,9 @@
-import { defineCalculator, type Line, provinceInput } from '@/calculators/model';
-import { getRatio, subtractCents } from '@/engine/money';
+import { defineCalculator, type LabelledFigure, type Line, provinceInput } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
+import { type Cents, getRatio, subtractCents } from '@/engine/money';
 import { calculateTransferCosts, type TransferCosts } from '@/engine/mortgage/closing';
 import { REGISTRATION_FEE_PROVINCES } from '@/engine/mortgage/registration-fees';
-import { asDate, asMoney, asPercent, asShortMoney } from '@/lib/figure';
+import { asDate, asPercent, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/mortgage/land-transfer-tax';
 import { repaymentMessages } from '@/locales/calculators/mortgage/repayment';
 import { inProvince } from '@/locales/province-phrases';
@@ -39,20 +40,14 @@ export const landTransferTax = defineCalculator({
   compute(values, { today }) {
     const transfer = { ...values, closingDate: resolveClosingDate(values.closingDate, today) };
     const costs = calculateTransferCosts(transfer);
-    const totalLine: Line = { key: 'total', label: messages.total, figure: asMoney(costs.total), role: 'total' };
+    const totalLine = createMoneyLine(messages, 'total', costs.total, { role: 'total' });
     return {
       headline: totalLine,
       summary:
         costs.taxes.length > 0
           ? messages.summary({ share: asPercent(getRatio(costs.total, values.price)) })
           : messages.feesOnlySummary({ inProvince: inProvince[values.province] }),
-      sideFigures: [
-        { key: 'transferTax', label: messages.tax, figure: asShortMoney(costs.totalTax) },
-        { key: 'rebates', label: messages.rebates, figure: asShortMoney(costs.totalRebates) },
-        values.nonResident
-          ? { key: 'nonResidentTax', label: messages.nonResidentTax, figure: asShortMoney(costs.totalNonResidentTax) }
-          : { key: 'fees', label: messages.fees, figure: asShortMoney(costs.totalFees) },
-      ],
+      sideFigures: createSideFigures(costs, values.nonResident),
       badge: createClosingBadge(transfer.closingDate),
       notices: createTransferNotices(transfer, costs),
       sections: [
@@ -68,15 +63,21 @@ export const landTransferTax = defineCalculator({
   },
 });
 
+function createSideFigures(costs: TransferCosts, isNonResident: boolean): LabelledFigure[] {
+  const createFigure = (key: 'transferTax' | 'rebates' | 'nonResidentTax' | 'fees', amount: Cents) => ({
+    key,
+    label: messages[key],
+    figure: asShortMoney(amount),
+  });
+  const figures = [createFigure('transferTax', costs.totalTax), createFigure('rebates', costs.totalRebates)];
+  if (isNonResident) return [...figures, createFigure('nonResidentTax', costs.totalNonResidentTax)];
+  return costs.totalFees > 0 ? [...figures, createFigure('fees', costs.totalFees)] : figures;
+}
+
 function createCreditLines({ quebecCredit, total }: TransferCosts): Line[] {
   if (!quebecCredit) return [];
   return [
     { ...createQuebecCreditLine(quebecCredit), role: 'subtract' },
-    {
-      key: 'netCost',
-      label: messages.netCost,
-      figure: asMoney(subtractCents(total, quebecCredit.amount)),
-      role: 'total',
-    },
+    createMoneyLine(messages, 'netCost', subtractCents(total, quebecCredit.amount), { role: 'total' }),
   ];
 }

@@ -1,4 +1,5 @@
 import { createOptions, defineCalculator, type Line, rejectInput, type WorkingStep } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { Cents } from '@/engine/money';
 import { calculatePenalty, type EarlyRepayment, MORTGAGE_TYPES, type Penalty } from '@/engine/mortgage/penalty';
 import { asDuration, asMoney, asRate, asShortMoney } from '@/lib/figure';
@@ -25,7 +26,7 @@ export const mortgagePenalty = defineCalculator({
     },
     balance: balanceInput,
     rate: rateInput,
-    monthsLeft: monthsLeftInput,
+    monthsLeft: { ...monthsLeftInput, showWhen: hasDifferential },
     method: {
       type: 'choice',
       label: messages.method,
@@ -76,21 +77,21 @@ export const mortgagePenalty = defineCalculator({
 
     const repayment = { ...values, discount, lenderRate: isPosted ? values.postedRate : values.lenderRate };
     const penalty = calculatePenalty(repayment);
-    const penaltyLine: Line = { key: 'penalty', label: messages.penalty, figure: asMoney(penalty.amount) };
+    const penaltyLine = createMoneyLine(messages, 'penalty', penalty.amount);
     const chargeLines = [createInterestLine(repayment, penalty), ...createDifferentialLines(repayment, penalty)];
-    const balanceLine: Line = {
-      key: 'chargedBalance',
-      label: messages.chargedBalance,
-      figure: asMoney(penalty.chargedBalance),
-      role: 'info',
-    };
+    const balanceLine = createMoneyLine(messages, 'chargedBalance', penalty.chargedBalance, { role: 'info' });
     return {
       headline: penaltyLine,
       summary: describePenalty(repayment, penalty),
       sideFigures: penalty.differential ? chargeLines : [],
       badge: null,
       sections: [{ title: reportMessages.breakdown, lines: [balanceLine, ...chargeLines, penaltyLine] }],
-      links: [createLink('refinance', values, { penalty: penalty.amount })],
+      links: [
+        createLink('refinance', values, {
+          penalty: penalty.amount,
+          monthsLeft: penalty.differential ? values.monthsLeft : null,
+        }),
+      ],
       assumptions: [messages.assumption],
     };
   },

@@ -1,6 +1,7 @@
 import { defineCalculator } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { amortizeMortgage, countMonthsToPayoff } from '@/engine/mortgage/repayment';
-import { asMoney, asYearsAndMonths } from '@/lib/figure';
+import { asYearsAndMonths } from '@/lib/figure';
 import { messages } from '@/locales/calculators/mortgage/mortgage-prepayment';
 import { repaymentMessages } from '@/locales/calculators/mortgage/repayment';
 
@@ -47,7 +48,7 @@ export const mortgagePrepayment = defineCalculator({
     const before = asYearsAndMonths(countMonthsToPayoff(baseline));
     const after = asYearsAndMonths(countMonthsToPayoff(repayment));
     return {
-      headline: { key: 'interestSaved', label: repaymentMessages.interestSaved, figure: asMoney(interestSaved) },
+      headline: createMoneyLine(repaymentMessages, 'interestSaved', interestSaved),
       summary: monthsSaved > 0 ? messages.summary({ after, before }) : messages.sameEndSummary({ duration: before }),
       sideFigures: [
         { key: 'monthsSaved', label: repaymentMessages.timeSaved, figure: asYearsAndMonths(monthsSaved) },

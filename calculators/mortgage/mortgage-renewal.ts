@@ -1,4 +1,5 @@
 import { defineCalculator, type Line } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { type Cents, multiplyCents, subtractCents } from '@/engine/money';
 import { amortizeMortgage, calculatePaymentPlan } from '@/engine/mortgage/repayment';
 import { asMoney } from '@/lib/figure';
@@ -48,12 +49,7 @@ export const mortgageRenewal = defineCalculator({
     const change = subtractCents(renewed.payment, currentPayment);
 
     const newLine: Line = { ...createPaymentLine(renewed), label: repaymentMessages.newPayment, role: undefined };
-    const currentLine: Line = {
-      key: 'currentPayment',
-      label: repaymentMessages.currentPayment,
-      figure: asMoney(currentPayment),
-      role: 'subtract',
-    };
+    const currentLine = createMoneyLine(repaymentMessages, 'currentPayment', currentPayment, { role: 'subtract' });
     const changeLine: Line = {
       key: 'change',
       label: repaymentMessages.change,

@@ -1,18 +1,18 @@
-import {
-  createOptions,
-  createRateStep,
-  defineCalculator,
-  type Line,
-  type Notice,
-  provinceInput,
-} from '@/calculators/model';
+import { createOptions, createRateStep, defineCalculator, type Line, provinceInput } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createSalesTaxLines } from '@/calculators/shared/sales-tax-lines';
 import { clampDate } from '@/engine/dates';
 import { subtractCents } from '@/engine/money';
-import { calculateNewHomeCost, findPriceBeforeTax, type NewHomeRebate } from '@/engine/mortgage/new-home-rebates';
+import {
+  calculateNewHomeCost,
+  findPriceBeforeTax,
+  type NewHomeAgreement,
+  type NewHomeRebate,
+} from '@/engine/mortgage/new-home-rebates';
 import { asDate, asMoney, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/mortgage/new-home-rebate';
 import { transferMessages } from '@/locales/calculators/mortgage/transfer';
+import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
 import { newHomeRebateTable } from '@/rates/new-home-rebates';
 import { isProvisional } from '@/rates/provenance';
@@ -44,35 +44,40 @@ export const newHomeRebate = defineCalculator({
     const price = values.priceBasis === 'allIn' ? findPriceBeforeTax(values.price, agreement) : values.price;
     const { purchase, rebates, totalRebates, netPrice } = calculateNewHomeCost(price, agreement);
     const lines: Line[] = [
-      { key: 'priceBeforeTax', label: messages.priceBeforeTax, figure: asMoney(price) },
+      createMoneyLine(messages, 'priceBeforeTax', price),
       ...createSalesTaxLines(purchase, values.province),
       ...rebates.map(createRebateLine),
-      { key: 'netPrice', label: messages.netPrice, figure: asMoney(netPrice), role: 'total' },
+      createMoneyLine(messages, 'netPrice', netPrice, { role: 'total' }),
     ];
     return {
-      headline: { key: 'rebates', label: messages.rebates, figure: asMoney(totalRebates) },
+      headline: createMoneyLine(messages, 'rebates', totalRebates),
       summary: messages.summary({ amount: asShortMoney(netPrice) }),
       sideFigures: [
-        { key: 'salesTax', label: messages.salesTax, figure: asMoney(purchase.totalTax) },
-        { key: 'netTax', label: messages.netTax, figure: asMoney(subtractCents(purchase.totalTax, totalRebates)) },
+        createMoneyLine(messages, 'salesTax', purchase.totalTax),
+        createMoneyLine(messages, 'netTax', subtractCents(purchase.totalTax, totalRebates)),
       ],
       badge: messages.badge({ date: asDate(agreementDate, 'short') }),
-      notices: rebates
-        .filter(usesProvisionalFigures)
-        .map(({ program }): Notice => ({
-          tone: 'info',
-          message: messages.provisionalNotice({ rebate: messages[program] }),
-        })),
+      notices: listNoticeMessages(agreement, rebates).map((message) => ({ tone: 'info', message })),
       sections: [{ title: reportMessages.breakdown, lines }],
       links: [
         createLink('mortgage-payment', values, { price: netPrice, newBuild: true }),
         createLink('land-transfer-tax', values, { price, newBuild: true }),
       ],
-      assumptions: [messages.assumption, ...(values.province === 'NS' ? [messages.novaScotiaAssumption] : [])],
+      assumptions: [messages.assumption],
       estimatedInputs: { agreementDate: asDate(agreementDate) },
     };
   },
 });
+
+function listNoticeMessages({ province, buyer }: NewHomeAgreement, rebates: readonly NewHomeRebate[]): Message[] {
+  return [
+    ...rebates
+      .filter(usesProvisionalFigures)
+      .map(({ program }) => messages.provisionalNotice({ rebate: messages[program] })),
+    ...(province === 'SK' ? [messages.saskatchewanNotice] : []),
+    ...(province === 'NS' && buyer === 'notRecentOwner' ? [messages.novaScotiaNotice] : []),
+  ];
+}
 
 function usesProvisionalFigures({ program, relief, amount }: NewHomeRebate): boolean {
   const isPhasedOutPayment = program === 'ontarioPayment' && relief.factor < 1;

@@ -1,4 +1,5 @@
 import { defineCalculator, type Line, type LineChart, rejectInput } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addCents } from '@/engine/money';
 import { compareRefinance, type RefinanceComparison } from '@/engine/mortgage/refinance';
 import { asDuration, asMoney, asRate } from '@/lib/figure';
@@ -30,12 +31,7 @@ export const refinance = defineCalculator({
       addCents(penalty, fees),
     );
     const breakEven = comparison.breakEvenMonth === null ? null : asDuration(comparison.breakEvenMonth, 'months');
-    const savingsLine: Line = {
-      key: 'netSavings',
-      label: messages.netSavings,
-      figure: asMoney(comparison.netSavings),
-      role: 'total',
-    };
+    const savingsLine = createMoneyLine(messages, 'netSavings', comparison.netSavings, { role: 'total' });
     const lines: Line[] = [
       {
         key: 'currentInterest',
@@ -48,8 +44,8 @@ export const refinance = defineCalculator({
         figure: asMoney(comparison.newInterest),
         role: 'subtract',
       },
-      { key: 'penalty', label: messages.penalty, figure: asMoney(penalty), role: 'subtract' },
-      { key: 'fees', label: messages.fees, figure: asMoney(fees), role: 'subtract', hideWhenZero: true },
+      createMoneyLine(messages, 'penalty', penalty, { role: 'subtract' }),
+      createMoneyLine(messages, 'fees', fees, { role: 'subtract', hideWhenZero: true }),
       savingsLine,
       ...(breakEven ? [{ key: 'breakEvenMonths', label: messages.breakEven, figure: breakEven }] : []),
     ];
@@ -59,8 +55,8 @@ export const refinance = defineCalculator({
         ? messages.worthwhileSummary({ breakEven, remaining: asDuration(monthsLeft, 'months') })
         : messages.unprofitableSummary,
       sideFigures: [
-        { key: 'currentPayment', label: repaymentMessages.currentPayment, figure: asMoney(comparison.currentPayment) },
-        { key: 'newPayment', label: repaymentMessages.newPayment, figure: asMoney(comparison.newPayment) },
+        createMoneyLine(repaymentMessages, 'currentPayment', comparison.currentPayment),
+        createMoneyLine(repaymentMessages, 'newPayment', comparison.newPayment),
       ],
       badge: null,
       sections: [{ title: messages.restOfTerm, lines }],

@@ -7,6 +7,7 @@ import {
   type Section,
 } from '@/calculators/model';
 import { annualReturnInput, inflationInput } from '@/calculators/shared/growth-report';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addCents, type Cents, divideCents, roundToCents } from '@/engine/money';
 import { calculateClosing } from '@/engine/mortgage/closing';
 import { compareTenures, type TenureComparison } from '@/engine/mortgage/rent-vs-buy';
@@ -132,8 +133,8 @@ export const rentVsBuy = defineCalculator({
 
 function createOwnerSection({ lastYear, breakEvenYear }: TenureComparison): Section {
   const lines: Line[] = [
-    { key: 'homeValue', label: purchaseMessages.homeValue, figure: asMoney(lastYear.homeValue) },
-    { key: 'sellingCosts', label: messages.sellingCosts, figure: asMoney(lastYear.sellingCosts), role: 'subtract' },
+    createMoneyLine(purchaseMessages, 'homeValue', lastYear.homeValue),
+    createMoneyLine(messages, 'sellingCosts', lastYear.sellingCosts, { role: 'subtract' }),
     {
       key: 'mortgageBalance',
       label: repaymentMessages.balance,
@@ -161,8 +162,8 @@ function createRenterSection(
   return {
     title: messages.renting,
     lines: [
-      { key: 'cashInvested', label: messages.cashInvested, figure: asMoney(cashInvested) },
-      { key: 'savingsInvested', label: messages.savingsInvested, figure: asMoney(renterDeposits) },
+      createMoneyLine(messages, 'cashInvested', cashInvested),
+      createMoneyLine(messages, 'savingsInvested', renterDeposits),
       { key: 'renterGrowth', label: growthMessages.growth, figure: asMoney(renterGrowth) },
       { key: 'renterNetWorth', label: messages.netWorth, figure: asMoney(lastYear.renterNetWorth), role: 'total' },
     ],

@@ -52,6 +52,9 @@ export function createPurchaseRemedies(assessment: Assessment, purchase: Purchas
   ]);
 }
 
-export function createLoanRemedies(assessment: Assessment): Section {
-  return createRemediesSection(assessment, createRemedyLines('maxPrincipal', calculateMaxPrincipal(assessment)));
+export function createRefinanceRemedies(assessment: Assessment, loanLimit: Cents): Section {
+  return createRemediesSection(
+    assessment,
+    createRemedyLines('maxPrincipal', calculateMaxPrincipal(assessment, loanLimit)),
+  );
 }

@@ -8,6 +8,7 @@ import {
   type Report,
   type ValuesOf,
 } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { IsoDate } from '@/engine/dates';
 import { roundToCents } from '@/engine/money';
 import { assessPurchase } from '@/engine/mortgage/affordability';
@@ -46,7 +47,7 @@ import {
 } from './shared/loan-inputs';
 import { buyerInputs, priceInputs, resolvePurchase, validatePurchase } from './shared/purchase-inputs';
 import { createPaymentLine } from './shared/repayment-report';
-import { createLoanRemedies, createPurchaseRemedies } from './stress-test-remedies';
+import { createPurchaseRemedies, createRefinanceRemedies } from './stress-test-remedies';
 
 const purchaseOnly = { showWhen: { purpose: 'purchase' } } as const;
 const isOwner = { purpose: ['refinance', 'renewal'] } as const;
@@ -111,7 +112,7 @@ function createOwnerReport(values: Values): Report | Rejection {
   const { price, loanAmount, amortizationYears } = values;
   const { rate, compounding, getHousehold } = createApplicant(values);
   const terms = { principal: loanAmount, rate, amortizationYears, compounding };
-  const loanLines = [{ key: 'principal', label: repaymentMessages.principal, figure: asMoney(loanAmount) }];
+  const loanLines = [createMoneyLine(repaymentMessages, 'principal', loanAmount)];
   const links = [createLink('amortization', values, { balance: loanAmount })];
   if (values.purpose === 'renewal') {
     const report = createAssessmentReport(values, assessDebtService(terms, getHousehold(price)), loanLines);
@@ -129,7 +130,7 @@ function createOwnerReport(values: Values): Report | Rejection {
   }
   const assessment = runStressTest(terms, getHousehold(price));
   const report = createAssessmentReport(values, assessment, loanLines);
-  return { ...report, links, sections: [createLoanRemedies(assessment), ...report.sections] };
+  return { ...report, links, sections: [createRefinanceRemedies(assessment, limit), ...report.sections] };
 }
 
 function getVerdict({ purpose }: Values, { passes }: Assessment): Verdict {
@@ -139,7 +140,7 @@ function getVerdict({ purpose }: Values, { passes }: Assessment): Verdict {
 
 function createSummary(verdict: Verdict, assessment: Assessment): Message {
   if (verdict === 'exempt') return messages.exemptSummary;
-  const ratio = qualificationMessages[assessment.binding.name];
+  const ratio = messages[assessment.binding.name];
   const amount = asMoney(roundToCents(Math.abs(assessment.binding.headroom)));
   if (verdict === 'pass') return messages.passSummary({ amount, ratio });
   return messages.failSummary({ amount, ratio, income: asShortMoney(calculateRequiredIncome(assessment)) });

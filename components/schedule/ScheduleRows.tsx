@@ -1,9 +1,9 @@
+import { memo } from 'react';
 import { type StyleProp, type TextStyle, View } from 'react-native';
 
 import { SCHEDULE_COLUMNS } from '@/calculators/model/schedule';
 import { FONT_FAMILY, SPACE } from '@/constants/theme';
-import { asDate } from '@/lib/figure';
-import type { Message } from '@/locales/message';
+import { asDate, asMoney } from '@/lib/figure';
 import { scheduleMessages } from '@/locales/screens/schedule';
 
 import { useFormatter } from '../FormatterProvider';
@@ -13,73 +13,71 @@ import { type ColumnLayout, formatAmount, type ScheduleItem } from './schedule-i
 
 export const ROW_PADDING = SPACE.sm;
 
-interface RowProps {
-  layout: ColumnLayout;
-  numberHeading: Message;
-}
-
-function useHeadings(numberHeading: Message): string[] {
-  const { formatMessage } = useFormatter();
-  return [numberHeading, ...SCHEDULE_COLUMNS.map((column) => scheduleMessages[column])].map(formatMessage);
-}
-
-export function ScheduleHeaderRow({ layout, numberHeading }: RowProps) {
+export function ScheduleHeaderRow({ layout }: { layout: ColumnLayout }) {
   const styles = useStyles();
-  const headings = useHeadings(numberHeading);
+  const { formatMessage } = useFormatter();
   return (
-    <View aria-hidden style={[styles.row, styles.headerRow]}>
-      <Cells texts={headings} layout={layout} textStyle={styles.heading} />
+    <View aria-hidden testID="schedule-header" style={[styles.row, styles.headerRow]}>
+      <Cells
+        numberText={layout.numberHeading ? formatMessage(layout.numberHeading) : ''}
+        amountTexts={SCHEDULE_COLUMNS.map((column) => formatMessage(scheduleMessages[column]))}
+        layout={layout}
+        textStyle={styles.heading}
+      />
     </View>
   );
 }
 
-export function ScheduleItemRow({
-  item: { type, number, amounts },
-  layout,
-  numberHeading,
-}: RowProps & { item: ScheduleItem }) {
+interface ScheduleItemRowProps {
+  item: ScheduleItem;
+  layout: ColumnLayout;
+}
+
+export const ScheduleItemRow = memo(function ScheduleItemRow({ item, layout }: ScheduleItemRowProps) {
+  const { type, number, amounts } = item;
   const styles = useStyles();
   const formatter = useFormatter();
-  const headings = useHeadings(numberHeading);
+  const { formatFigure, formatMessage } = formatter;
   const isTotal = type === 'yearTotal';
-  const texts = [
-    isTotal ? '' : String(number),
-    ...SCHEDULE_COLUMNS.map((column) => formatAmount(amounts[column], formatter)),
-  ];
-  const caption = isTotal
-    ? formatter.formatMessage(scheduleMessages.yearTotal({ year: number }))
-    : amounts.date && formatter.formatFigure(asDate(amounts.date, 'short'));
-  const spokenCells = texts.map((text, index) => text && `${headings[index]} ${text}`);
+  const name = formatMessage(scheduleMessages[type]({ number }));
+  const caption = amounts.date ? `${name} · ${formatFigure(asDate(amounts.date, 'short'))}` : name;
+  const spokenCells = SCHEDULE_COLUMNS.map(
+    (column) => `${formatMessage(scheduleMessages[column])} ${formatFigure(asMoney(amounts[column]))}`,
+  );
 
   return (
     <View
       accessible
       role="group"
-      aria-label={[caption, ...spokenCells].filter(Boolean).join(', ')}
+      aria-label={[caption, ...spokenCells].join(', ')}
       testID="schedule-row"
       style={[styles.row, isTotal && styles.totalRow]}
     >
-      {caption ? (
+      {(isTotal || !layout.numberHeading) && (
         <AppText variant="caption" style={[styles.caption, isTotal && styles.total]}>
           {caption}
         </AppText>
-      ) : null}
-      <Cells texts={texts} layout={layout} textStyle={isTotal && styles.total} />
+      )}
+      <Cells
+        numberText={isTotal ? '' : String(number)}
+        amountTexts={SCHEDULE_COLUMNS.map((column) => formatAmount(amounts[column], formatter))}
+        layout={layout}
+        textStyle={isTotal && styles.total}
+      />
     </View>
   );
-}
+});
 
-function Cells({
-  texts,
-  layout,
-  textStyle,
-}: {
-  texts: readonly string[];
+interface CellsProps {
+  numberText: string;
+  amountTexts: readonly string[];
   layout: ColumnLayout;
   textStyle: StyleProp<TextStyle>;
-}) {
+}
+
+function Cells({ numberText, amountTexts, layout: { fontSize, numberHeading, weights }, textStyle }: CellsProps) {
   const styles = useStyles();
-  const { fontSize, weights } = layout;
+  const texts = numberHeading ? [numberText, ...amountTexts] : amountTexts;
   return (
     <View style={styles.cells}>
       {texts.map((text, index) => (
@@ -88,7 +86,7 @@ function Cells({
           key={index}
           allowFontScaling={false}
           style={[
-            index > 0 && styles.amount,
+            (index > 0 || !numberHeading) && styles.amount,
             textStyle,
             { flex: weights[index], fontSize, lineHeight: Math.round(fontSize * 1.5) },
           ]}

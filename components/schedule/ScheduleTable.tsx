@@ -4,8 +4,8 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createOptions, type Schedule } from '@/calculators/model';
-import { sumScheduleRows } from '@/calculators/model/schedule';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
+import { sumLedgerRows } from '@/engine/amortization';
 import { asMoney } from '@/lib/figure';
 import { scheduleMessages } from '@/locales/screens/schedule';
 
@@ -31,8 +31,7 @@ export function ScheduleTable({ schedule }: { schedule: Schedule }) {
     () => getColumnLayout(items, availableWidth, fontScale, formatter),
     [items, availableWidth, fontScale, formatter],
   );
-  const totals = sumScheduleRows(schedule.rows);
-  const numberHeading = view === 'byYear' ? scheduleMessages.shortYear : scheduleMessages.number;
+  const totals = useMemo(() => sumLedgerRows(schedule.rows), [schedule]);
 
   return (
     <View style={styles.page}>
@@ -49,14 +48,14 @@ export function ScheduleTable({ schedule }: { schedule: Schedule }) {
         style={styles.scroller}
         contentContainerStyle={[styles.table, { minWidth: layout.minWidth + 2 * ROW_PADDING }]}
       >
-        <ScheduleHeaderRow layout={layout} numberHeading={numberHeading} />
+        <ScheduleHeaderRow layout={layout} />
         <FlashList
           key={view}
           testID="schedule-list"
           tabIndex={0}
           data={items}
           getItemType={(item) => item.type}
-          renderItem={({ item }) => <ScheduleItemRow item={item} layout={layout} numberHeading={numberHeading} />}
+          renderItem={({ item }) => <ScheduleItemRow item={item} layout={layout} />}
           contentContainerStyle={{ paddingBottom: insets.bottom }}
         />
       </ScrollView>

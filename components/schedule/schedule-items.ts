@@ -3,17 +3,19 @@ import { groupScheduleByYear, SCHEDULE_COLUMNS } from '@/calculators/model/sched
 import { toDollars } from '@/engine/money';
 import { asNumber } from '@/lib/figure';
 import type { Formatter } from '@/lib/formatter';
+import type { Message } from '@/locales/message';
 import { scheduleMessages } from '@/locales/screens/schedule';
 
 import { estimateTextWidth } from '../ui/text-width';
 
-const FONT_SIZE = { min: 10, preferred: 14 };
-const COLUMN_GAP = 6;
+const FONT_SIZE = { min: 10, minWithNumberColumn: 12, preferred: 14 };
+/** Well above the width of a space, because French groups digits with spaces. */
+const COLUMN_GAP = 12;
 
 export type ScheduleView = 'byPayment' | 'byYear';
 
 export interface ScheduleItem {
-  type: 'row' | 'yearTotal';
+  type: 'paymentRow' | 'yearRow' | 'yearTotal';
   /** The payment's number, or the year's. */
   number: number;
   amounts: ScheduleRow;
@@ -21,7 +23,9 @@ export interface ScheduleItem {
 
 export interface ColumnLayout {
   fontSize: number;
-  /** Relative widths: the number column, then each of SCHEDULE_COLUMNS. */
+  /** Null when each row has its number in a caption instead of a column. */
+  numberHeading: Message | null;
+  /** Relative widths: the number column, if any, then each of SCHEDULE_COLUMNS. */
   weights: readonly number[];
   /** The width below which the table has to scroll sideways. */
   minWidth: number;
@@ -29,9 +33,9 @@ export interface ColumnLayout {
 
 export function listScheduleItems(schedule: Schedule, view: ScheduleView): ScheduleItem[] {
   return groupScheduleByYear(schedule).flatMap(({ year, firstNumber, rows, totals }): ScheduleItem[] => {
-    if (view === 'byYear') return [{ type: 'row', number: year, amounts: totals }];
+    if (view === 'byYear') return [{ type: 'yearRow', number: year, amounts: totals }];
     const payments = rows.map((amounts, index): ScheduleItem => ({
-      type: 'row',
+      type: 'paymentRow',
       number: firstNumber + index,
       amounts,
     }));
@@ -43,26 +47,38 @@ export function formatAmount(cents: number, { formatFigure }: Formatter): string
   return formatFigure(asNumber(toDollars(cents), { decimals: 2 }));
 }
 
-/** Sizes each column for its widest cell, and shrinks the text within a limit to fit `availableWidth`. */
+function measureWidestText(...texts: string[]): number {
+  return Math.max(...texts.map((text) => estimateTextWidth(text, FONT_SIZE.preferred)));
+}
+
+/** Sizes each column for its widest cell. To fit `availableWidth`, drops the number column and then shrinks the text. */
 export function getColumnLayout(
   items: readonly ScheduleItem[],
   availableWidth: number,
   fontScale: number,
   formatter: Formatter,
 ): ColumnLayout {
-  const measureText = (text: string) => estimateTextWidth(text, FONT_SIZE.preferred) + COLUMN_GAP;
-  const amountWeights = SCHEDULE_COLUMNS.map((column) => {
+  function fitColumns(weights: readonly number[], numberHeading: Message | null): ColumnLayout {
+    const widthPerPoint = weights.reduce((total, weight) => total + weight, 0) / FONT_SIZE.preferred;
+    const fittingSize = Math.min(FONT_SIZE.preferred * fontScale, availableWidth / widthPerPoint);
+    const fontSize = Math.max(FONT_SIZE.min * fontScale, fittingSize);
+    return { fontSize, numberHeading, weights, minWidth: Math.floor(fontSize * widthPerPoint) };
+  }
+
+  const amountWeights = SCHEDULE_COLUMNS.map((column, index) => {
     const largest = items.reduce((max, { amounts }) => Math.max(max, amounts[column]), 0);
-    return Math.max(
-      measureText(formatAmount(largest, formatter)),
-      measureText(formatter.formatMessage(scheduleMessages[column])),
+    const width = measureWidestText(
+      formatAmount(largest, formatter),
+      formatter.formatMessage(scheduleMessages[column]),
     );
+    return index === 0 ? width : width + COLUMN_GAP;
   });
-  const weights = [measureText('0000') - COLUMN_GAP, ...amountWeights];
-  const widthPerPoint = weights.reduce((total, weight) => total + weight, 0) / FONT_SIZE.preferred;
-  const fontSize = Math.max(
-    FONT_SIZE.min * fontScale,
-    Math.min(FONT_SIZE.preferred * fontScale, availableWidth / widthPerPoint),
-  );
-  return { fontSize, weights, minWidth: Math.floor(fontSize * widthPerPoint) };
+  const numberHeading = items[0]?.type === 'yearRow' ? scheduleMessages.shortYear : scheduleMessages.number;
+  const numberWeight = measureWidestText(String(items.length), formatter.formatMessage(numberHeading)) + COLUMN_GAP;
+  const numberedLayout = fitColumns([numberWeight, ...amountWeights], numberHeading);
+  // A dated row needs a caption anyway.
+  const hasDates = items[0]?.amounts.date !== undefined;
+  return hasDates || numberedLayout.fontSize < FONT_SIZE.minWithNumberColumn * fontScale
+    ? fitColumns(amountWeights, null)
+    : numberedLayout;
 }

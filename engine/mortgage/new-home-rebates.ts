@@ -109,7 +109,7 @@ function calculateProvincialRebates(claim: Claim, federalRebate: Cents): NewHome
 
 /** `price` is before tax. */
 export function calculateNewHomeCost(price: Cents, agreement: NewHomeAgreement): NewHomeCost {
-  // Provincial retail sales taxes do not apply to real property.
+  // PST is not charged on the price of a home. Saskatchewan's tax on its construction is not modelled.
   const rates = getSalesTaxRates(agreement.province).filter(({ kind }) => kind !== 'pst');
   const purchase = addSalesTax(price, rates);
   const federalTax = addSalesTax(price, GST_ONLY_RATES).totalTax;

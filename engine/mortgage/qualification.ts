@@ -11,6 +11,7 @@ import {
   multiplyCents,
   subtractCents,
   toCents,
+  toDollars,
 } from '../money';
 import { calculatePaymentPlan, type MortgageTerms, type PaymentPlan } from './repayment';
 
@@ -106,7 +107,7 @@ export function runStressTest(terms: MonthlyTerms, household: Household): Assess
 /** The lowest annual income, in whole dollars, that meets both limits. */
 export function calculateRequiredIncome({ gds, tds }: Assessment): Cents {
   const income = ceilToCents(12 * Math.max(gds.monthlyCosts / gds.limit, tds.monthlyCosts / tds.limit));
-  return toCents(Math.ceil(income / 100));
+  return toCents(Math.ceil(toDollars(income)));
 }
 
 /** The cut in monthly debt payments that passes. Null when none is needed, or when housing costs alone fail. */
@@ -114,9 +115,10 @@ export function calculateRequiredDebtReduction({ passes, gds, tds }: Assessment)
   return passes || gds.headroom < 0 ? null : subtractCents(tds.monthlyCosts, tds.allowance);
 }
 
-/** The largest principal, in whole dollars, that meets both limits. Null when other costs leave no room. */
-export function calculateMaxPrincipal({ plan, binding }: Assessment): Cents | null {
+/** The largest principal up to `loanLimit`, in whole dollars, that passes. Null when other costs leave no room. */
+export function calculateMaxPrincipal({ plan, binding }: Assessment, loanLimit: Cents): Cents | null {
   const maxPayment = addCents(plan.payment, binding.headroom);
   if (maxPayment <= 0) return null;
-  return toCents(Math.floor(calculatePresentValue(maxPayment, plan.periodicRate, plan.periodCount) / 100));
+  const presentValue = calculatePresentValue(maxPayment, plan.periodicRate, plan.periodCount);
+  return toCents(Math.floor(toDollars(Math.min(presentValue, loanLimit))));
 }

@@ -1,4 +1,5 @@
 import { createRateStep, type GaugeChart, type Line, type Section, type Working } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { Cents } from '@/engine/money';
 import { type Assessment, type DebtServiceRatio, getQualifyingRate } from '@/engine/mortgage/qualification';
 import { asMoney, asPercent, asRate } from '@/lib/figure';
@@ -53,7 +54,7 @@ export function createMonthlyCostsSection(assessment: Assessment): Section {
       figure: asMoney(monthlyPropertyTax),
       working: createMonthlyWorking(household.annualPropertyTax, monthlyPropertyTax),
     },
-    { key: 'heating', label: messages.heating, figure: asMoney(household.monthlyHeating) },
+    createMoneyLine(messages, 'heating', household.monthlyHeating),
     {
       key: 'countedCondoFees',
       label: messages.countedCondoFees,
@@ -61,16 +62,11 @@ export function createMonthlyCostsSection(assessment: Assessment): Section {
       hideWhenZero: true,
       working: { steps: [createRateStep(debtService.condoFeeShare, household.monthlyCondoFees, countedCondoFees)] },
     },
-    { key: 'siteRent', label: messages.siteRent, figure: asMoney(household.monthlySiteRent), hideWhenZero: true },
-    { key: 'housingCosts', label: messages.housingCosts, figure: asMoney(gds.monthlyCosts), role: 'total' },
+    createMoneyLine(messages, 'siteRent', household.monthlySiteRent, { hideWhenZero: true }),
+    createMoneyLine(messages, 'housingCosts', gds.monthlyCosts, { role: 'total' }),
   ];
   const debtLines: Line[] = [
-    {
-      key: 'debtPayments',
-      label: messages.debtPayments,
-      figure: asMoney(household.monthlyDebtPayments),
-      hideWhenZero: true,
-    },
+    createMoneyLine(messages, 'debtPayments', household.monthlyDebtPayments, { hideWhenZero: true }),
     {
       key: 'cardPayments',
       label: messages.cardPayments,
@@ -80,7 +76,7 @@ export function createMonthlyCostsSection(assessment: Assessment): Section {
         steps: [createRateStep(debtService.revolvingBalanceShare, household.revolvingBalances, revolvingPayment)],
       },
     },
-    { key: 'totalCosts', label: messages.totalCosts, figure: asMoney(tds.monthlyCosts), role: 'total' },
+    createMoneyLine(messages, 'totalCosts', tds.monthlyCosts, { role: 'total' }),
   ];
   const hasDebts = tds.monthlyCosts > gds.monthlyCosts;
   return { title: messages.monthlyCosts, lines: hasDebts ? [...housingLines, ...debtLines] : housingLines };

@@ -1,4 +1,5 @@
 import { createBracketSteps, createRateStep, type Line } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { IsoDate } from '@/engine/dates';
 import { type Cents, getRatio } from '@/engine/money';
 import {
@@ -69,10 +70,10 @@ export function createPremiumTaxLine({ premium }: Financing, { rate, amount }: P
 /** From the price down to the mortgage amount. */
 export function createFinancingLines(purchase: Purchase, financing: Financing, premiumTax?: PremiumTax): Line[] {
   const lines: Line[] = [
-    { key: 'price', label: messages.price, figure: asMoney(purchase.price) },
+    createMoneyLine(messages, 'price', purchase.price),
     { ...createDownPaymentLine(purchase), role: 'subtract' },
     createPremiumLine(financing),
-    { key: 'principal', label: repaymentMessages.principal, figure: asMoney(financing.principal), role: 'total' },
+    createMoneyLine(repaymentMessages, 'principal', financing.principal, { role: 'total' }),
   ];
   return premiumTax ? [...lines, { ...createPremiumTaxLine(financing, premiumTax), role: 'info' }] : lines;
 }

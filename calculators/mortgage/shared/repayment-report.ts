@@ -1,4 +1,5 @@
 import type { LabelledFigure, Line, LineChart, Schedule, Section, Table, WorkingStep } from '@/calculators/model';
+import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { IsoDate } from '@/engine/dates';
 import { type Cents, subtractCents, ZERO_CENTS } from '@/engine/money';
 import {
@@ -31,7 +32,7 @@ export function createPaymentSteps(plan: PaymentPlan): WorkingStep[] {
   }
   return [
     {
-      label: messages.periodicRate({ rate: asRate(rate), count: plan.compoundingsPerYear }),
+      label: messages.periodicRate({ rate: asRate(rate), times: plan.compoundingsPerYear }),
       figure: asPercent(plan.periodicRate, { maxDecimals: 6 }),
     },
     {
@@ -117,8 +118,8 @@ export function createLifetimeSection({ principal, totalInterest, totalPaid }: R
     title: messages.lifetime,
     lines: [
       { key: 'principal', label: messages.principalRepaid, figure: asMoney(principal) },
-      { key: 'totalInterest', label: messages.totalInterest, figure: asMoney(totalInterest) },
-      { key: 'totalPaid', label: messages.totalPaid, figure: asMoney(totalPaid), role: 'total' },
+      createMoneyLine(messages, 'totalInterest', totalInterest),
+      createMoneyLine(messages, 'totalPaid', totalPaid, { role: 'total' }),
     ],
   };
 }
@@ -145,7 +146,7 @@ export function createSavingsSection(repayment: Repayment, baseline: Repayment):
         figure: asMoney(repayment.totalInterest),
         role: 'subtract',
       },
-      { key: 'interestSaved', label: messages.interestSaved, figure: asMoney(interestSaved), role: 'total' },
+      createMoneyLine(messages, 'interestSaved', interestSaved, { role: 'total' }),
       { key: 'monthsSaved', label: messages.timeSaved, figure: asYearsAndMonths(monthsSaved), role: 'info' },
     ],
   };

@@ -1,6 +1,7 @@
 import { defineMessages } from '@/locales/message';
 
 export const messages = defineMessages('downPayment', {
+  minimum: { en: 'Minimum down', fr: 'Minimum exigé' },
   summary: {
     en: 'That is %{share} of the price. With %{amount} you avoid mortgage insurance.',
     fr: 'C’est %{share} du prix. Avec %{amount}, vous évitez l’assurance prêt hypothécaire.',

@@ -14,7 +14,7 @@ export const messages = defineMessages('landTransferTax', {
     en: 'There is no land transfer tax %{inProvince}, only registration fees.',
     fr: 'Il n’y a pas de droits de mutation %{inProvince}, seulement des frais d’inscription.',
   },
-  tax: { en: 'Tax', fr: 'Droits' },
+  transferTax: { en: 'Tax', fr: 'Droits' },
   rebates: { en: 'Rebates', fr: 'Allègements' },
   fees: { en: 'Fees', fr: 'Frais' },
   nonResidentTax: { en: 'Non-resident', fr: 'Non-résident' },

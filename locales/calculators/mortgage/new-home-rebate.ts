@@ -33,10 +33,14 @@ export const messages = defineMessages('newHomeRebate', {
     fr: '%{rebate} : ce montant est provisoire. Confirmez-le avant de signer.',
   },
   assumption: {
-    en: 'For a new or substantially renovated home bought from a builder as your main home, built within each program’s deadlines. A resale home has no GST or HST, and no rebate.',
-    fr: 'Pour une habitation neuve ou ayant subi des rénovations majeures, achetée d’un constructeur comme résidence principale et bâtie dans les délais de chaque programme. Une revente n’entraîne ni TPS, ni TVH, ni remboursement.',
+    en: 'For a new or substantially renovated home bought from a builder as your main home, built within each program’s deadlines. First-time rebates are for citizens and permanent residents. A resale home has no GST or HST, and no rebate.',
+    fr: 'Pour une habitation neuve ou ayant subi des rénovations majeures, achetée d’un constructeur comme résidence principale et bâtie dans les délais de chaque programme. Les remboursements pour un premier achat visent les citoyens et résidents permanents. Une revente n’entraîne ni TPS, ni TVH, ni remboursement.',
   },
-  novaScotiaAssumption: {
+  saskatchewanNotice: {
+    en: 'Saskatchewan’s PST on new construction, and any PST rebate, aren’t included.',
+    fr: 'La TVP de la Saskatchewan sur la construction neuve et son éventuel remboursement ne sont pas compris.',
+  },
+  novaScotiaNotice: {
     en: 'Nova Scotia’s rebate is counted only if you have never owned. If you owned long ago, ask the province whether you qualify.',
     fr: 'Le remboursement de la Nouvelle-Écosse est compté seulement si vous n’avez jamais été propriétaire. Si vous l’avez été il y a longtemps, vérifiez auprès de la province.',
   },

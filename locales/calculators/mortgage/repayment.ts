@@ -35,7 +35,7 @@ export const repaymentMessages = defineMessages('mortgageRepayment', {
   termsGroup: { en: 'Payments and term', fr: 'Versements et terme' },
   frequency: { en: 'Payment frequency', fr: 'Fréquence des versements' },
   frequencyHelp: {
-    en: 'Accelerated adds up to one extra monthly payment a year.',
+    en: 'Accelerated amounts to one extra monthly payment a year.',
     fr: 'L’option accélérée équivaut à une mensualité de plus par année.',
   },
   term: { en: 'Term', fr: 'Terme' },
@@ -68,14 +68,8 @@ export const repaymentMessages = defineMessages('mortgageRepayment', {
   change: { en: 'Change', fr: 'Écart' },
   shortRate: { en: 'Rate', fr: 'Taux' },
   periodicRate: {
-    en: {
-      one: '%{rate} compounded once a year, per payment',
-      other: '%{rate} compounded %{count} times a year, per payment',
-    },
-    fr: {
-      one: '%{rate} composé une fois l’an, par versement',
-      other: '%{rate} composé %{count} fois l’an, par versement',
-    },
+    en: '%{rate} compounded %{times} times a year, per payment',
+    fr: '%{rate} composé %{times} fois l’an, par versement',
   },
   levelPayment: { en: '%{principal} in %{total} equal payments', fr: '%{principal} en %{total} versements égaux' },
   paymentCount: { en: 'Payments', fr: 'Versements' },

@@ -13,13 +13,15 @@ export const messages = defineMessages('stressTest', {
   pass: { en: 'Passes', fr: 'Réussi' },
   fail: { en: 'Doesn’t pass', fr: 'Non réussi' },
   exempt: { en: 'Not required', fr: 'Non exigé' },
+  gds: { en: 'housing costs (GDS)', fr: 'du logement (ABD)' },
+  tds: { en: 'total debt (TDS)', fr: 'des dettes (ATD)' },
   passSummary: {
-    en: 'You have %{amount} a month to spare under the %{ratio} limit, the tighter of the two.',
-    fr: 'Il vous reste %{amount} par mois sous la limite de l’%{ratio}, la plus serrée des deux.',
+    en: 'You have %{amount} a month to spare under the tighter limit, on %{ratio}.',
+    fr: 'Il vous reste %{amount} par mois sous la limite la plus serrée, celle %{ratio}.',
   },
   failSummary: {
-    en: 'You are %{amount} a month over the %{ratio} limit. A total income of %{income} would pass.',
-    fr: 'Vous dépassez la limite de l’%{ratio} de %{amount} par mois. Un revenu total de %{income} suffirait.',
+    en: 'You are %{amount} a month over the limit on %{ratio}. A total income of %{income} would pass.',
+    fr: 'Vous dépassez de %{amount} par mois la limite %{ratio}. Un revenu total de %{income} suffirait.',
   },
   exemptSummary: {
     en: 'There is no stress test when you renew, or switch lenders at renewal.',

@@ -16,7 +16,7 @@ export interface Ledger {
   totalPaid: Cents;
 }
 
-export interface LedgerTerms {
+interface LedgerTerms {
   principal: Cents;
   periodicRate: number;
   /** A fixed amount, or a function of the period's opening balance and interest. */

@@ -55,7 +55,12 @@ export const downPayment = defineCalculator({
         },
         { title: messages.withMinimum, lines: createFinancingLines(purchase, calculateFinancing(purchase)) },
       ],
-      links: [createLink('mortgage-payment', minimumDownValues), createLink('closing-costs', minimumDownValues)],
+      links: [
+        createLink('mortgage-payment', minimumDownValues),
+        createLink('closing-costs', minimumDownValues),
+        { calculatorId: 'fhsa', values: {} },
+        { calculatorId: 'home-buyers-plan', values: {} },
+      ],
       assumptions: [purchaseMessages.ownerOccupiedAssumption],
       buildTables: () => [createOptionsTable(price, minimum, rate)],
     };

@@ -37,7 +37,7 @@ export interface NewHomeRebate {
   amount: Cents;
 }
 
-export interface NewHomeCost {
+interface NewHomeCost {
   purchase: TaxedPurchase;
   rebates: readonly NewHomeRebate[];
   totalRebates: Cents;

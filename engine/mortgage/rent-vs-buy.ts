@@ -2,7 +2,7 @@ import { projectGrowth } from '../growth';
 import { addCents, type Cents, getExcess, multiplyCents, roundToCents, subtractCents, ZERO_CENTS } from '../money';
 import { getYearEndBalance, type Repayment } from './repayment';
 
-export interface TenureScenario {
+interface TenureScenario {
   price: Cents;
   /** The down payment and closing costs, which the renter invests instead. */
   cashNeeded: Cents;
@@ -19,7 +19,7 @@ export interface TenureScenario {
   sellingCostRate: number;
 }
 
-export interface TenureYear {
+interface TenureYear {
   homeValue: Cents;
   sellingCosts: Cents;
   mortgageBalance: Cents;

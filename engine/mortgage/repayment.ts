@@ -51,7 +51,7 @@ export interface MortgageTerms {
   prepayments?: Prepayments;
 }
 
-export interface Prepayments {
+interface Prepayments {
   extraPerPayment: Cents;
   /** Paid with the last payment of every year. */
   annualLumpSum: Cents;

@@ -1,5 +1,7 @@
 import type { ZodError } from 'zod/v3';
 
+const MAX_REPORTED_ISSUES = 3;
+
 /** An error whose message is safe to send to the client. */
 export class HttpError extends Error {
   constructor(
@@ -19,7 +21,10 @@ export function describeError(error: unknown): string {
 }
 
 export function describeValidationError({ issues }: ZodError): string {
-  return issues.map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message)).join('; ');
+  return issues
+    .slice(0, MAX_REPORTED_ISSUES)
+    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
+    .join('; ');
 }
 
 /** Ends a command with one line on stderr instead of a stack trace. */

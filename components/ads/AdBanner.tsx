@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { AppState, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,7 +31,8 @@ function BannerSlot({ adProvider }: { adProvider: AdProvider }) {
   const { bottom } = useSafeAreaInsets();
   const [hasFailed, setHasFailed] = useState(false);
 
-  useEffect(() => {
+  // A layout effect subscribes before the banner's own effects can report a failure.
+  useLayoutEffect(() => {
     return adProvider.subscribe((event) => {
       if (event.type === 'loadFailed' && event.format === 'banner') setHasFailed(true);
     });

@@ -13,6 +13,7 @@ import { frameMessages } from '@/locales/screens/frame';
 import { useAppDispatch, useAppSelector } from '@/state/hooks';
 import { addTransfer } from '@/state/transfers';
 
+import { OfflineRatesNotice } from '../exchange-rates/OfflineRatesNotice';
 import { RateRefresh } from '../exchange-rates/RateRefresh';
 import { InputForm } from '../fields/InputForm';
 import { useFormatter } from '../FormatterProvider';
@@ -84,7 +85,12 @@ export function CalculatorWorkspace({ entry, calculator, ...source }: Calculator
     <>
       <CalculatorLayout
         headline={report?.headline}
-        resultCard={<ResultCard report={report} problem={describeProblem(inputs, calculation, formatter)} />}
+        resultCard={
+          <>
+            <ResultCard report={report} problem={describeProblem(inputs, calculation, formatter)} />
+            {calculator.usesExchangeRates && <OfflineRatesNotice />}
+          </>
+        }
         form={
           <Card>
             <DraftOrigin scenario={scenario} profileLabels={joinInputLabels(inputs, profileKeys, values, formatter)} />

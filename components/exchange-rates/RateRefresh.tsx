@@ -1,4 +1,3 @@
-import { useNetworkState } from 'expo-network';
 import { useState } from 'react';
 
 import type { Tone } from '@/calculators/model';
@@ -10,14 +9,15 @@ import { useServices } from '../services-context';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { showToast } from '../ui/toast';
+import { useIsOffline } from './use-is-offline';
 
 const TOAST_TONES = { updated: 'success', unchanged: 'info' } satisfies Record<string, Tone>;
 
-/** The offline notice, and the refresh button when the app has a server. Only a press makes a request. */
+/** The refresh button, when the app has a server. Only a press makes a request. */
 export function RateRefresh() {
   const dispatch = useAppDispatch();
   const { apiUrl } = useServices();
-  const isOffline = useNetworkState().isConnected === false;
+  const isOffline = useIsOffline();
   const [status, setStatus] = useState<RefreshOutcome | 'idle' | 'refreshing'>('idle');
 
   async function refreshRates(serverUrl: string) {
@@ -27,18 +27,16 @@ export function RateRefresh() {
     if (outcome !== 'failed') showToast({ tone: TOAST_TONES[outcome], message: rateRefreshMessages[outcome] });
   }
 
+  if (!apiUrl) return null;
   return (
     <>
-      {isOffline && <Callout tone="info" message={rateRefreshMessages.offline} />}
-      {apiUrl ? (
-        <Button
-          icon="cloud-download-outline"
-          label={rateRefreshMessages.refresh}
-          disabled={isOffline}
-          busy={status === 'refreshing'}
-          onPress={() => refreshRates(apiUrl)}
-        />
-      ) : null}
+      <Button
+        icon="cloud-download-outline"
+        label={rateRefreshMessages.refresh}
+        disabled={isOffline}
+        busy={status === 'refreshing'}
+        onPress={() => refreshRates(apiUrl)}
+      />
       {status === 'failed' && !isOffline && <Callout tone="danger" message={rateRefreshMessages.failed} />}
     </>
   );

@@ -4,10 +4,13 @@ export const adMessages = defineMessages('ads', {
   title: { en: 'Ads', fr: 'Publicités' },
   help: {
     en: 'One banner on Home keeps Tuque free. Ads never see your figures.',
-    fr: 'Tuque reste gratuite grâce à une bannière à l’accueil. Les publicités n’ont jamais accès à vos chiffres.',
+    fr: 'L’application reste gratuite grâce à une bannière à l’accueil. Les publicités n’ont jamais accès à vos chiffres.',
   },
   watchVideo: { en: 'Watch video for %{hours} h ad-free', fr: 'Voir une vidéo : %{hours} h sans pub' },
-  timeLeft: { en: 'Ad-free: %{hours}:%{minutes} remaining', fr: 'Sans publicité pendant encore %{hours} h %{minutes}' },
+  timeLeft: {
+    en: 'Ad-free: %{hours}:%{minutes} remaining',
+    fr: 'Sans publicité pendant encore %{hours}\u00A0h\u00A0%{minutes}',
+  },
   videoFailed: {
     en: 'No video is available right now. Try again later.',
     fr: 'Aucune vidéo n’est disponible pour le moment. Réessayez plus tard.',

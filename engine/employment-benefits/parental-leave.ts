@@ -128,3 +128,10 @@ export function planQpipLeave(family: Family, option: QpipOption): LeavePlan {
     (parent, rate) => computeQpipWeeklyBenefit(family.annualEarnings[parent], rate),
   );
 }
+
+/** The most parental weeks that one parent can take under the longer option. */
+export function getMaxShareableWeeks(program: 'ei' | 'qpip'): number {
+  return program === 'ei'
+    ? eiBenefitsTable.special.extendedParental.oneParentWeeks
+    : sumWeeks(qpipBenefitsTable.plans.basic.parental);
+}

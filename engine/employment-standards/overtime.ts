@@ -6,7 +6,7 @@ import { getVersionInForce, type Jurisdiction } from './jurisdiction';
 import { getMinimumWage } from './minimum-wage';
 import { computePaidHours, type PaidHours, roundHours, sumHoursAbove } from './paid-hours';
 
-interface WorkWeek {
+export interface WorkWeek {
   jurisdiction: Jurisdiction;
   date: IsoDate;
   hourlyRate: Cents;

@@ -5,7 +5,7 @@ import { employmentStandardsTable } from '@/rates/employment-standards';
 import { addCalendarDays, addCalendarMonths, type IsoDate, toUtcDate } from '../dates';
 import { findLastStep, getVersionInForce, type Jurisdiction } from './jurisdiction';
 
-export const WORKDAYS_PER_WEEK = 5;
+const WORKDAYS_PER_WEEK = 5;
 
 interface Employment {
   jurisdiction: Jurisdiction;

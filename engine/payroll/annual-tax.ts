@@ -59,10 +59,7 @@ function getClaimAmount(claim: Claim, formula: WithholdingFormula, netIncome: Ce
     const isSuperseded = supersededBasicAmount !== undefined && claim.amount === toCents(supersededBasicAmount);
     return isSuperseded ? toCents(basicAmount.max) : claim.amount;
   }
-  if (claim.kind !== 'code') {
-    const { basicAmount, source, confidence } = formula;
-    return roundToCents(calculateBasicAmount({ ...basicAmount, source, confidence }, netIncome).amount);
-  }
+  if (claim.kind !== 'code') return roundToCents(calculateBasicAmount(formula.basicAmount, netIncome).amount);
   const dollars = formula.claimByCode?.[claim.code];
   if (dollars === undefined) throw new RangeError(`claim code ${claim.code} is not in the edition's table`);
   return toCents(dollars);

@@ -1,4 +1,5 @@
 export { type AnnualTax, isClaimSupported } from './annual-tax';
+export * from './bonus-effect';
 export { EMPLOYER_EI_MULTIPLE, getMaxInsurableEarnings, QPIP_RATES } from './contribution-rates';
 export { advanceYearToDate, type Contribution } from './contributions';
 export type { BonusTax } from './cra-withholding';
@@ -8,3 +9,5 @@ export * from './pay-input';
 export * from './pay-year';
 export * from './paycheque';
 export { computeWorkersDeduction } from './quebec-withholding';
+export * from './take-home';
+export * from './territorial-tax';

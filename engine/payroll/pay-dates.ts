@@ -26,7 +26,7 @@ export function findPayFrequency(periodsPerYear: number): PayFrequency | undefin
   return FREQUENCIES_BY_PERIOD_COUNT[periodsPerYear];
 }
 
-function countDaysInYear(year: number): number {
+export function countDaysInYear(year: number): number {
   return countDaysBetween(createIsoDate(year, 1, 1), createIsoDate(year + 1, 1, 1));
 }
 

@@ -39,12 +39,13 @@ export function findFinalContributionCheque(
   });
 }
 
-/** The totals before `payDate` for someone who has had the same regular pay since January. */
-export function estimateYearToDate(terms: PayTerms, payDate: IsoDate): YearToDate {
+/** The totals before `payDate` for someone who has had the same regular pay since January, or since a later `hireDate`. */
+export function estimateYearToDate(terms: PayTerms, payDate: IsoDate, hireDate?: IsoDate): YearToDate {
   const { contributionRates } = getEdition(terms.province, payDate);
   const input = createPayInput({ ...terms, bonus: ZERO_CENTS });
+  const missedChequeCount = hireDate ? countEarlierCheques(hireDate, input.periodsPerYear) : 0;
   let yearToDate = EMPTY_YEAR_TO_DATE;
-  for (let count = countEarlierCheques(payDate, input.periodsPerYear); count > 0; count--) {
+  for (let count = countEarlierCheques(payDate, input.periodsPerYear); count > missedChequeCount; count--) {
     yearToDate = advanceYearToDate(yearToDate, computeContributions({ ...input, yearToDate }, contributionRates));
   }
   return yearToDate;

@@ -18,12 +18,7 @@ import { computeCraWithholding, createAnnualBases, type TaxWithholding } from '.
 import { type Edition, getEdition } from './editions';
 import { createPayInput, type PayInput, type PayTerms } from './pay-input';
 import { computeQuebecWithholding } from './quebec-withholding';
-
-export interface TerritorialPayrollTax {
-  rate: number;
-  base: Cents;
-  amount: Cents;
-}
+import { computeTerritorialPayrollTax, type TerritorialPayrollTax } from './territorial-tax';
 
 export interface Paycheque {
   payDate: IsoDate;
@@ -45,14 +40,6 @@ export interface EmployerShares {
   ei: Cents;
   qpip: Cents;
   total: Cents;
-}
-
-const PAYROLL_TAX_RATES: Partial<Record<ProvinceCode, number>> = payrollRulesTable.territorialPayrollTax.rates;
-
-/** The Northwest Territories and Nunavut take this from the employee, on pay and taxable benefits. */
-export function computeTerritorialPayrollTax(province: ProvinceCode, base: Cents): TerritorialPayrollTax {
-  const rate = PAYROLL_TAX_RATES[province] ?? 0;
-  return { rate, base, amount: multiplyCents(base, rate) };
 }
 
 function computeHealthPremium(province: ProvinceCode, taxableIncome: Cents): Cents {

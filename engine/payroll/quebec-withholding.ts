@@ -10,7 +10,7 @@ import { applyBonusRate, type BonusTax, createWithholding, type TaxWithholding }
 import type { PayInput } from './pay-input';
 import { findTier } from './tiers';
 
-const { bracketConstants, smallBonus, ...formulaFigures } = payrollRulesTable.quebecFormula;
+const { bracketConstants, labourFundCredit, smallBonus } = payrollRulesTable.quebecFormula;
 
 export const QUEBEC_FORMULA: WithholdingFormula = {
   brackets: quebecTaxTable.tax.brackets.map((bracket, index) => {
@@ -20,7 +20,7 @@ export const QUEBEC_FORMULA: WithholdingFormula = {
   }),
   creditRate: quebecTaxTable.tax.creditRate,
   basicAmount: quebecTaxTable.basicAmount,
-  ...formulaFigures,
+  labourFundCredit,
 };
 
 /** H */

@@ -56,10 +56,17 @@ export function isDiscrepancy({ difference }: StubFinding): boolean {
   return !isWithinRounding(difference);
 }
 
+function recomputeWithPreviousEdition({ input, payDate }: Paycheque): Paycheque | null {
+  const previousDate = addCalendarDays(getEdition(input.province, payDate).firstPayDate, -1);
+  return findEdition(input.province, previousDate) ? computePaycheque(input, previousDate) : null;
+}
+
 function explainContribution(kind: ContributionKind, stubAmount: Cents, cheque: Paycheque): StubCause | null {
   const { rate, amount, uncappedAmount } = cheque.contributions[kind];
   if (isWithinRounding(stubAmount - amount)) return null;
   if (rate === 0) return { kind: 'notExempt' };
+  const outdatedAmount = recomputeWithPreviousEdition(cheque)?.contributions[kind].amount;
+  if (stubAmount === outdatedAmount) return { kind: 'previousEdition' };
   if (kind === 'cpp2' || amount < uncappedAmount) return { kind: 'yearToDate' };
   if (stubAmount < amount) return { kind: 'maximumReached' };
   return { kind: 'higherEarnings', amount: roundToCents((stubAmount - amount) / rate) };
@@ -77,10 +84,8 @@ function checkContribution(kind: ContributionKind, stubAmount: Cents, cheque: Pa
 function explainTax(line: TaxLine, stubAmount: Cents, cheque: Paycheque, doContributionsDiffer: boolean): StubCause {
   const { input, payDate } = cheque;
   const isReproducedBy = (candidate: Paycheque) => isWithinRounding(stubAmount - candidate[line].amount);
-  const previousDate = addCalendarDays(getEdition(input.province, payDate).firstPayDate, -1);
-  if (findEdition(input.province, previousDate) && isReproducedBy(computePaycheque(input, previousDate))) {
-    return { kind: 'previousEdition' };
-  }
+  const outdatedCheque = recomputeWithPreviousEdition(cheque);
+  if (outdatedCheque && isReproducedBy(outdatedCheque)) return { kind: 'previousEdition' };
   const claim = { kind: 'amount', amount: ZERO_CENTS } as const;
   if (isReproducedBy(computePaycheque({ ...input, federalClaim: claim, provincialClaim: claim }, payDate))) {
     return { kind: 'noClaim' };

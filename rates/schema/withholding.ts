@@ -31,7 +31,7 @@ const formulaSchema = createGroupSchema({
   lowIncomeReduction: thresholdRateSchema.extend({ amount: dollarsSchema, incomeLimit: dollarsSchema }).optional(),
 });
 
-export type WithholdingFormula = Omit<z.infer<typeof formulaSchema>, keyof Provenance> & Provenance;
+export type WithholdingFormula = Omit<z.infer<typeof formulaSchema>, keyof Provenance>;
 
 /** A mid-year edition lists only the formulas that it replaces. */
 export const tableSchema = createTableSchema({

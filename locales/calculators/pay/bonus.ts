@@ -1,0 +1,34 @@
+import { defineMessages } from '@/locales/message';
+
+export const messages = defineMessages('bonus', {
+  bonus: { en: 'Bonus', fr: 'Prime' },
+  salaryHelp: { en: 'Without the bonus.', fr: 'Sans la prime.' },
+  bonusRrspHelp: { en: 'No income tax is withheld on this part.', fr: 'Aucun impôt n’est retenu sur cette part.' },
+  bonusDate: { en: 'Date paid', fr: 'Date du versement' },
+  scheduleGroup: { en: 'Pay schedule', fr: 'Calendrier de paie' },
+  netFinal: { en: 'Left after filing', fr: 'Net après la déclaration' },
+  netNow: { en: 'On payday', fr: 'À la paie' },
+  taxWithheld: { en: 'Tax withheld', fr: 'Impôt retenu' },
+  finalTax: { en: 'Tax owed', fr: 'Impôt réel' },
+  summary: {
+    en: 'The bonus adds %{now} to your cheque of %{date}, and %{final} to your year once you file.',
+    fr: 'La prime ajoute %{now} à votre paie du %{date} et %{final} à votre année, une fois la déclaration produite.',
+  },
+  smallerChequeWarning: {
+    en: 'Contributions are still due on the part sent to your RRSP, so this cheque will be smaller than usual.',
+    fr: 'Les cotisations s’appliquent aussi à la part versée au REER : cette paie sera donc plus petite que d’habitude.',
+  },
+  withBonus: { en: 'On the cheque with the bonus', fr: 'Sur la paie avec la prime' },
+  withoutBonus: { en: 'On the same cheque without it', fr: 'Sur la même paie sans la prime' },
+  reconciliationSection: { en: 'From payday to filing', fr: 'De la paie à la déclaration' },
+  laterChequesNote: {
+    en: 'The bonus takes you to the contribution ceilings sooner',
+    fr: 'La prime vous fait atteindre plus tôt les plafonds de cotisation',
+  },
+  rrspChart: { en: 'What you keep, in cash and RRSP', fr: 'Ce que vous gardez, en argent et au REER' },
+  shareToRrsp: { en: '%{share} to RRSP', fr: '%{share} au REER' },
+  methodAssumption: {
+    en: 'The bonus is paid with a regular cheque and withheld by the government’s bonus method. An employer that treats it as regular pay withholds more, which comes back when you file.',
+    fr: 'La prime est versée avec une paie régulière, selon la méthode officielle des gratifications. Un employeur qui la traite comme du salaire régulier retient davantage, ce qui vous revient à la déclaration.',
+  },
+});

@@ -1,0 +1,90 @@
+import { defineMessages } from '@/locales/message';
+
+/** Wording shared by the pay calculators. */
+export const payMessages = defineMessages('pay', {
+  salary: { en: 'Yearly salary', fr: 'Salaire annuel' },
+  hourlyRate: { en: 'Hourly rate', fr: 'Taux horaire' },
+  hoursPerWeek: { en: 'Hours a week', fr: 'Heures par semaine' },
+  frequency: { en: 'Pay frequency', fr: 'Fréquence de la paie' },
+  weekly: { en: 'Weekly', fr: 'Chaque semaine' },
+  biweekly: { en: 'Every two weeks', fr: 'Toutes les deux semaines' },
+  semiMonthly: { en: 'Twice a month', fr: 'Deux fois par mois' },
+  monthly: { en: 'Monthly', fr: 'Chaque mois' },
+  firstPayDate: { en: 'First pay date of %{year}', fr: 'Première paie de %{year}' },
+  firstPayDateHelp: {
+    en: 'Not sure? Any payday works: the rest are counted from it.',
+    fr: 'N’importe quel jour de paie convient : les autres en sont déduits.',
+  },
+
+  deductionsGroup: { en: 'Yearly deductions and benefits', fr: 'Retenues et avantages annuels' },
+  rrsp: { en: 'Your RRSP contributions', fr: 'Vos cotisations au REER' },
+  rpp: { en: 'Your pension plan contributions', fr: 'Vos cotisations au régime de retraite' },
+  employerRrsp: { en: 'Employer’s RRSP match', fr: 'Part de l’employeur au REER' },
+  unionDues: { en: 'Union dues', fr: 'Cotisations syndicales' },
+  nonCashBenefits: { en: 'Non-cash taxable benefits', fr: 'Avantages imposables en nature' },
+  nonCashBenefitsHelp: {
+    en: 'Such as life insurance, parking or a company car.',
+    fr: 'Par exemple, l’assurance vie, le stationnement ou une auto de fonction.',
+  },
+  afterTaxDeductions: { en: 'After-tax deductions', fr: 'Retenues après impôt' },
+  afterTaxDeductionsHelp: {
+    en: 'Such as group insurance or a share purchase plan.',
+    fr: 'Par exemple, l’assurance collective ou un régime d’achat d’actions.',
+  },
+  sentToRrsp: { en: 'Sent straight to an RRSP', fr: 'Versé directement au REER' },
+  planContributions: { en: 'RRSP and pension contributions', fr: 'Cotisations au REER et au régime de retraite' },
+  age: { en: 'Age on December 31', fr: 'Âge au 31 décembre' },
+  ageHelp: { en: 'Matters for teenagers and seniors.', fr: 'Compte pour les adolescents et les aînés.' },
+
+  grossPay: { en: 'Gross pay', fr: 'Salaire brut' },
+  netPay: { en: 'Net pay', fr: 'Paie nette' },
+  netYearly: { en: 'Yearly take-home', fr: 'Salaire net annuel' },
+  incomeTax: { en: 'Income tax', fr: 'Impôt' },
+  contributions: { en: 'Contributions', fr: 'Cotisations' },
+  otherDeductions: { en: 'Other deductions', fr: 'Autres retenues' },
+  secondTier: { en: '%{plan}2', fr: '%{plan}2' },
+  payrollTax: { en: 'Territorial payroll tax', fr: 'Impôt territorial sur le salaire' },
+  afterTax: { en: 'After tax', fr: 'Après impôt' },
+  shareKept: { en: 'Share kept', fr: 'Part gardée' },
+  laterCheques: { en: 'Change in later cheques', fr: 'Écart sur les paies suivantes' },
+  refund: { en: 'Estimated refund when you file', fr: 'Remboursement estimé à la déclaration' },
+  balanceOwing: { en: 'Estimated balance when you file', fr: 'Solde dû estimé à la déclaration' },
+  withheldSection: { en: 'Withheld on payday', fr: 'Retenues le jour de la paie' },
+  finalSection: { en: 'Finally owed', fr: 'Coût réel pour l’année' },
+  otherYearNotice: { en: 'The tax figures use %{year} rates.', fr: 'L’impôt est calculé aux taux de %{year}.' },
+  netCharges: { en: 'Tax and contributions', fr: 'Impôt et cotisations' },
+  negativeIsRefund: { en: 'A negative amount is a refund', fr: 'Un montant négatif est un remboursement' },
+  yearSection: { en: 'Your year', fr: 'Votre année' },
+  whereItGoes: { en: 'Where your pay goes', fr: 'Où va votre salaire' },
+  taxableNotPaid: { en: 'Counted as income, not paid in cash', fr: 'Compté comme revenu, sans être versé en argent' },
+
+  byPeriod: { en: 'Average by period', fr: 'Moyenne par période' },
+  period: { en: 'Period', fr: 'Période' },
+  year: { en: 'Per year', fr: 'Par année' },
+  month: { en: 'Per month', fr: 'Par mois' },
+  twoWeeks: { en: 'Per two weeks', fr: 'Aux deux semaines' },
+  week: { en: 'Per week', fr: 'Par semaine' },
+  day: { en: 'Per day', fr: 'Par jour' },
+  hour: { en: 'Per hour', fr: 'De l’heure' },
+
+  deductionsExceedPay: {
+    en: 'The deductions come to %{deductions}, which is more than this pay.',
+    fr: 'Les retenues s’élèvent à %{deductions}, soit plus que ce salaire.',
+  },
+  rrspExceedsPayment: {
+    en: 'Enter no more than the %{amount} being paid.',
+    fr: 'N’entrez pas plus que le montant versé, soit %{amount}.',
+  },
+  singleAssumption: {
+    en: 'Assumes no spouse, dependants or other income, and that you live in the province or territory where you work.',
+    fr: 'Suppose que vous n’avez ni conjoint, ni personne à charge, ni autre revenu et que vous habitez la province ou le territoire où vous travaillez.',
+  },
+  drugPlanAssumption: {
+    en: 'Assumes a group drug plan. Without one, Quebec’s drug insurance premium is due when you file.',
+    fr: 'Suppose une assurance médicaments collective. Sinon, la cotisation au régime public s’ajoute à la déclaration.',
+  },
+  rrspRoomAssumption: {
+    en: 'Assumes you have the RRSP room.',
+    fr: 'Suppose que vos droits de cotisation au REER suffisent.',
+  },
+});

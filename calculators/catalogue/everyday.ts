@@ -148,7 +148,7 @@ export const everydayEntries = defineEntries('everyday', [
   {
     id: 'calories',
     icon: 'nutrition-outline',
-    title: { en: 'Daily calories', fr: 'Calories quotidiennes' },
+    title: { en: 'Daily calories', fr: 'Calories par jour' },
     purpose: {
       en: 'What you need for your activity and goal',
       fr: 'Vos besoins selon votre activité et votre objectif',

@@ -55,6 +55,6 @@ export const activityDescriptions = defineMessages('activityDescription', {
   sedentary: { en: 'Little exercise', fr: 'Peu d’exercice' },
   light: { en: '1–3 days a week', fr: '1 à 3 jours sur 7' },
   moderate: { en: '3–5 days a week', fr: '3 à 5 jours sur 7' },
-  veryActive: { en: '6–7 days a week', fr: '6 ou 7 jours sur 7' },
+  veryActive: { en: '6–7 days a week', fr: '6 à 7 jours sur 7' },
   extraActive: { en: 'Daily training and a physical job', fr: 'Sport quotidien et travail physique' },
 });

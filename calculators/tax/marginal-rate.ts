@@ -20,7 +20,7 @@ import {
   listCombinedRateBands,
   type MarginalRate,
 } from '@/engine/income-tax';
-import { type Cents, subtractCents, toCents } from '@/engine/money';
+import { type Cents, roundToCents, subtractCents, toCents, toDollars } from '@/engine/money';
 import { asPercent, asRate, asShortMoney } from '@/lib/figure';
 import { returnMessages } from '@/locales/calculators/annual-return';
 import { messages as incomeTaxMessages } from '@/locales/calculators/tax/income-tax';
@@ -45,7 +45,8 @@ export const marginalRate = defineCalculator({
   id: 'marginal-rate',
   inputs: { taxableIncome: taxableIncomeInput, province: provinceInput },
   compute({ taxableIncome, province }) {
-    const household = createOrdinaryHousehold(province, taxableIncome);
+    // Thresholds are whole dollars, so a dollar measured from a fraction of one could span two rates.
+    const household = createOrdinaryHousehold(province, toCents(Math.floor(toDollars(taxableIncome))));
     const ordinary = getMarginalRate(household);
     const investmentRates = INVESTMENT_INCOME_KEYS.map((key) => ({ key, rate: getMarginalRate(household, key) }));
     const change = findRateChange(province, taxableIncome);
@@ -64,7 +65,7 @@ export const marginalRate = defineCalculator({
       sideFigures: [
         { key: 'federalRate', label: returnMessages.federal, figure: asPercent(ordinary.federal) },
         { key: 'provincialRate', label: shortProvinceNames[province], figure: asPercent(ordinary.provincial) },
-        createAverageRateLine(calculateReturn(household).person),
+        createAverageRateLine(calculateReturn(createOrdinaryHousehold(province, taxableIncome)).person),
       ],
       notices: listHealthLevyNotices(province, ordinary),
       sections: [
@@ -137,7 +138,12 @@ function createRateTable(province: ProvinceCode, taxableIncome: Cents): Table {
     headings: [messages.incomeOver, messages.ordinaryHeading, ...investmentKeys.map((key) => inputMessages[key])],
     rows: listCombinedRateBands(province).map(({ from, upTo, rate }) => ({
       label: asShortMoney(from),
-      cells: [asPercent(rate), ...investmentKeys.map((key) => asPercent(getRateAbove(province, from, key)))],
+      cells: [
+        asPercent(rate),
+        ...investmentKeys.map((key) =>
+          asPercent(getRateAbove(province, roundToCents((from + (upTo ?? from)) / 2), key)),
+        ),
+      ],
       highlighted: taxableIncome >= from && (upTo === null || taxableIncome < upTo),
     })),
     note: messages.tableNote,

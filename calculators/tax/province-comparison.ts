@@ -89,7 +89,7 @@ function createRankingChart(ranking: readonly YearResult[], own: YearResult): Ba
     title: messages.ranking,
     bars: ranking.map((year) => ({
       label: provinceNames[year.province],
-      figure: asMoney(year.afterTaxIncome, { decimals: 0 }),
+      figure: asMoney(subtractCents(year.taxReturn.cashIncome, year.afterTaxIncome), { decimals: 0 }),
       highlighted: year === own,
     })),
   };

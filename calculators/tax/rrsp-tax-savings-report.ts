@@ -4,11 +4,12 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createBeforeAfterWorking, createDifferenceLines } from '@/calculators/shared/return-difference';
 import type { IsoDate } from '@/engine/dates';
 import type { RrspPlan } from '@/engine/income-tax/rrsp-plan';
-import { addCents, subtractCents, sumCents } from '@/engine/money';
+import { addCents, type Cents, subtractCents, sumCents } from '@/engine/money';
 import { calculateRrspExcessTax } from '@/engine/registered/rrsp';
 import { asDate, asMoney, asShortMoney } from '@/lib/figure';
 import { returnLineNames } from '@/locales/calculators/return-lines';
 import { messages } from '@/locales/calculators/tax/rrsp-tax-savings';
+import type { Message } from '@/locales/message';
 import { registeredAccountsTable } from '@/rates/registered-accounts';
 
 import { createAllReturnsSections, createOutcomeLine, getRoleTowards } from './shared/balance-lines';
@@ -24,8 +25,7 @@ function createBalanceSection({ comparison, taxSaved }: RrspPlan): Section {
     title: messages.balanceTitle,
     lines: [
       {
-        ...createOutcomeLine(before, 'initial'),
-        note: messages.withoutContribution,
+        ...createOutcomeLine(before, 'initial', messages.withoutContribution),
         role: getRoleTowards(after, before > 0),
       },
       createMoneyLine(messages, 'taxSaved', taxSaved, { role: getRoleTowards(after, false) }),
@@ -34,7 +34,7 @@ function createBalanceSection({ comparison, taxSaved }: RrspPlan): Section {
         role: getRoleTowards(after, true),
         hideWhenZero: true,
       }),
-      { ...createOutcomeLine(after), note: messages.withContribution, role: 'total' },
+      { ...createOutcomeLine(after, undefined, messages.withContribution), role: 'total' },
     ],
   };
 }
@@ -100,6 +100,15 @@ function createBalanceNotice({ household, comparison, clearingContribution, room
     : { tone: 'success', message: messages.clearingNotice(params) };
 }
 
+function isClearingContribution({ deduction, excess, clearingContribution }: RrspPlan): boolean {
+  return deduction === clearingContribution && excess === 0;
+}
+
+export function createPlanSummary(plan: RrspPlan, contribution: Cents, netCost: Cents): Message {
+  if (isClearingContribution(plan)) return createBalanceNotice(plan).message;
+  return messages.summary({ contribution: asShortMoney(contribution), netCost: asMoney(netCost) });
+}
+
 export function listPlanNotices(plan: RrspPlan, today: IsoDate): Notice[] {
   const { rrsp, rrspDeadline, taxYear } = registeredAccountsTable;
   const { monthlyTax } = calculateRrspExcessTax(plan.excess);
@@ -110,7 +119,9 @@ export function listPlanNotices(plan: RrspPlan, today: IsoDate): Notice[] {
     today > rrspDeadline.date && messages.deadlinePassedNotice({ date: asDate(rrspDeadline.date), year: taxYear }),
   ];
   return [
-    ...(plan.comparison.before.household.balanceOwing > 0 ? [createBalanceNotice(plan)] : []),
+    ...(plan.comparison.before.household.balanceOwing > 0 && !isClearingContribution(plan)
+      ? [createBalanceNotice(plan)]
+      : []),
     ...warnings.flatMap((message): Notice[] => (message ? [{ tone: 'warning', message }] : [])),
   ];
 }

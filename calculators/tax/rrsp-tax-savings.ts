@@ -4,13 +4,13 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addAmounts, calculateReturn } from '@/engine/income-tax';
 import { planRrspContribution, type RrspPlan } from '@/engine/income-tax/rrsp-plan';
 import { addCents, getRatio, maxCents, minCents, multiplyCents, subtractCents, toCents } from '@/engine/money';
-import { asDate, asMoney, asPercent, asShortMoney } from '@/lib/figure';
+import { asDate, asPercent } from '@/lib/figure';
 import { groupNames } from '@/locales/calculators/tax/return-inputs';
 import { messages } from '@/locales/calculators/tax/rrsp-tax-savings';
 import { messages as returnMessages } from '@/locales/calculators/tax/tax-return';
 import { registeredAccountsTable } from '@/rates/registered-accounts';
 
-import { createPlanSections, listPlanNotices } from './rrsp-tax-savings-report';
+import { createPlanSections, createPlanSummary, listPlanNotices } from './rrsp-tax-savings-report';
 import { readHousehold, type ReturnValues } from './shared/read-household';
 import { returnInputs } from './shared/return-inputs';
 
@@ -47,14 +47,14 @@ export const rrspTaxSavings = defineCalculator({
 
     return {
       headline: createMoneyLine(messages, 'taxSaved', plan.taxSaved),
-      summary: messages.summary({ contribution: asShortMoney(contribution), netCost: asMoney(netCost) }),
+      summary: createPlanSummary(plan, contribution, netCost),
       sideFigures: [
         { key: 'savingRate', label: messages.savingRate, figure: asPercent(getRatio(plan.taxSaved, plan.deduction)) },
         createMoneyLine(messages, 'netCost', netCost),
         {
           key: 'deadline',
           label: messages.deadline,
-          figure: asDate(registeredAccountsTable.rrspDeadline.date, 'short'),
+          figure: asDate(registeredAccountsTable.rrspDeadline.date, 'monthDay'),
         },
       ],
       notices: listPlanNotices(plan, today),

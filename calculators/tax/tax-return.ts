@@ -36,7 +36,9 @@ export const taxReturn = defineCalculator({
 
     return {
       headline: createOutcomeLine(household.balanceOwing),
-      summary: createSummary(values, household.balanceOwing),
+      summary: reading.isWithholdingEstimated
+        ? messages.estimateSummary
+        : createSummary(values, household.balanceOwing),
       sideFigures: [
         { key: 'householdFederalTax', label: returnLineNames.federalTax, figure: asMoney(household.federalTax) },
         {
@@ -46,10 +48,7 @@ export const taxReturn = defineCalculator({
         },
         createAverageRateLine(household),
       ],
-      notices: [
-        ...listNotices(reading.isWithholdingEstimated, clearingContribution),
-        ...listMinimumTaxNotices(returns),
-      ],
+      notices: [...listRrspNotices(clearingContribution), ...listMinimumTaxNotices(returns)],
       sections: createHouseholdSections(result),
       links: createReturnLinks(values, result, clearingContribution),
       assumptions: [
@@ -74,14 +73,8 @@ function createSummary(values: ReturnValues, balanceOwing: Cents): Message {
   return values.hasSpouse ? messages.coupleSummary({ summary }) : summary;
 }
 
-function listNotices(isWithholdingEstimated: boolean, clearingContribution: Cents | null): Notice[] {
-  const notices: Notice[] = [];
-  if (isWithholdingEstimated) notices.push({ tone: 'info', message: messages.withholdingEstimated });
-  if (clearingContribution !== null) {
-    notices.push({
-      tone: 'info',
-      message: messages.rrspNotice({ amount: asShortMoney(clearingContribution), date: asDate(RRSP_DEADLINE) }),
-    });
-  }
-  return notices;
+function listRrspNotices(clearingContribution: Cents | null): Notice[] {
+  if (clearingContribution === null) return [];
+  const message = messages.rrspNotice({ amount: asShortMoney(clearingContribution), date: asDate(RRSP_DEADLINE) });
+  return [{ tone: 'info', message }];
 }

@@ -24,11 +24,11 @@ export function listAccounts({ balance, quebec }: TaxReturn): Account[] {
 }
 
 /** A positive figure keyed `balanceOwing` or `refund`, according to the sign of `balanceOwing`. */
-export function createOutcomeLine(balanceOwing: Cents, keyPrefix?: string): Line {
+export function createOutcomeLine(balanceOwing: Cents, keyPrefix?: string, qualifier?: Message): Line {
   const outcome = balanceOwing > 0 ? 'balanceOwing' : 'refund';
   return {
     key: joinKey(keyPrefix, outcome),
-    label: messages[outcome],
+    label: qualifier ? messages.qualifiedOutcome({ outcome: messages[outcome], qualifier }) : messages[outcome],
     figure: asMoney(roundToCents(Math.abs(balanceOwing))),
   };
 }
@@ -41,9 +41,8 @@ export function getRoleTowards(finalBalanceOwing: Cents, isCharge: boolean): Lin
 /** The household's result by return. Empty when there is only one return. */
 export function createAllReturnsSections({ person, spouse, household }: HouseholdReturn, title: Message): Section[] {
   if (!spouse && !person.quebec) return [];
-  const createLine = ({ balance }: Account, keyPrefix: string, note: Message): Line => ({
-    ...createOutcomeLine(balance.total, keyPrefix),
-    note,
+  const createLine = ({ balance }: Account, keyPrefix: string, qualifier: Message): Line => ({
+    ...createOutcomeLine(balance.total, keyPrefix, qualifier),
     role: getRoleTowards(household.balanceOwing, balance.total > 0),
   });
   const lines: Line[] = [

@@ -58,7 +58,7 @@ function validateFamily(values: ReturnValues): Rejection | undefined {
 }
 
 function readAdult({ values, getInputKey }: AdultEntry, { province, publicDrugPlan }: ReturnValues) {
-  const estimate = estimateWithholding(province, values);
+  const estimate = estimateWithholding(province, values, values.cppWithheld);
   const taxpayer: Taxpayer = {
     ...values,
     taxWithheld: values.taxWithheld ?? estimate.taxWithheld,

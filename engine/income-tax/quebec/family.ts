@@ -15,6 +15,7 @@ import {
 } from '../../derivation';
 import { type Cents, toCents } from '../../money';
 import { countChildrenUnder, type Family, type Filer, mapAdults, selectAdult, sumBy } from '../family';
+import type { Taxpayer } from '../household';
 import {
   createTaxableIncome,
   createTotalIncome,
@@ -47,14 +48,19 @@ const HEALTH_FUND_EXCLUSIONS: readonly LineId[] = [
   'splitPensionGiven',
 ];
 
+/** The figures as the TP-1 takes them, with employment income from the RL-1. */
+export function getQuebecTaxpayer({ taxpayer }: Filer): Taxpayer {
+  const { quebecEmploymentIncome: employmentIncome = null } = taxpayer;
+  return employmentIncome === null ? taxpayer : { ...taxpayer, employmentIncome };
+}
+
 /** Quebec allows the split only when the spouse who gives up the income is a senior. */
 function getQuebecPensionSplit(filer: Filer | undefined): number {
   return filer && isSenior(filer.taxpayer) ? getPensionSplit(filer.taxpayer) : 0;
 }
 
 function calculateIncome(filer: Filer, spouse: Filer | undefined, round: Rounder): IncomeParts {
-  const { quebecEmploymentIncome: employmentIncome = null } = filer.taxpayer;
-  const taxpayer = employmentIncome === null ? filer.taxpayer : { ...filer.taxpayer, employmentIncome };
+  const taxpayer = getQuebecTaxpayer(filer);
   const { rate, max } = quebecTaxTable.workersDeduction;
   const total = createTotalIncome(taxpayer, getQuebecPensionSplit(spouse), round);
   const net = openNetIncome(total, round);

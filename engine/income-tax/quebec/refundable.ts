@@ -8,7 +8,7 @@ import { countChildrenUnder, getFamilyType, selectAdult, sumBy } from '../family
 import type { Ledger } from '../ledger';
 import { getChildCareLimit, getWorkIncome, isAdult } from '../rules';
 import { isFullTimeStudent } from '../workers-benefit';
-import type { QuebecFamily } from './family';
+import { getQuebecTaxpayer, type QuebecFamily } from './family';
 import { calculateFamilyMedicalAmount } from './family-amounts';
 
 function calculateChildCareCredit({ household, children, quebecIncome }: QuebecFamily): Derivation {
@@ -28,7 +28,7 @@ function calculateWorkPremium(family: QuebecFamily): Derivation {
   const { byFamilyType, reductionRate } = quebecTaxTable.workPremium;
   const { floor, rate, threshold } = byFamilyType[getFamilyType(filers.length, hasChildren)];
   const workIncome = Math.min(
-    sumBy(filers, ({ taxpayer }) => getWorkIncome(taxpayer)),
+    sumBy(filers, (filer) => getWorkIncome(getQuebecTaxpayer(filer))),
     toCents(threshold),
   );
   return calculateWorkCredit({ floor, rate, threshold, reductionRate }, workIncome, family.quebecIncome);

@@ -12,16 +12,21 @@ import { calculateAdditionalTax } from '../minimum-tax';
 import { getWorkIncome } from '../rules';
 import type { TuitionUse } from '../tax-return';
 import { NO_TUITION } from '../tuition';
-import type { QuebecFamily, QuebecFiler } from './family';
+import { getQuebecTaxpayer, type QuebecFamily, type QuebecFiler } from './family';
 import { calculateFamilyMedicalAmount, calculateScheduleBAmount } from './family-amounts';
 import { postQuebecRefundable } from './refundable';
 
 const NON_TRANSFERABLE_IDS: readonly LineId[] = ['careerExtensionCredit', 'homeBuyersCredit'];
 
-function calculateCareerExtensionCredit({ taxpayer, quebec }: QuebecFiler): Derivation {
+function calculateCareerExtensionCredit(filer: QuebecFiler): Derivation {
+  const taxpayer = getQuebecTaxpayer(filer);
   if ((taxpayer.age ?? 0) < rates.careerExtension.minimumAge) return ZERO_DERIVATION;
   const excludedPay = taxpayer.hasRelatedEmployer ? (taxpayer.employmentIncome ?? 0) : 0;
-  return calculateWorkCredit(rates.careerExtension, getWorkIncome(taxpayer) - excludedPay, quebec.income.net.total);
+  return calculateWorkCredit(
+    rates.careerExtension,
+    getWorkIncome(taxpayer) - excludedPay,
+    filer.quebec.income.net.total,
+  );
 }
 
 /** The spouse with the higher taxable income claims the household's amounts. */

@@ -28,8 +28,8 @@ export const messages = defineMessages('marginalRate', {
     fr: 'Sur les revenus autres qu’un salaire, le Fonds des services de santé peut prélever %{rate} de plus.',
   },
   tableNote: {
-    en: 'Each rate is the one just above the threshold.',
-    fr: 'Chaque taux est celui qui s’applique juste au-dessus du seuil.',
+    en: 'Each rate holds up to the next threshold.',
+    fr: 'Chaque taux vaut jusqu’au seuil suivant.',
   },
   curveTitle: { en: 'Marginal rate by income', fr: 'Taux marginal selon le revenu' },
   you: { en: 'You', fr: 'Vous' },

@@ -13,8 +13,8 @@ export const messages = defineMessages('provinceComparison', {
   outOf: { en: 'of %{total}', fr: 'sur %{total}' },
   highest: { en: 'Highest', fr: 'Maximum' },
   lowest: { en: 'Lowest', fr: 'Minimum' },
-  ranking: { en: 'After-tax income across Canada', fr: 'Revenu après impôt partout au Canada' },
-  differenceTitle: { en: 'What you’d gain or lose each year', fr: 'Ce que vous auriez en plus ou en moins par année' },
+  ranking: { en: 'Tax and contributions across Canada', fr: 'Impôt et cotisations partout au Canada' },
+  differenceTitle: { en: 'What you’d gain or lose each year', fr: 'En plus ou en moins par année' },
   ownProvince: { en: 'Where you live', fr: 'Votre lieu de résidence' },
   keepNote: { en: 'You’d keep %{amount}', fr: 'Il vous resterait %{amount}' },
   costOfLivingAssumption: {

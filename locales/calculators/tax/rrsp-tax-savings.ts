@@ -13,7 +13,7 @@ export const messages = defineMessages('rrspTaxSavings', {
     en: 'Contributing %{contribution} costs you %{netCost} after tax.',
     fr: 'Cotiser %{contribution} vous coûte %{netCost} après impôt.',
   },
-  savingRate: { en: 'Saving rate', fr: 'Taux d’économie' },
+  savingRate: { en: 'Saving rate', fr: 'Économie' },
   netCost: { en: 'Net cost', fr: 'Coût net' },
   deadline: { en: 'Deadline', fr: 'Date limite' },
   savingTitle: { en: 'What the contribution saves', fr: 'Ce que la cotisation fait économiser' },

@@ -15,6 +15,10 @@ export const messages = defineMessages('taxReturn', {
     en: 'The tax withheld covers exactly what you owe.',
     fr: 'L’impôt retenu couvre exactement ce que vous devez.',
   },
+  estimateSummary: {
+    en: 'Tax withheld is estimated. Enter the amount on your slips for your real result.',
+    fr: 'L’impôt retenu est estimé. Saisissez celui de vos feuillets pour un résultat réel.',
+  },
   coupleSummary: { en: 'For the two of you together. %{summary}', fr: 'Pour les deux conjoints ensemble. %{summary}' },
   withholdingEstimated: {
     en: 'Tax withheld is estimated from employment income. Enter the amount on each slip for your real result.',
@@ -29,6 +33,7 @@ export const messages = defineMessages('taxReturn', {
   balanceTitle: { en: 'Refund or balance owing', fr: 'Remboursement ou solde dû' },
   cra: { en: 'Canada Revenue Agency', fr: 'Agence du revenu du Canada' },
   revenuQuebec: { en: 'Revenu Québec', fr: 'Revenu Québec' },
+  qualifiedOutcome: { en: '%{outcome} · %{qualifier}', fr: '%{outcome} · %{qualifier}' },
   allReturns: { en: 'All returns together', fr: 'Ensemble des déclarations' },
   separateAccounts: {
     en: 'Each return is settled on its own, so a balance owing on one is due even with a refund on another.',
@@ -46,8 +51,8 @@ export const messages = defineMessages('taxReturn', {
     fr: 'Les cases laissées vides (%{contributions}) sont présumées contenir les bons montants.',
   },
   exclusionsAssumption: {
-    en: 'Leaves out foreign tax credits, stock options, adult dependants, and credits for rent, property tax, renovations or a particular job.',
-    fr: 'Sont exclus : le crédit pour impôt étranger, les options d’achat d’actions, les adultes à charge et les crédits liés au loyer, à l’impôt foncier, aux rénovations ou à un métier.',
+    en: 'Leaves out foreign tax credits, stock options, labour-sponsored funds, adult dependants, and credits for rent, property tax, renovations or a particular job.',
+    fr: 'Sont exclus : le crédit pour impôt étranger, les options d’achat d’actions, les fonds de travailleurs, les adultes à charge et les crédits liés au loyer, à l’impôt foncier, aux rénovations ou à un métier.',
   },
   childrenAssumption: {
     en: 'Children live with you and have no income. Child benefits are paid separately and are not in this result.',

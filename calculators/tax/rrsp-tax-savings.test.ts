@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { provinceArbitrary } from '@/test/support/arbitraries';
+import { calculateValues } from '@/test/support/calculate';
+
+const ontarioSalary = { province: 'ON', employmentIncome: 80_000 };
+
+test('the saving is the difference between two returns', () => {
+  // 29.65% × 10,000, plus 150 of health premium
+  expect(calculateValues('rrsp-tax-savings', { ...ontarioSalary, contribution: 10_000 }).taxSaved).toBe(3115);
+});
+
+test('only the part within the remaining room is deducted', () => {
+  // 29.65% × (3,000 − 1,000)
+  const inputs = { ...ontarioSalary, contribution: 10_000, rrspRoom: 3000, rrspDeduction: 1000 };
+  expect(calculateValues('rrsp-tax-savings', inputs).taxSaved).toBe(593);
+});
+
+test('the next bracket is the nearest threshold below taxable income', () => {
+  // 79,073 − 58,523
+  expect(calculateValues('rrsp-tax-savings', ontarioSalary).nextBracketContribution).toBe(20_550);
+});
+
+test('a contribution raises the child benefit', () => {
+  // 3.2% × 5,000, for one child above the second threshold
+  const inputs = { province: 'ON', employmentIncome: 120_000, contribution: 5000, children: [{ age: 3 }] };
+  expect(calculateValues('rrsp-tax-savings', inputs).childBenefit).toBe(160);
+});
+
+test('no contribution clears CPP on self-employment', () => {
+  const inputs = { province: 'ON', employmentIncome: 0, selfEmploymentIncome: 60_000 };
+  expect(calculateValues('rrsp-tax-savings', inputs).clearingContribution).toBeUndefined();
+});
+
+test('the clearing contribution is the smallest whole-dollar amount that leaves nothing owing', () => {
+  const salaryArbitrary = fc.integer({ min: 60_000, max: 300_000 });
+  const profitArbitrary = fc.integer({ min: 10_000, max: 30_000 });
+  fc.assert(
+    fc.property(
+      provinceArbitrary,
+      salaryArbitrary,
+      profitArbitrary,
+      (province, employmentIncome, selfEmploymentIncome) => {
+        const inputs = { province, employmentIncome, selfEmploymentIncome };
+        const { clearingContribution } = calculateValues('rrsp-tax-savings', inputs);
+        expect(calculateValues('tax-return', { ...inputs, rrspDeduction: clearingContribution }).refund).toBeLessThan(
+          1,
+        );
+        expect(
+          calculateValues('tax-return', { ...inputs, rrspDeduction: clearingContribution - 1 }).balanceOwing,
+        ).toBeGreaterThan(0);
+      },
+    ),
+    { numRuns: 50 },
+  );
+});

@@ -1,0 +1,44 @@
+import { expect, test } from './support/fixtures';
+import {
+  fillFields,
+  followLink,
+  getHeadline,
+  getLine,
+  getResultCard,
+  getTextBox,
+  selectFieldOption,
+} from './support/screen';
+
+test('the federal line opens onto its brackets', async ({ page }) => {
+  await page.goto('/calculator/income-tax');
+  await selectFieldOption(page, 'province', 'ON');
+  await fillFields(page, { employmentIncome: '80000' });
+  await expect(getHeadline(page)).toHaveText('$14,127.86');
+
+  const line = getLine(page, 'federalBracketTax');
+  await line.getByRole('button').click();
+  await expect(line).toContainText('14% × $58,523.00');
+  await expect(line).toContainText('20.5% × $20,550.00');
+});
+
+test.describe('in French', () => {
+  test.use({ locale: 'fr-CA' });
+
+  test('a Quebec employee with a side business finds the RRSP contribution that clears the balance', async ({
+    page,
+  }) => {
+    await page.goto('/calculator/tax-return');
+    await selectFieldOption(page, 'province', 'QC');
+    await fillFields(page, { employmentIncome: '90 000', taxWithheld: '9 300', quebecTaxWithheld: '11 250' });
+    await page.getByRole('button', { name: /^Autres revenus/ }).click();
+    await fillFields(page, { selfEmploymentIncome: '10 000' });
+    await expect(getResultCard(page)).toContainText('Solde dû');
+    await expect(getHeadline(page)).toHaveText('3 708,23 $');
+
+    await followLink(page, /Effacer le solde/);
+    // Each dollar deducted saves 83.5% × 20.5% + 19% = 36.1175%.
+    await expect(getResultCard(page)).toContainText(/Une cotisation de 10\s268\s\$ efface votre solde dû/);
+    await expect(getTextBox(page, 'employmentIncome')).toHaveValue(/90\s000/);
+    await expect(getLine(page, 'refund')).toContainText(/0,\d\d\s\$/);
+  });
+});

@@ -30,7 +30,7 @@ import { getMedicalThreshold, isSenior } from './rules';
 import type { TuitionUse } from './tax-return';
 import { allocateTuition, getCurrentTuitionAmount } from './tuition';
 
-export interface BasicTax {
+interface BasicTax {
   ledger: Ledger;
   /** The credit on all amounts but donations, whether or not there was tax to use it. */
   personalCredits: number;
@@ -38,6 +38,12 @@ export interface BasicTax {
   donationCredit: number;
   medicalAmount: number;
   tuition: TuitionUse;
+}
+
+interface SpouseTransfer {
+  amount: number;
+  includesAgeAmount: boolean;
+  includesDisabilityAmount: boolean;
 }
 
 const TRANSFERABLE_IDS: readonly LineId[] = [
@@ -70,37 +76,37 @@ function calculateOwnClaims(rates: CreditRates, family: Family, filer: Filer) {
 }
 
 /** Schedule 2: the spouse's transferable amounts, less the income that their other amounts leave uncovered. */
-function calculateSpouseTransfer(rates: CreditRates, family: Family, spouse: Filer | undefined): Derivation {
-  if (!spouse) return ZERO_DERIVATION;
+function calculateSpouseTransfer(rates: CreditRates, family: Family, spouse: Filer): SpouseTransfer {
   const { amounts, amountsNeeded, tuition } = calculateOwnClaims(rates, family, spouse);
   const childAmount = rates.childAmount?.isTransferable ? sumAmounts(amounts, ['childCredit']) : 0;
   const transferable = sumAmounts(amounts, TRANSFERABLE_IDS) + childAmount + tuition.transferable;
   const uncovered = Math.max(0, amountsNeeded - sumAmounts(amounts, ['basicCredit', 'payrollCredits']) - tuition.used);
-  return createAmount(Math.max(0, transferable - uncovered));
+  const amount = Math.max(0, transferable - uncovered);
+  return {
+    amount,
+    includesAgeAmount: sumAmounts(amounts, ['ageCredit']) > uncovered,
+    includesDisabilityAmount: spouse.taxpayer.hasDisability === true && amount > tuition.transferable,
+  };
 }
 
-/** Manitoba. A spouse who supports the other counts the whole family; otherwise the lower earner counts the children. */
+/** Schedule MB428-A. Only the spouse with the higher net income counts dependants. */
 function calculateFamilyTaxBenefit(
-  { familyTaxBenefit: rule, spouseAmount }: CreditRates,
+  { familyTaxBenefit: rule }: CreditRates,
   family: Family,
   filer: Filer,
+  claims: { amounts: readonly CreditAmount[]; transfer?: SpouseTransfer },
 ): Derivation {
   if (!rule) return ZERO_DERIVATION;
-  const higherEarner = selectAdult(family.filers, (adult) => adult.netIncome);
-  const lowerEarner = findSpouse(family, higherEarner);
-  const isSpouseSupported = lowerEarner !== undefined && lowerEarner.netIncome < toCents(spouseAmount.zeroAtIncome);
-  const claimsSpouse = isSpouseSupported && filer === higherEarner;
-  const claimsChildren = filer === (isSpouseSupported ? higherEarner : (lowerEarner ?? higherEarner));
-
-  const forPartner = claimsSpouse || hasEligibleDependant(family) ? rule.partner : 0;
-  const forAdults = sumBy(
-    claimsSpouse ? family.filers : [filer],
-    ({ taxpayer }) => (isSenior(taxpayer) ? rule.perSenior : 0) + (taxpayer.hasDisability ? rule.perDisability : 0),
-  );
-  const forChildren = claimsChildren
-    ? rule.perChild * countOtherChildren(family, rule.childUnderAge) +
-      rule.perDisability * countDisabledChildren(family)
-    : 0;
+  const countClaims = (...conditions: (boolean | undefined)[]) => conditions.filter(Boolean).length;
+  const forPartner = sumAmounts(claims.amounts, ['spouseCredit', 'dependantCredit']) > 0 ? rule.partner : 0;
+  const forAdults =
+    rule.perSenior * countClaims(isSenior(filer.taxpayer), claims.transfer?.includesAgeAmount) +
+    rule.perDisability * countClaims(filer.taxpayer.hasDisability, claims.transfer?.includesDisabilityAmount);
+  const forChildren =
+    filer === selectAdult(family.filers, (adult) => adult.netIncome)
+      ? rule.perChild * countOtherChildren(family, rule.childUnderAge) +
+        rule.perDisability * countDisabledChildren(family)
+      : 0;
   const fullAmount = createTerm('fullAmount', toCents(rule.basic + forPartner + forAdults + forChildren));
   return applyPhaseOut(fullAmount, filer.netIncome, { threshold: 0, reductionRate: rule.reductionRate });
 }
@@ -112,6 +118,8 @@ export function calculateBasicTax(rates: CreditRates, family: Family, filer: Fil
     filer.medicalExpenses,
     getMedicalThreshold(rates.medical, netIncome, family.round),
   );
+  const spouse = findSpouse(family, filer);
+  const transfer = spouse && calculateSpouseTransfer(rates, family, spouse);
   amounts.push(
     { id: 'tuitionCredit', value: createAmount(tuition.used) },
     { id: 'studentLoanCredit', value: createAmount(taxpayer.studentLoanInterest ?? 0) },
@@ -119,8 +127,8 @@ export function calculateBasicTax(rates: CreditRates, family: Family, filer: Fil
       id: 'childTuitionCredit',
       value: createAmount(rates.tuition.creditsCurrentFees ? (taxpayer.tuitionFromChild ?? 0) : 0),
     },
-    { id: 'spouseTransfer', value: calculateSpouseTransfer(rates, family, findSpouse(family, filer)) },
-    { id: 'familyTaxBenefit', value: calculateFamilyTaxBenefit(rates, family, filer) },
+    { id: 'spouseTransfer', value: createAmount(transfer?.amount ?? 0) },
+    { id: 'familyTaxBenefit', value: calculateFamilyTaxBenefit(rates, family, filer, { amounts, transfer }) },
     { id: 'medicalCredit', value: medical },
   );
   const claimedDonations = Math.min(taxpayer.donations ?? 0, netIncome * federalTaxTable.donationLimit.netIncomeShare);

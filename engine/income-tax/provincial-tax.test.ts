@@ -30,6 +30,12 @@ describe('Ontario', () => {
     expect(getLineDollars(provincial, 'surtax')).toBe(2712.35);
   });
 
+  test('minimum tax bears surtax, as on Worksheet ON428', () => {
+    // The federal addition is 166,766.77 − 136,899.99. Ontario adds 24.63% of it, plus 56% surtax.
+    const { provincial } = calculateSingleReturn('ON', { capitalGains: toCents(1_000_000) });
+    expect(getLineDollars(provincial, 'minimumTax')).toBe(11_475.65);
+  });
+
   test('LIFT shrinks with net income', () => {
     // 875 − 5% × (39,635 − 32,500)
     const { provincial } = calculateSingleReturn('ON', { employmentIncome: toCents(40_000) });
@@ -110,6 +116,19 @@ test('Manitoba’s family tax benefit counts a single parent’s first child as 
     { children: [{ age: 5 }, { age: 8 }] },
   );
   expect(getLineDollars(provincial, 'familyTaxBenefit')).toBe(354.46);
+});
+
+test('only the higher earner counts children in Manitoba’s family tax benefit', () => {
+  // 10.8% × (2,065 + 2,752 − 9% × 40,000), and 10.8% × (2,065 − 9% × 20,000)
+  const { person, spouse } = calculateReturn({
+    province: 'MB',
+    person: { otherIncome: toCents(40_000) },
+    spouse: { otherIncome: toCents(20_000) },
+    children: [{ age: 5 }],
+  });
+  expect([person, spouse!].map(({ provincial }) => getLineDollars(provincial, 'familyTaxBenefit'))).toEqual([
+    131.44, 28.62,
+  ]);
 });
 
 test('New Brunswick’s unused reduction passes to the spouse', () => {

@@ -1,7 +1,15 @@
 // Form 428 of every province and territory but Quebec. A step applies where the province's table has its group.
 import type { ProvincialRates } from '@/rates/provincial-tax';
 
-import { applyRate, applyRateAbove, applyCappedTiers, sumDerivations } from '../derivation';
+import {
+  applyCappedTiers,
+  applyRate,
+  applyRateAbove,
+  type Derivation,
+  sumDerivations,
+  ZERO_DERIVATION,
+} from '../derivation';
+import { toCents } from '../money';
 import { calculateBasicTax } from './basic-tax';
 import { calculateDividendCredit } from './credit-formulas';
 import { type Adults, type Family, type Filer, selectAdult } from './family';
@@ -16,22 +24,32 @@ import {
 import { createProvincialRefundable } from './provincial-refundable';
 import { getLineAmount } from './tax-return';
 
+/** The surtax on the part of provincial tax between `fromTax` and `toTax`. */
+function calculateSurtax({ surtax }: ProvincialRates, fromTax: number, toTax: number): Derivation {
+  if (!surtax || toTax === fromTax) return ZERO_DERIVATION;
+  return sumDerivations(
+    surtax.tiers.map((tier) =>
+      fromTax > toCents(tier.threshold) ? applyRate(tier.rate, toTax - fromTax) : applyRateAbove(toTax, tier),
+    ),
+  );
+}
+
 export function assessProvincialTax(
   rates: ProvincialRates,
   family: Family,
   filer: Filer,
   federal: Assessment,
 ): Assessment {
-  const { surtax, taxReduction, liftCredit, individualReduction, supplementalCredit, healthPremium } = rates;
+  const { taxReduction, liftCredit, individualReduction, supplementalCredit, healthPremium } = rates;
   const { ledger: tax, personalCredits, tuition } = calculateBasicTax(rates, family, filer);
 
   // Ontario's surtax comes before its dividend credit.
-  if (surtax) tax.add('surtax', sumDerivations(surtax.tiers.map((tier) => applyRateAbove(tax.total, tier))));
+  const basicTax = tax.total;
+  tax.add('surtax', calculateSurtax(rates, 0, basicTax));
   tax.deduct('dividendCredit', calculateDividendCredit(rates.dividendCredit, filer.taxpayer));
-  const minimumTax = tax.add(
-    'minimumTax',
-    applyRate(rates.minimumTax.federalShare, getLineAmount(federal.tax, 'minimumTax')),
-  );
+  const additionalTax = applyRate(rates.minimumTax.federalShare, getLineAmount(federal.tax, 'minimumTax'));
+  const additionalSurtax = calculateSurtax(rates, basicTax, basicTax + additionalTax.amount);
+  const minimumTax = tax.add('minimumTax', sumDerivations([additionalTax, additionalSurtax]));
 
   if (taxReduction && minimumTax === 0) {
     tax.deduct('taxReduction', calculateTaxReduction(taxReduction, family, filer, tax.total));

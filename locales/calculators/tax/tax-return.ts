@@ -51,8 +51,8 @@ export const messages = defineMessages('taxReturn', {
     fr: 'Les cases laissées vides (%{contributions}) sont présumées contenir les bons montants.',
   },
   exclusionsAssumption: {
-    en: 'Leaves out foreign tax credits, stock options, labour-sponsored funds, adult dependants, and credits for rent, property tax, renovations or a particular job.',
-    fr: 'Sont exclus : le crédit pour impôt étranger, les options d’achat d’actions, les fonds de travailleurs, les adultes à charge et les crédits liés au loyer, à l’impôt foncier, aux rénovations ou à un métier.',
+    en: 'Leaves out foreign tax credits, stock options, labour-sponsored funds, adult dependants, and credits for rent, property or sales tax, renovations or a particular job.',
+    fr: 'Sont exclus : le crédit pour impôt étranger, les options d’achat d’actions, les fonds de travailleurs, les adultes à charge et les crédits liés au loyer, à l’impôt foncier, aux taxes de vente, aux rénovations ou à un métier.',
   },
   childrenAssumption: {
     en: 'Children live with you and have no income. Child benefits are paid separately and are not in this result.',

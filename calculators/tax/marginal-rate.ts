@@ -79,6 +79,10 @@ export const marginalRate = defineCalculator({
         },
         ...(change ? [createChangeSection(change, taxableIncome)] : []),
       ],
+      links: ['capital-gains', 'dividend-tax'].map((calculatorId) => ({
+        calculatorId,
+        values: { province, employmentIncome: 0, otherIncome: taxableIncome },
+      })),
       assumptions: [
         messages.definitionAssumption,
         messages.exclusionsAssumption({ contributions: getContributionLabels(province).all }),

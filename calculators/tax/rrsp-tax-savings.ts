@@ -73,10 +73,12 @@ export const rrspTaxSavings = defineCalculator({
 });
 
 function createLinks(values: ReturnValues, { deduction, comparison }: RrspPlan): Link[] {
+  const { province, employmentIncome } = values;
   const { taxableIncome } = comparison.after.person;
   return [
     { calculatorId: 'tax-return', values: { ...values, rrspDeduction: addCents(values.rrspDeduction, deduction) } },
-    { calculatorId: 'marginal-rate', values: { province: values.province, taxableIncome } },
+    { calculatorId: 'rrsp-vs-tfsa', values: { province, employmentIncome, annualContribution: deduction } },
+    { calculatorId: 'marginal-rate', values: { province, taxableIncome } },
   ];
 }
 

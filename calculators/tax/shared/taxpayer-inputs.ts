@@ -8,6 +8,7 @@ import { returnLineNames as lineNames } from '@/locales/calculators/return-lines
 import { groupNames, inputMessages as messages } from '@/locales/calculators/tax/return-inputs';
 import { contributionsTable } from '@/rates/contributions';
 import { federalTaxTable } from '@/rates/federal-tax';
+import { quebecTaxTable } from '@/rates/quebec-tax';
 import { registeredAccountsTable } from '@/rates/registered-accounts';
 
 import { IN_QUEBEC } from './slip-inputs';
@@ -113,6 +114,17 @@ export const creditInputs = defineInputs({
   },
   isFirstHomeBuyer: { type: 'switch', label: messages.isFirstHomeBuyer({ year: taxYear }), group: groupNames.credits },
   hasDisability: { type: 'switch', label: messages.hasDisability, group: groupNames.credits },
+  hasRelatedEmployer: {
+    type: 'switch',
+    label: messages.hasRelatedEmployer,
+    help: messages.hasRelatedEmployerHelp,
+    showWhen: {
+      ...IN_QUEBEC,
+      age: { atLeast: quebecTaxTable.careerExtension.minimumAge },
+      employmentIncome: { atLeast: 1 },
+    },
+    group: groupNames.credits,
+  },
   tuition: { ...studyAmount, label: messages.tuition },
   fullTimeStudyMonths: { ...studyMonths, label: messages.fullTimeStudyMonths },
   partTimeStudyMonths: { ...studyMonths, label: messages.partTimeStudyMonths },

@@ -98,6 +98,14 @@ export const inputMessages = defineMessages('returnInput', {
     fr: 'Admissible au crédit pour personnes handicapées',
   },
   isFirstHomeBuyer: { en: 'Bought a first home in %{year}', fr: 'Achat d’une première habitation en %{year}' },
+  hasRelatedEmployer: {
+    en: 'Paid by your own or a relative’s business',
+    fr: 'Salaire de votre entreprise ou de celle d’un proche',
+  },
+  hasRelatedEmployerHelp: {
+    en: 'This pay doesn’t earn the career extension credit.',
+    fr: 'Ce salaire ne donne pas droit au crédit pour prolongation de carrière.',
+  },
   tuition: { en: 'Tuition fees', fr: 'Frais de scolarité' },
   fullTimeStudyMonths: { en: 'Full-time months', fr: 'Mois à temps plein' },
   partTimeStudyMonths: { en: 'Part-time months', fr: 'Mois à temps partiel' },

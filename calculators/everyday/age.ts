@@ -48,6 +48,7 @@ export const age = defineCalculator({
           ],
         },
       ],
+      links: [{ calculatorId: 'tfsa-room', values: { birthYear: getCalendarYear(birthDate) } }],
       assumptions: [
         messages.eligibilityAssumption,
         ...(birthDate.endsWith('-02-29') ? [messages.leapDayAssumption] : []),

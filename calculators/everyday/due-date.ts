@@ -78,6 +78,7 @@ export const dueDate = defineCalculator({
           ],
         },
       ],
+      links: [{ calculatorId: 'parental-leave', values: { claimDate: pregnancy.dueDate } }],
       assumptions: [messages.estimateAssumption, messages.weekCountAssumption],
       buildCharts: () => [createTimeline(pregnancy, today)],
     };

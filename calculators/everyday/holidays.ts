@@ -52,6 +52,12 @@ export const holidays = defineCalculator({
         { key: 'holidays', label: messages.holidayCount({ year }), figure: asNumber(yearHolidays.length) },
       ],
       sections: [{ ...businessDays.section, title: messages.businessDaysIn({ year }) }],
+      links: [
+        {
+          calculatorId: 'holiday-pay',
+          values: { province: values.province, federallyRegulated: values.federallyRegulated },
+        },
+      ],
       assumptions: [
         messages.minimumAssumption,
         ...(JURISDICTION_NOTES[jurisdiction] ?? []),

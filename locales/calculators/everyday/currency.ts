@@ -15,8 +15,8 @@ export const messages = defineMessages('currency', {
   exchangeRate: { en: 'Exchange rate', fr: 'Taux de change' },
   rateAge: { en: 'Age of rates', fr: 'Âge des taux' },
   staleRates: {
-    en: 'These rates are more than %{limit} old. Refresh them when you’re online.',
-    fr: 'Ces taux datent de plus de %{limit}. Actualisez-les dès que vous êtes en ligne.',
+    en: 'These rates are more than %{limit} old, so today’s may differ.',
+    fr: 'Ces taux datent de plus de %{limit} : ceux d’aujourd’hui peuvent être différents.',
   },
   pairNotRefreshed: {
     en: 'The rates of %{fetchedDate} don’t cover this pair, so those of %{date} are used.',

@@ -100,7 +100,7 @@ export const registeredEntries = defineEntries('registered', [
   {
     id: 'rrsp-room',
     icon: 'resize-outline',
-    title: { en: 'RRSP room', fr: 'Droits de cotisation REER' },
+    title: { en: 'RRSP room', fr: 'Droits REER' },
     purpose: { en: 'Your deduction limit and any over-contribution', fr: 'Votre maximum déductible et tout excédent' },
     keywords: [
       'contribution room',
@@ -108,6 +108,7 @@ export const registeredEntries = defineEntries('registered', [
       'RRSP limit',
       'pension adjustment',
       'over-contribution',
+      'droits de cotisation REER',
       'espace REER',
       'plafond REER',
       'maximum déductible',
@@ -118,7 +119,7 @@ export const registeredEntries = defineEntries('registered', [
   {
     id: 'tfsa-room',
     icon: 'expand-outline',
-    title: { en: 'TFSA room', fr: 'Droits de cotisation CELI' },
+    title: { en: 'TFSA room', fr: 'Droits CELI' },
     purpose: { en: 'How much you can still put in your TFSA', fr: 'Ce que vous pouvez encore verser dans votre CELI' },
     keywords: [
       'contribution room',
@@ -126,6 +127,7 @@ export const registeredEntries = defineEntries('registered', [
       'cumulative',
       'over-contribution',
       'newcomer',
+      'droits de cotisation CELI',
       'espace CELI',
       'plafond CELI',
       'maximum CELI',

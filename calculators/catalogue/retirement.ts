@@ -24,9 +24,10 @@ export const retirementEntries = defineEntries('retirement', [
   {
     id: 'cpp-start-age',
     icon: 'hourglass-outline',
-    title: { en: 'When to start CPP or QPP', fr: 'Quand demander sa rente' },
+    title: { en: 'CPP or QPP start age', fr: 'Rente : à quel âge?' },
     purpose: { en: 'The age at which waiting pays off', fr: 'L’âge où le report du RRQ ou du RPC devient rentable' },
     keywords: [
+      'when to take CPP',
       'break-even',
       'CPP at 60',
       'CPP at 70',
@@ -36,6 +37,7 @@ export const retirementEntries = defineEntries('retirement', [
       'RRQ à 60 ans',
       'RRQ à 65 ans',
       'RPC',
+      'quand demander sa rente',
       'reporter',
       'anticiper',
     ],
@@ -164,7 +166,7 @@ export const retirementEntries = defineEntries('retirement', [
   {
     id: 'pension-splitting',
     icon: 'git-branch-outline',
-    title: { en: 'Pension splitting', fr: 'Fractionnement de pension' },
+    title: { en: 'Pension splitting', fr: 'Fractionner sa pension' },
     purpose: {
       en: 'The split that saves a couple the most tax',
       fr: 'Le partage qui réduit le plus l’impôt d’un couple',

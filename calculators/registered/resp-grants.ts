@@ -8,8 +8,8 @@ import {
   type RespYears,
 } from '@/engine/registered/resp';
 import { asMoney, asRate, asShortMoney } from '@/lib/figure';
-import { growthMessages } from '@/locales/calculators/growth';
 import { messages } from '@/locales/calculators/registered/resp';
+import { reportMessages } from '@/locales/report';
 import { registeredAccountsTable } from '@/rates/registered-accounts';
 
 const { cesg } = registeredAccountsTable;
@@ -35,7 +35,7 @@ export function createGrantSection(plan: RespPlan, years: RespYears, totalGrants
     lines: [
       ...createGrantLines('cesg', years),
       ...(plan.qesi ? createGrantLines('qesi', years) : []),
-      { key: 'totalGrants', label: growthMessages.grants, figure: asMoney(totalGrants), role: 'total' },
+      { key: 'totalGrants', label: reportMessages.total, figure: asMoney(totalGrants), role: 'total' },
       {
         key: 'firstYearGrants',
         label: messages.firstYearGrants,

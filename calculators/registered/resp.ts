@@ -124,7 +124,9 @@ export const resp = defineCalculator({
       ],
       buildCharts: () => [createGrowthChart(projection)],
       // A row is labelled with the age reached in its year, and the first year is that of childAge.
-      buildTables: () => [createGrowthTable(projection, { startAge: values.childAge - 1 })],
+      buildTables: () => [
+        createGrowthTable(projection, { startAge: values.childAge - 1, depositsLabel: messages.depositsWithGrants }),
+      ],
     };
   },
 });

@@ -1,5 +1,12 @@
-import { createRateStep, defineCalculator, type LabelledFigure, type Line, type Section } from '@/calculators/model';
-import { type Cents, getExcess, subtractCents, toCents } from '@/engine/money';
+import {
+  createRateStep,
+  defineCalculator,
+  type LabelledFigure,
+  type Line,
+  type Link,
+  type Section,
+} from '@/calculators/model';
+import { type Cents, getExcess, minCents, subtractCents, toCents } from '@/engine/money';
 import { calculateRrspExcessTax, calculateRrspRoom, type RrspRoom } from '@/engine/registered/rrsp';
 import { asDate, asMoney, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/registered/rrsp-room';
@@ -47,7 +54,7 @@ export const rrspRoom = defineCalculator({
     contributions: { type: 'money', label: messages.contributions, help: messages.contributionsHelp },
   },
   compute(values) {
-    const { earnedIncome, unusedRoom, contributions } = values;
+    const { earnedIncome, pensionAdjustment, unusedRoom, contributions } = values;
     const year = Number(values.year);
     const room = calculateRrspRoom({ ...values, year });
     const excess = getExcess(contributions, room.deductionLimit);
@@ -56,6 +63,22 @@ export const rrspRoom = defineCalculator({
       label: registeredMessages.roomLeft,
       figure: asMoney(subtractCents(room.deductionLimit, contributions)),
       role: 'total',
+    };
+    const growthLink: Link = {
+      calculatorId: 'rrsp-growth',
+      values: {
+        employmentIncome: earnedIncome,
+        room: getExcess(room.deductionLimit, contributions),
+        pensionAdjustment,
+      },
+    };
+    const taxSavingsLink: Link = {
+      calculatorId: 'rrsp-tax-savings',
+      values: {
+        employmentIncome: earnedIncome,
+        rrspRoom: room.deductionLimit,
+        rrspDeduction: minCents(contributions, room.deductionLimit),
+      },
     };
 
     return {
@@ -85,16 +108,7 @@ export const rrspRoom = defineCalculator({
         },
         ...(excess > 0 ? [createExcessSection(excess)] : []),
       ],
-      links: [
-        {
-          calculatorId: 'rrsp-growth',
-          values: {
-            employmentIncome: earnedIncome,
-            room: getExcess(room.deductionLimit, contributions),
-            pensionAdjustment: values.pensionAdjustment,
-          },
-        },
-      ],
+      links: year === taxYear ? [taxSavingsLink, growthLink] : [growthLink],
       assumptions: [
         messages.assessmentAssumption,
         ...(excess > 0 ? [messages.cushionAssumption({ cushion: asShortMoney(CUSHION) })] : []),

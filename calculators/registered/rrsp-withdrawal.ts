@@ -13,6 +13,8 @@ import { returnLineNames } from '@/locales/calculators/return-lines';
 import { reportMessages } from '@/locales/report';
 import { oldAgeSecurityTable } from '@/rates/old-age-security';
 
+const { firstAge } = oldAgeSecurityTable.pensionRules;
+
 export const rrspWithdrawal = defineCalculator({
   id: 'rrsp-withdrawal',
   inputs: {
@@ -25,12 +27,19 @@ export const rrspWithdrawal = defineCalculator({
     employmentIncome: employmentIncomeInput,
     otherIncome: { type: 'money', label: returnLineNames.otherIncome, help: messages.otherIncomeHelp },
     province: provinceInput,
-    age: { type: 'integer', label: reportMessages.age, max: 120, nullable: true, profile: 'age' },
+    age: {
+      type: 'integer',
+      label: reportMessages.age,
+      help: messages.ageHelp({ age: firstAge }),
+      max: 120,
+      nullable: true,
+      profile: 'age',
+    },
     oasPension: {
       type: 'money',
       label: returnLineNames.oasPension,
       help: messages.oasPensionHelp,
-      showWhen: { age: { atLeast: oldAgeSecurityTable.pensionRules.firstAge } },
+      showWhen: { age: { atLeast: firstAge } },
     },
   },
   compute({ amount, province, ...person }) {

@@ -65,8 +65,8 @@ export const cppStartAge = defineCalculator({
         amount: asMoney(subtractCents(winner.lifetimeValue, loser.lifetimeValue), { decimals: 0 }),
       }),
       sideFigures: [
-        { key: 'earlierMonthly', label: getStartLabel(earlier), figure: asMoney(earlier.monthly) },
-        { key: 'laterMonthly', label: getStartLabel(later), figure: asMoney(later.monthly) },
+        { key: 'earlierMonthly', label: messages.atAge({ age: earlierAge }), figure: asMoney(earlier.monthly) },
+        { key: 'laterMonthly', label: messages.atAge({ age: laterAge }), figure: asMoney(later.monthly) },
         { key: 'bestAge', label: messages.bestAge, figure: asNumber(best.startAge) },
       ],
       badge: null,

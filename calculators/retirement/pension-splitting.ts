@@ -22,7 +22,7 @@ import { messages } from '@/locales/calculators/retirement/pension-splitting';
 import type { Message } from '@/locales/message';
 import { federalTaxTable } from '@/rates/federal-tax';
 
-import { createCouple, getEstimatedOas } from './shared/household';
+import { createCouple, createNetIncomeNotices, getEstimatedOas } from './shared/household';
 import { createSpouseInputs, drugPlanInput, retireeInputs } from './shared/household-inputs';
 import { createOasClawbackLink, createRetirementIncomeLink } from './shared/household-links';
 
@@ -54,6 +54,7 @@ export const pensionSplitting = defineCalculator({
         { key: 'transfer', label: messages.transfer, figure: asShortMoney(split.amount) },
         { key: 'share', label: messages.share, figure: asPercent(share, { maxDecimals: 1 }) },
       ],
+      notices: createNetIncomeNotices(values),
       sections: [
         { title: messages.savings, lines: [...createDifferenceLines(split, { direction: 'saving' }), savingLine] },
       ],

@@ -14,7 +14,7 @@ import { inProvince } from '@/locales/province-phrases';
 import { reportMessages } from '@/locales/report';
 
 import { createReturnSection, createSourceLines } from './retirement-income-sections';
-import { createCouple, createSingleHousehold, getEstimatedOas } from './shared/household';
+import { createCouple, createNetIncomeNotices, createSingleHousehold, getEstimatedOas } from './shared/household';
 import { createSpouseInputs, drugPlanInput, retireeInputs } from './shared/household-inputs';
 import { createOasClawbackLink, createPensionSplittingLink } from './shared/household-links';
 
@@ -71,7 +71,10 @@ export const retirementIncome = defineCalculator({
           figure: asPercent(getRatio(getExcess(netCharges, ZERO_CENTS), grossIncome)),
         },
       ],
-      notices: createNotices(oasRepayment, gisLinks.length > 0 && values.gisBenefits === 0),
+      notices: [
+        ...createNetIncomeNotices(values),
+        ...createBenefitNotices(oasRepayment, gisLinks.length > 0 && values.gisBenefits === 0),
+      ],
       sections: [
         {
           title: reportMessages.breakdown,
@@ -97,7 +100,7 @@ export const retirementIncome = defineCalculator({
   },
 });
 
-function createNotices(oasRepayment: Cents, isGisMissing: boolean): Notice[] {
+function createBenefitNotices(oasRepayment: Cents, isGisMissing: boolean): Notice[] {
   if (oasRepayment > 0)
     return [{ tone: 'warning', message: messages.clawbackNotice({ amount: asShortMoney(oasRepayment) }) }];
   return isGisMissing ? [{ tone: 'info', message: messages.gisNotice }] : [];

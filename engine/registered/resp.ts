@@ -43,7 +43,7 @@ export interface RespPlan {
   qesi: GrantHistory | null;
 }
 
-export interface RespGrant {
+interface RespGrant {
   basic: Cents;
   additional: Cents;
 }

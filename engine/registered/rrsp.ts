@@ -23,7 +23,7 @@ export interface RrspRoom {
   deductionLimit: Cents;
 }
 
-export function getRrspDollarLimit(year: number = taxYear): Cents {
+function getRrspDollarLimit(year: number = taxYear): Cents {
   const limit = rrsp.limits.find((candidate) => candidate.year === year);
   if (!limit) throw new RangeError(`no RRSP dollar limit for year ${year}`);
   return toCents(limit.amount);

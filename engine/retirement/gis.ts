@@ -9,7 +9,7 @@ const { single, couple, allowanceLossPerStep, spouseOffsetDivisor } = oldAgeSecu
 /** The upper bound of the search for the income at which a benefit ends. */
 const MAX_INCOME_LIMIT = toCents(200_000);
 
-export type GisSituation =
+type GisSituation =
   'single' | 'spouseHasOas' | 'spouseHasAllowance' | 'spouseNoOas' | 'allowance' | 'survivorAllowance';
 
 export interface GisClaim {
@@ -20,7 +20,7 @@ export interface GisClaim {
 }
 
 /** One income-tested part of a benefit, per month. */
-export interface GisPart {
+interface GisPart {
   kind: 'pensionEquivalent' | 'supplement' | 'topUp';
   maximum: Cents;
   reduction: Cents;

@@ -19,7 +19,7 @@ export interface Career {
 }
 
 /** `amount` is `rate` × `averageEarnings`, both monthly. */
-export interface PensionPart {
+interface PensionPart {
   rate: number;
   averageEarnings: Cents;
   amount: Cents;

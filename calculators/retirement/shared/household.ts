@@ -1,4 +1,4 @@
-import { isRejection, type Rejection, rejectInput, type ValuesOf } from '@/calculators/model';
+import { isRejection, type Notice, type Rejection, rejectInput, type ValuesOf } from '@/calculators/model';
 import type { ProvinceCode } from '@/constants/provinces';
 import { calculateReturn, type Household, type Taxpayer } from '@/engine/income-tax';
 import { type Cents, subtractCents, ZERO_CENTS } from '@/engine/money';
@@ -22,6 +22,12 @@ export interface HouseholdValues extends RetireeValues, SpouseKeyed<RetireeValue
 /** What blank OAS fields stand for, as `estimatedInputs`. */
 export function getEstimatedOas({ age, spouseAge }: HouseholdValues): Record<string, Figure> {
   return { oasReceived: asMoney(getFullAnnualOas(age)), spouseOasReceived: asMoney(getFullAnnualOas(spouseAge)) };
+}
+
+export function createNetIncomeNotices({ netIncome, spouseNetIncome }: HouseholdValues): Notice[] {
+  return netIncome > 0 || spouseNetIncome > 0
+    ? [{ tone: 'info', message: householdMessages.fixedNetIncomeNotice }]
+    : [];
 }
 
 export function createSingleHousehold(values: HouseholdValues): Household | Rejection {

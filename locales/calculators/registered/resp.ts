@@ -30,6 +30,7 @@ export const messages = defineMessages('resp', {
     en: 'That is the balance at the end of the year the child turns %{age}, with %{grants} in new grants.',
     fr: 'C’est le solde à la fin de l’année des %{age} ans de l’enfant, dont %{grants} en nouvelles subventions.',
   },
+  depositsWithGrants: { en: 'Deposits, grants', fr: 'Dépôts et subv.' },
   grantsToCome: { en: 'Grants to come', fr: 'Subventions à venir' },
   cesgBasic: { en: 'Canada Education Savings Grant (CESG)', fr: 'Subvention canadienne pour l’épargne-études (SCEE)' },
   cesgAdditional: { en: 'Additional CESG', fr: 'SCEE supplémentaire' },

@@ -10,6 +10,7 @@ export const messages = defineMessages('rrspWithdrawal', {
     en: 'For the year. A withdrawal can trigger the clawback.',
     fr: 'Pour l’année. Un retrait peut en déclencher la récupération.',
   },
+  ageHelp: { en: 'Needed only from %{age}.', fr: 'Utile seulement à partir de %{age} ans.' },
   amountKept: { en: 'You keep after tax', fr: 'Il vous reste' },
   taxOwed: { en: 'Tax finally owed', fr: 'Impôt réellement dû' },
   taxRate: { en: 'Actual rate', fr: 'Taux réel' },

@@ -14,6 +14,7 @@ export const messages = defineMessages('cppStartAge', {
     en: 'If you live to %{lifespan}, starting %{plan} at %{age} is worth %{amount} more.',
     fr: 'Si vous vivez jusqu’à %{lifespan} ans, demander le %{plan} à %{age} ans rapporte %{amount} de plus.',
   },
+  atAge: { en: 'At %{age}', fr: 'À %{age} ans' },
   bestAge: { en: 'Best age', fr: 'Meilleur âge' },
   totalBy: { en: 'Total by age %{age}', fr: 'Total à %{age} ans' },
   gain: { en: 'Gain from waiting', fr: 'Gain lié au report' },

@@ -30,6 +30,10 @@ export const householdMessages = defineMessages('retiredHousehold', {
     en: 'The other amounts entered, with OAS, already come to a net income of %{amount}.',
     fr: 'Les autres montants saisis, avec la SV, donnent déjà un revenu net de %{amount}.',
   },
+  fixedNetIncomeNotice: {
+    en: 'A net income is entered, so the amounts you add count as part of it. To add income on top, raise or clear it under other income.',
+    fr: 'Un revenu net est indiqué : les montants que vous ajoutez en font partie. Pour un revenu en plus, haussez-le ou effacez-le sous les autres revenus.',
+  },
   moreIncome: { en: 'Your other income', fr: 'Vos autres revenus' },
   spouseMoreIncome: { en: 'Your spouse’s other income', fr: 'Autres revenus du conjoint' },
   hasDrugPlan: { en: 'Public drug plan (RAMQ)', fr: 'Assurance médicaments de la RAMQ' },

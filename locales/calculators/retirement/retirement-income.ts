@@ -6,10 +6,10 @@ export const messages = defineMessages('retirementIncome', {
   livesAlone: { en: 'I live alone', fr: 'J’habite seul ou seule' },
   splitPension: { en: 'Split pension income', fr: 'Fractionner le revenu de pension' },
   splitPensionHelp: { en: 'Uses the split that saves the most.', fr: 'Applique le partage le plus avantageux.' },
-  spendableIncome: { en: 'Yearly income after tax', fr: 'Revenu annuel après impôt' },
+  spendableIncome: { en: 'After tax, per year', fr: 'Après impôt, par année' },
   cashIncome: { en: 'Income before tax', fr: 'Revenu avant impôt' },
   afterTaxIncome: { en: 'Income after tax', fr: 'Revenu après impôt' },
-  netCharges: { en: 'Tax and other charges, net of credits', fr: 'Impôt et autres prélèvements, après crédits' },
+  netCharges: { en: 'Tax and other charges', fr: 'Impôt et prélèvements' },
   averageRate: { en: 'Average rate', fr: 'Taux moyen' },
   summary: {
     en: 'That is what is left of %{income} a year %{inProvince}.',

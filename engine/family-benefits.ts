@@ -1,5 +1,6 @@
 import { familyBenefitsTable } from '@/rates/family-benefits';
 
+import { MONTHS_PER_YEAR } from './derivation';
 import {
   addCents,
   type Cents,
@@ -12,8 +13,6 @@ import {
   toCents,
   ZERO_CENTS,
 } from './money';
-
-const MONTHS_PER_YEAR = 12;
 
 /** `amount` is `fixedAmount + rate × excessIncome`, limited to `limit`. */
 export interface IncomeTest {

@@ -23,8 +23,6 @@ export interface AccruedInterest {
   amount: Cents;
 }
 
-export type LateCharges = ReturnType<typeof computeLateCharges>;
-
 /** A month late runs from the day after `deadline`: after April 30, the first one is complete on May 31. */
 function countFullMonthsLate(deadline: IsoDate, filingDate: IsoDate, maxMonths: number): number {
   const firstLateDay = addCalendarDays(deadline, 1);

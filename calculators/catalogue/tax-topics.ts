@@ -166,7 +166,7 @@ export const taxTopicEntries = defineEntries('tax', [
   {
     id: 'child-care-deduction',
     icon: 'balloon-outline',
-    title: { en: 'Child care deduction', fr: 'Déduction pour frais de garde' },
+    title: { en: 'Child care deduction', fr: 'Frais de garde' },
     purpose: { en: 'What you can deduct, and who must claim', fr: 'Le montant déductible et qui doit le demander' },
     keywords: [
       'daycare',

@@ -7,16 +7,20 @@ import {
   getProvincialRates,
   listCombinedRateBands,
 } from '@/engine/income-tax';
-import { addCents, toCents, toDollars } from '@/engine/money';
+import { addCents, divideCents, toCents, toDollars } from '@/engine/money';
 import { asPercent } from '@/lib/figure';
 import { messages } from '@/locales/rate-sheet/income-tax';
 import { federalTaxTable } from '@/rates/federal-tax';
+import { isProvisional, type Provenance } from '@/rates/provenance';
+import { provincialTaxTable } from '@/rates/provincial-tax';
 
 import { createTableCard, describeRange, type RateCard } from './cards';
 
 function listBandRows(province: ProvinceCode, incomeKeys: readonly AmountKey[]): Table['rows'] {
   return listCombinedRateBands(province).map(({ from, upTo }) => {
-    const household = createOrdinaryHousehold(province, addCents(from, toCents(1)));
+    // At a band's lower edge, tax can be too small to absorb the dividend credit.
+    const income = upTo === null ? addCents(from, toCents(1)) : divideCents(addCents(from, upTo), 2);
+    const household = createOrdinaryHousehold(province, income);
     return {
       label: describeRange(toDollars(from), upTo === null ? null : toDollars(upTo)),
       cells: incomeKeys.map((incomeKey) => asPercent(getMarginalRate(household, incomeKey).combined)),
@@ -24,13 +28,24 @@ function listBandRows(province: ProvinceCode, incomeKeys: readonly AmountKey[]):
   });
 }
 
+/** The rules that move the combined rate of the lowest bands. */
+function listLowIncomeRules(province: ProvinceCode): Provenance[] {
+  if (province === 'QC') return [];
+  const { taxReduction, individualReduction, familyReduction, familyTaxBenefit } =
+    provincialTaxTable.provinces[province];
+  return [taxReduction, individualReduction, familyReduction, familyTaxBenefit].filter((rule) => rule !== undefined);
+}
+
 export function listCombinedRateCards(province: ProvinceCode): RateCard[] {
   const provincialRates = getProvincialRates(province);
+  const lowIncomeRules = listLowIncomeRules(province);
   const incomeTable = {
     title: messages.incomeAndGains,
     headings: [messages.taxableIncome, messages.ordinaryIncome, messages.capitalGains],
     rows: listBandRows(province, ['otherIncome', 'capitalGains']),
-    note: messages.combinedRatesNote,
+    note: lowIncomeRules.some(isProvisional)
+      ? messages.provisionalBandsNote({ note: messages.combinedRatesNote })
+      : messages.combinedRatesNote,
   };
   const dividendTable = {
     title: messages.dividends,
@@ -38,7 +53,7 @@ export function listCombinedRateCards(province: ProvinceCode): RateCard[] {
     rows: listBandRows(province, ['eligibleDividends', 'nonEligibleDividends']),
   };
   return [
-    createTableCard(incomeTable, federalTaxTable.tax, provincialRates.tax),
+    { content: incomeTable, provenances: [federalTaxTable.tax, provincialRates.tax, ...lowIncomeRules] },
     createTableCard(dividendTable, federalTaxTable.dividendCredit, provincialRates.dividendCredit),
   ];
 }

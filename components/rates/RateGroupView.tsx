@@ -41,5 +41,5 @@ export function RateGroupView({ group, province }: { group: RateGroup; province:
 
 const styles = StyleSheet.create({
   group: { gap: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.xl },
-  sources: { gap: SPACE.xs, paddingHorizontal: SPACE.xs },
+  sources: { gap: SPACE.sm, paddingHorizontal: SPACE.xs },
 });

@@ -16,7 +16,7 @@ export const messages = defineMessages('rateSheetIncomeTax', {
     fr: 'Fonds des services de santé, sur les revenus autres que le salaire',
   },
   incomeOver: { en: 'Income over', fr: 'Revenu au-delà de' },
-  addsUpTo: { en: 'Adds up to', fr: 'Ajout maximal' },
+  addsUpTo: { en: 'Adds at most', fr: 'Ajout maximal' },
   workersDeduction: { en: 'Maximum deduction for workers', fr: 'Déduction maximale pour travailleur' },
   drugPremium: { en: 'Maximum drug insurance premium', fr: 'Prime maximale d’assurance médicaments' },
   drugPremiumExemption: {
@@ -32,8 +32,12 @@ export const messages = defineMessages('rateSheetIncomeTax', {
     en: 'Both governments’ tax on the next dollar, for a single person with only the basic amount. Contributions and health premiums are left out.',
     fr: 'Impôt des deux gouvernements sur le prochain dollar d’une personne seule n’ayant que le montant de base, sans les cotisations ni les contributions santé.',
   },
+  provisionalBandsNote: {
+    en: '%{note} The lowest bands are provisional.',
+    fr: '%{note} Les premières tranches sont provisoires.',
+  },
   eligible: { en: 'Eligible dividends', fr: 'Dividendes déterminés' },
-  nonEligible: { en: 'Non-eligible dividends', fr: 'Dividendes autres que déterminés' },
+  nonEligible: { en: 'Non-eligible dividends', fr: 'Dividendes non déterminés' },
   grossUp: { en: 'Gross-up', fr: 'Majoration' },
   dividendCredit: {
     en: '%{jurisdiction}: credit on the grossed-up amount',

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { calculate, calculateValues } from '@/test/support/calculate';
+import { calculate, calculateReport, calculateValues } from '@/test/support/calculate';
 
 const FAMILY = { under6: 1, age6to17: 0, familyNetIncome: 45_000 };
 
@@ -18,4 +18,9 @@ test('more disabled children than children is rejected', () => {
   expect(calculate('canada-child-benefit', { ...FAMILY, disabledChildren: 2 }).errors).toHaveProperty(
     'disabledChildren',
   );
+});
+
+test("the curve has a point at the family's income", () => {
+  const [curve] = calculateReport('canada-child-benefit', FAMILY).buildCharts!();
+  expect(curve).toMatchObject({ xValues: expect.arrayContaining([4_500_000]) });
 });

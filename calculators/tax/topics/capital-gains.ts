@@ -2,11 +2,19 @@ import { defineCalculator, defineInputs, type Section, type ValuesOf } from '@/c
 import { createWorking } from '@/calculators/shared/derivation-working';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createReturnLine } from '@/calculators/shared/return-lines';
-import { addAmounts, compareReturns, findLine, getLineAmount, type TaxReturn } from '@/engine/income-tax';
+import {
+  addAmounts,
+  compareReturns,
+  findLine,
+  getLineAmount,
+  type IncomeParts,
+  type TaxReturn,
+} from '@/engine/income-tax';
 import { type Cents, getExcess, minCents, subtractCents, toCents, ZERO_CENTS } from '@/engine/money';
-import { asMoney, asRate, asShortMoney } from '@/lib/figure';
+import { asRate, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/tax/capital-gains';
 import { topicMessages } from '@/locales/calculators/tax/topics';
+import type { Message } from '@/locales/message';
 import { federalTaxTable } from '@/rates/federal-tax';
 
 import { householdInputs, toHousehold } from './shared/household-inputs';
@@ -61,10 +69,7 @@ export const capitalGains = defineCalculator({
 
     return {
       headline: createMoneyLine(messages, 'tax', tax),
-      summary:
-        gain < 0
-          ? messages.lossSummary({ loss: asMoney(subtractCents(ZERO_CENTS, gain)) })
-          : messages.summary({ gain: asShortMoney(gain), rate: asRate(federalTaxTable.capitalGains.inclusionRate) }),
+      summary: getSummary(gain, comparison.after.person),
       sideFigures: [createMoneyLine(messages, 'gain', gain), ...(gain > 0 ? createKeptFigures(gain, tax) : [])],
       notices: listMinimumTaxNotices(comparison.after.person),
       sections: [
@@ -72,7 +77,7 @@ export const capitalGains = defineCalculator({
         createTaxableSection(comparison.after.person),
         createAddedTaxSection(comparison),
       ],
-      links: [createReturnLink(household), { calculatorId: 'adjusted-cost-base', values: {} }],
+      links: [createReturnLink(household)],
       assumptions: [
         messages.scopeAssumption,
         ...(values.isExemptProperty ? [messages.exemptionAssumption] : []),
@@ -82,6 +87,18 @@ export const capitalGains = defineCalculator({
     };
   },
 });
+
+/** The taxable gain, less losses of other years and the lifetime exemption. */
+function getAddedIncome({ total, taxable }: IncomeParts): Cents {
+  return subtractCents(getLineAmount(total, 'taxableCapitalGains'), ...taxable.lines.map(({ amount }) => amount));
+}
+
+function getSummary(gain: Cents, { income }: TaxReturn): Message {
+  if (gain < 0) return messages.lossSummary({ loss: asShortMoney(subtractCents(ZERO_CENTS, gain)) });
+  if (income.taxable.lines.length > 0)
+    return messages.deductionSummary({ amount: asShortMoney(getAddedIncome(income)) });
+  return messages.summary({ gain: asShortMoney(gain), rate: asRate(federalTaxTable.capitalGains.inclusionRate) });
+}
 
 function createGainSection(values: ValuesOf<typeof inputs>, gain: Cents): Section {
   return {
@@ -100,13 +117,14 @@ function createTaxableSection({ income, province }: TaxReturn): Section {
   const taxableGain = getLineAmount(income.total, 'taxableCapitalGains');
   const working = createWorking(findLine(income.total, 'taxableCapitalGains'), 'dividendsAndGains');
   const deductions = income.taxable.lines;
-  const addedIncome = subtractCents(taxableGain, ...deductions.map(({ amount }) => amount));
   return {
     title: messages.taxablePart,
     lines: [
       createMoneyLine(messages, 'taxableGain', taxableGain, { working }),
       ...deductions.map((line) => createReturnLine(line, province)),
-      ...(deductions.length > 0 ? [createMoneyLine(messages, 'addedIncome', addedIncome, { role: 'total' })] : []),
+      ...(deductions.length > 0
+        ? [createMoneyLine(messages, 'addedIncome', getAddedIncome(income), { role: 'total' })]
+        : []),
     ],
   };
 }

@@ -1,9 +1,7 @@
 import { defineCalculator, type Line, type Notice, rejectInput, type Section } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createReturnLine } from '@/calculators/shared/return-lines';
-import { computeChildBenefit } from '@/engine/family-benefits';
 import {
-  type Child,
   compareReturns,
   getChildCareIncomeLimit,
   getChildCareLimit,
@@ -17,11 +15,12 @@ import {
 import { type Cents, roundToCents, subtractCents } from '@/engine/money';
 import { asMoney, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/tax/child-care-deduction';
+import { inputMessages } from '@/locales/calculators/tax/return-inputs';
 import { topicMessages } from '@/locales/calculators/tax/topics';
 import type { Message } from '@/locales/message';
 import { federalTaxTable } from '@/rates/federal-tax';
 
-import { countBenefitChildren } from '../shared/family-benefits';
+import { calculateFamilyBenefits } from '../shared/family-benefits';
 import { earnerInputs, situationInputs, spouseInputs, toHousehold } from './shared/household-inputs';
 import { createReturnLink } from './shared/return-link';
 import {
@@ -44,8 +43,8 @@ export const childCareDeduction = defineCalculator({
     },
     unsubsidizedExpenses: {
       type: 'money',
-      label: messages.unsubsidizedExpenses,
-      help: messages.unsubsidizedHelp,
+      label: inputMessages.unsubsidizedChildCare,
+      help: inputMessages.unsubsidizedChildCareHelp,
       showWhen: { province: 'QC' },
     },
     ...earnerInputs,
@@ -53,19 +52,19 @@ export const childCareDeduction = defineCalculator({
     children: {
       type: 'list',
       label: messages.children,
-      rowLabel: messages.child,
-      addLabel: messages.addChild,
+      rowLabel: inputMessages.child,
+      addLabel: inputMessages.addChild,
       minRows: 1,
       maxRows: 12,
       columns: {
         age: {
           type: 'integer',
-          label: topicMessages.age({ year: federalTaxTable.taxYear }),
+          label: inputMessages.age({ year: federalTaxTable.taxYear }),
           max: 18,
           step: 1,
           example: 3,
         },
-        hasDisability: { type: 'switch', label: topicMessages.hasDisability },
+        hasDisability: { type: 'switch', label: inputMessages.hasDisability },
       },
       example: [{ age: 3 }],
     },
@@ -92,7 +91,7 @@ export const childCareDeduction = defineCalculator({
       ],
       notices: [
         ...(values.province === 'QC' ? [{ tone: 'info', message: messages.quebecNotice } as const] : []),
-        ...listChildBenefitNotices(children, comparison),
+        ...listChildBenefitNotices(household, comparison),
       ],
       sections: [
         createLimitSection(household, claimant, expenses, deduction),
@@ -149,9 +148,8 @@ function listProvincialCreditLines({ person, spouse }: HouseholdReturn): Line[] 
     .map((line) => createReturnLine(line, person.province));
 }
 
-function listChildBenefitNotices(children: readonly Child[], { before, after }: ReturnComparison): Notice[] {
-  const getBenefit = ({ household }: HouseholdReturn) =>
-    computeChildBenefit({ ...countBenefitChildren(children), familyNetIncome: household.netIncome }).yearly;
+function listChildBenefitNotices(household: Household, { before, after }: ReturnComparison): Notice[] {
+  const getBenefit = (returns: HouseholdReturn) => calculateFamilyBenefits(household, returns.household).childBenefit;
   const increase = subtractCents(getBenefit(after), getBenefit(before));
   return increase > 0
     ? [{ tone: 'success', message: messages.childBenefitNotice({ amount: asMoney(increase, { decimals: 0 }) }) }]

@@ -11,10 +11,11 @@ import {
   type ReturnComparison,
   type TaxReturn,
 } from '@/engine/income-tax';
-import { addCents, type Cents, subtractCents, toCents, toDollars } from '@/engine/money';
+import { addCents, type Cents, getRatio, subtractCents, toCents, toDollars } from '@/engine/money';
 import { findSmallestInteger } from '@/engine/solver';
 import { asMoney, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/tax/dividend-tax';
+import { inputMessages } from '@/locales/calculators/tax/return-inputs';
 import { topicMessages } from '@/locales/calculators/tax/topics';
 
 import { householdInputs, toHousehold } from './shared/household-inputs';
@@ -36,11 +37,15 @@ export const dividendTax = defineCalculator({
     eligibleDividends: {
       type: 'money',
       label: messages.eligibleDividends,
-      help: messages.eligibleHelp,
+      help: inputMessages.eligibleDividendsHelp,
       example: 5000,
       quickValues: [1000, 5000, 10_000, 25_000, 50_000],
     },
-    nonEligibleDividends: { type: 'money', label: messages.nonEligibleDividends, help: messages.nonEligibleHelp },
+    nonEligibleDividends: {
+      type: 'money',
+      label: messages.nonEligibleDividends,
+      help: inputMessages.nonEligibleDividendsHelp,
+    },
     ...householdInputs,
   },
   compute({ eligibleDividends, nonEligibleDividends, ...values }) {
@@ -74,12 +79,19 @@ export const dividendTax = defineCalculator({
 });
 
 /** The whole dollars of interest that leave the same after-tax income as the dividends. */
-function findEquivalentInterest(baseline: Household, { after, change }: ReturnComparison): Cents | null {
-  const maxDollars = Math.max(0, Math.ceil(toDollars(change.afterTaxIncome) * MAX_INTEREST_MULTIPLE));
-  const dollars = findSmallestInteger<number>(0, maxDollars, (candidate) => {
-    const { household } = calculateReturn(addAmounts(baseline, { interestIncome: toCents(candidate) }));
-    return household.afterTaxIncome >= after.household.afterTaxIncome;
-  });
+function findEquivalentInterest(baseline: Household, { before, change }: ReturnComparison): Cents | null {
+  const getKept = (dollars: number) =>
+    calculateReturn(addAmounts(baseline, { interestIncome: toCents(dollars) })).household.afterTaxIncome -
+    before.household.afterTaxIncome;
+  const isEnough = (dollars: number) => getKept(dollars) >= change.afterTaxIncome;
+  const targetDollars = Math.max(0, toDollars(change.afterTaxIncome));
+
+  // Within one tax bracket this estimate is exact, which saves the search.
+  const estimate = Math.max(0, Math.ceil(targetDollars * getRatio(change.afterTaxIncome, getKept(targetDollars))));
+  const maxDollars = Math.ceil(targetDollars * MAX_INTEREST_MULTIPLE);
+  if (estimate <= maxDollars && isEnough(estimate) && !isEnough(estimate - 1)) return toCents(estimate);
+
+  const dollars = findSmallestInteger<number>(0, maxDollars, isEnough);
   return dollars === null ? null : toCents(dollars);
 }
 

@@ -54,6 +54,7 @@ export const instalmentInputs = defineInputs({
     help: messages.methodHelp,
     options: createOptions(INSTALMENT_METHODS, messages),
     default: 'noCalculation',
+    control: 'picker',
   },
   cppPayableTaxYear: createContributionInput(taxYear),
   cppPayablePreviousYear: createContributionInput(taxYear - 1),

@@ -2,6 +2,7 @@ import { defineInputs, provinceInput } from '@/calculators/model';
 import { PROVINCE_CODES } from '@/constants/provinces';
 import { MONTHS_PER_YEAR } from '@/engine/derivation';
 import { returnLineNames } from '@/locales/calculators/return-lines';
+import { inputMessages } from '@/locales/calculators/tax/return-inputs';
 import { messages } from '@/locales/calculators/tax/tuition-credit';
 import { reportMessages } from '@/locales/report';
 import { provincialTaxTable } from '@/rates/provincial-tax';
@@ -32,11 +33,16 @@ export const tuitionInputs = defineInputs({
     quickValues: [0, 10_000, 22_000, 30_000, 50_000],
   },
   province: provinceInput,
-  fullTimeStudyMonths: { ...studyMonthsInput, label: messages.fullTimeMonths },
-  partTimeStudyMonths: { ...studyMonthsInput, label: messages.partTimeMonths },
+  fullTimeStudyMonths: { ...studyMonthsInput, label: inputMessages.fullTimeStudyMonths },
+  partTimeStudyMonths: { ...studyMonthsInput, label: inputMessages.partTimeStudyMonths },
   transfersToParent: { type: 'switch', label: messages.transfersToParent, help: messages.transferHelp },
   parentIncome: { type: 'money', label: messages.parentIncome, example: 80_000, showWhen: { transfersToParent: true } },
   otherIncome: { type: 'money', label: returnLineNames.otherIncome, group },
-  tuitionCarriedForward: { type: 'money', label: messages.federalCarried, help: messages.carriedHelp, group },
-  provincialTuitionCarriedForward: { type: 'money', label: messages.provincialCarried, group },
+  tuitionCarriedForward: {
+    type: 'money',
+    label: inputMessages.tuitionCarriedForward,
+    help: inputMessages.carriedForwardHelp,
+    group,
+  },
+  provincialTuitionCarriedForward: { type: 'money', label: inputMessages.provincialTuitionCarriedForward, group },
 });

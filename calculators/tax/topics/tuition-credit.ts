@@ -8,6 +8,7 @@ import { MONTHS_PER_YEAR } from '@/engine/derivation';
 import { addAmounts, compareReturns, type TaxReturn } from '@/engine/income-tax';
 import { addCents, type Cents, subtractCents, toCents, ZERO_CENTS } from '@/engine/money';
 import { asMoney, asShortMoney } from '@/lib/figure';
+import { inputMessages } from '@/locales/calculators/tax/return-inputs';
 import { topicMessages } from '@/locales/calculators/tax/topics';
 import { messages } from '@/locales/calculators/tax/tuition-credit';
 import { inProvince, ofProvince } from '@/locales/province-phrases';
@@ -27,7 +28,7 @@ export const tuitionCredit = defineCalculator({
   inputs: tuitionInputs,
   compute({ province, employmentIncome, otherIncome, transfersToParent, parentIncome, ...studies }) {
     if (studies.fullTimeStudyMonths + studies.partTimeStudyMonths > MONTHS_PER_YEAR)
-      return rejectInput('partTimeStudyMonths', messages.tooManyMonths);
+      return rejectInput('partTimeStudyMonths', inputMessages.tooManyStudyMonths);
     const household = { province, person: { employmentIncome, otherIncome, ...studies } };
     const comparison = compareReturns({ province, person: { employmentIncome, otherIncome } }, household);
     const taxReturn = comparison.after.person;
@@ -57,7 +58,7 @@ export const tuitionCredit = defineCalculator({
         createAllocationSection(taxReturn, 'federal', federal),
         ...(provincial.available > 0 ? [createAllocationSection(taxReturn, 'provincial', provincial)] : []),
         {
-          title: messages.effectOnReturn,
+          title: messages.whatTheStudentSaves,
           lines: [...savingLines, createMoneyLine(messages, 'saving', saving, { role: 'total' })],
           note: topicMessages.differenceNote,
         },

@@ -23,6 +23,7 @@ import { type Cents, getExcess, minCents, sumCents, toCents } from '@/engine/mon
 import { asMoney, asShortMoney } from '@/lib/figure';
 import { returnLineNames } from '@/locales/calculators/return-lines';
 import { benefitMessages } from '@/locales/calculators/tax/benefits';
+import { inputMessages } from '@/locales/calculators/tax/return-inputs';
 import { topicMessages } from '@/locales/calculators/tax/topics';
 import { messages } from '@/locales/calculators/tax/workers-benefit';
 import { reportMessages } from '@/locales/report';
@@ -50,7 +51,7 @@ const inputs = defineInputs({
   ...situationInputs,
   advances: { type: 'money', label: messages.advances, help: messages.advancesHelp, group: topicMessages.situation },
   fullTimeStudyMonths: { ...studyMonthsInput, label: messages.studyMonths },
-  hasDisability: { type: 'switch', label: topicMessages.hasDisability, group },
+  hasDisability: { type: 'switch', label: inputMessages.hasDisability, group },
   spouseFullTimeStudyMonths: { ...studyMonthsInput, label: messages.spouseStudyMonths, showWhen: { hasSpouse: true } },
   spouseHasDisability: { type: 'switch', label: messages.spouseHasDisability, showWhen: { hasSpouse: true }, group },
 });

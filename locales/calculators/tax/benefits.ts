@@ -5,10 +5,9 @@ export const benefitMessages = defineMessages('incomeTestedBenefit', {
   familyNetIncome: { en: 'Family net income', fr: 'Revenu familial net' },
   familyNetIncomeInYear: { en: 'Family net income in %{year}', fr: 'Revenu familial net de %{year}' },
   familyNetIncomeHelp: {
-    en: 'Line 23600 of your return, plus your spouse’s.',
-    fr: 'Ligne 23600 de votre déclaration, plus celle de votre conjoint.',
+    en: 'Line 23600 of your return, plus your spouse’s. A later year’s income gives a rough idea of later payments.',
+    fr: 'Ligne 23600 de votre déclaration, plus celle de votre conjoint. Un revenu plus récent donne une idée des versements futurs.',
   },
-  hasSpouse: { en: 'Married or common-law', fr: 'Époux ou conjoint de fait' },
   sharedCustody: { en: 'Shared custody', fr: 'Garde partagée' },
   sharedCustodyHelp: {
     en: 'All these children live with you about half the time.',

@@ -27,6 +27,10 @@ export const messages = defineMessages('capitalGains', {
     en: '%{rate} of your %{gain} gain counts as income, on top of what you already earn.',
     fr: 'Votre gain de %{gain} s’ajoute à vos autres revenus dans une proportion de %{rate}.',
   },
+  deductionSummary: {
+    en: 'After the losses or exemption you claim, %{amount} is added to your taxable income.',
+    fr: 'Après les pertes ou l’exonération demandées, votre revenu imposable augmente de %{amount}.',
+  },
   lossSummary: {
     en: 'You have a capital loss of %{loss}. It can offset gains of other years, but not other income.',
     fr: 'Vous avez une perte en capital de %{loss}. Elle peut réduire les gains d’autres années, mais pas vos autres revenus.',

@@ -6,15 +6,8 @@ export const messages = defineMessages('childCareDeduction', {
     en: 'Daycare, nannies, after-school care and day camps, for the year.',
     fr: 'Garderie, gardienne, service de garde et camps de jour, pour l’année.',
   },
-  unsubsidizedExpenses: { en: 'Of this, unsubsidized care', fr: 'Dont frais non subventionnés' },
-  unsubsidizedHelp: {
-    en: 'Only this part earns Quebec’s refundable credit.',
-    fr: 'Seule cette partie donne droit au crédit remboursable du Québec.',
-  },
   children: { en: 'All your children', fr: 'Tous vos enfants' },
-  child: { en: 'Child', fr: 'Enfant' },
   childNumber: { en: 'Child %{number}', fr: 'Enfant %{number}' },
-  addChild: { en: 'Add a child', fr: 'Ajouter un enfant' },
   deduction: { en: 'Deduction', fr: 'Déduction' },
   singleSummary: {
     en: 'You can deduct %{amount} from your income.',

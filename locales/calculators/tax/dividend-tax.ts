@@ -2,18 +2,10 @@ import { defineMessages } from '@/locales/message';
 
 export const messages = defineMessages('dividendTax', {
   eligibleDividends: { en: 'Eligible dividends', fr: 'Dividendes déterminés' },
-  eligibleHelp: {
-    en: 'The cash received, usually from Canadian public companies.',
-    fr: 'Le montant reçu, en général de sociétés canadiennes cotées en bourse.',
-  },
-  nonEligibleDividends: { en: 'Non-eligible dividends', fr: 'Dividendes autres que déterminés' },
-  nonEligibleHelp: {
-    en: 'The cash received, usually from a small private company.',
-    fr: 'Le montant reçu, en général d’une petite société privée.',
-  },
+  nonEligibleDividends: { en: 'Non-eligible dividends', fr: 'Dividendes non déterminés' },
   capitalGains: { en: 'Capital gains', fr: 'Gains en capital' },
   interestIncome: { en: 'Interest', fr: 'Intérêts' },
-  tax: { en: 'Tax on dividends', fr: 'Impôt sur les dividendes' },
+  tax: { en: 'Tax on dividends', fr: 'Impôt à payer' },
   summary: {
     en: 'You would need %{interest} of interest to keep as much after tax.',
     fr: 'Il faudrait %{interest} d’intérêts pour qu’il vous en reste autant après impôt.',

@@ -2,10 +2,9 @@ import { defineMessages } from '@/locales/message';
 
 /** Wording shared by the calculators that measure one item's effect on the annual return. */
 export const topicMessages = defineMessages('taxTopic', {
-  situation: { en: 'Your situation', fr: 'Votre situation' },
+  situation: { en: 'Other income and situation', fr: 'Autres revenus et situation' },
   spouseEmploymentIncome: { en: 'Spouse’s employment income', fr: 'Revenu d’emploi du conjoint' },
   spouseOtherIncome: { en: 'Spouse’s other income', fr: 'Autres revenus du conjoint' },
-  age: { en: 'Age at the end of %{year}', fr: 'Âge à la fin de %{year}' },
   pensionIncome: { en: 'Workplace pension', fr: 'Rente d’un régime d’employeur' },
   otherIncomeHelp: {
     en: 'Interest, CPP or QPP benefits, RRSP withdrawals and the like.',
@@ -25,11 +24,9 @@ export const topicMessages = defineMessages('taxTopic', {
   taxRate: { en: 'Tax rate', fr: 'Taux d’impôt' },
   kept: { en: 'kept', fr: 'conservé' },
   recovered: { en: 'back', fr: 'récupéré' },
-  hasDisability: {
-    en: 'Approved for the disability tax credit',
-    fr: 'Admissible au crédit pour personnes handicapées',
-  },
   exceedsExpenses: { en: 'This can’t be more than the expenses.', fr: 'Ce montant ne peut pas dépasser les frais.' },
+  whatYouSave: { en: 'What you save', fr: 'Ce que vous économisez' },
+  fullReturn: { en: 'Your full return', fr: 'Votre déclaration complète' },
   credits: { en: 'Credits', fr: 'Crédits' },
   federalCredit: { en: 'Federal credit', fr: 'Crédit fédéral' },
   provincialCredit: { en: '%{ofProvince} credit', fr: 'Crédit %{ofProvince}' },
@@ -37,8 +34,8 @@ export const topicMessages = defineMessages('taxTopic', {
   person: { en: 'You', fr: 'Vous' },
   spouse: { en: 'Your spouse', fr: 'Votre conjoint' },
   minimumTaxNotice: {
-    en: 'This includes %{amount} of alternative minimum tax, which can be credited against regular tax over the next %{years} years.',
-    fr: 'Ce résultat comprend %{amount} d’impôt minimum de remplacement, récupérable sur l’impôt ordinaire des %{years} prochaines années.',
+    en: 'This includes alternative minimum tax, which can be credited against regular tax over the next %{years} years.',
+    fr: 'Ce résultat comprend un impôt minimum de remplacement, récupérable sur l’impôt ordinaire des %{years} prochaines années.',
   },
   benefitsAssumption: {
     en: 'A change in income also changes next year’s child, groceries and other income-tested benefits. That is not counted.',

@@ -4,27 +4,12 @@ export const messages = defineMessages('tuitionCredit', {
   tuition: { en: 'Eligible tuition', fr: 'Frais de scolarité admissibles' },
   tuitionHelp: { en: 'The total on the student’s T2202 slip.', fr: 'Le total du feuillet T2202 de l’étudiant.' },
   studentIncome: { en: 'Student’s employment income', fr: 'Revenu d’emploi de l’étudiant' },
-  fullTimeMonths: { en: 'Months of full-time study', fr: 'Mois d’études à temps plein' },
-  partTimeMonths: { en: 'Months of part-time study', fr: 'Mois d’études à temps partiel' },
-  tooManyMonths: {
-    en: 'Full-time and part-time months can’t add up to more than a year.',
-    fr: 'Les mois à temps plein et à temps partiel ne peuvent pas dépasser un an au total.',
-  },
   transfersToParent: { en: 'Transfer to a parent', fr: 'Transférer à un parent' },
   transferHelp: {
     en: 'Or a grandparent. Only this year’s amount can be transferred.',
     fr: 'Ou à un grand-parent. Seul le montant de l’année est transférable.',
   },
   parentIncome: { en: 'Parent’s employment income', fr: 'Revenu d’emploi du parent' },
-  federalCarried: { en: 'Unused federal amount', fr: 'Montant fédéral inutilisé' },
-  provincialCarried: {
-    en: 'Unused provincial or territorial amount',
-    fr: 'Montant provincial ou territorial inutilisé',
-  },
-  carriedHelp: {
-    en: 'From earlier years, on the last notice of assessment.',
-    fr: 'Des années passées, selon le dernier avis de cotisation.',
-  },
   saving: { en: 'Student’s tax saving', fr: 'Économie de l’étudiant' },
   summary: {
     en: 'The student must use %{used} of a federal amount of %{available} this year.',
@@ -45,7 +30,7 @@ export const messages = defineMessages('tuitionCredit', {
   transferred: { en: 'Transferred', fr: 'Transféré' },
   transferable: { en: 'Could be transferred instead', fr: 'Pourrait plutôt être transféré' },
   carriedForward: { en: 'Carried forward', fr: 'Reporté aux années futures' },
-  effectOnReturn: { en: 'Effect on the student’s return', fr: 'Effet sur la déclaration de l’étudiant' },
+  whatTheStudentSaves: { en: 'What the student saves', fr: 'Ce que l’étudiant économise' },
   whereTheAmountGoes: { en: 'Where the federal amount goes', fr: 'Répartition du montant fédéral' },
   feesAssumption: {
     en: 'Fees are over %{minimum} at each school and were not reimbursed. The Canada training credit is not included.',

@@ -3,6 +3,7 @@ import type { IncomeTest } from '@/engine/family-benefits';
 import { type Cents, roundToCents, toCents } from '@/engine/money';
 import { asDate, asMoney, asShortMoney } from '@/lib/figure';
 import { benefitMessages } from '@/locales/calculators/tax/benefits';
+import { inputMessages } from '@/locales/calculators/tax/return-inputs';
 import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
 import { familyBenefitsTable } from '@/rates/family-benefits';
@@ -17,7 +18,7 @@ export const benefitInputs = defineInputs({
     help: benefitMessages.familyNetIncomeHelp,
     profile: 'familyIncome',
   },
-  hasSpouse: { type: 'switch', label: benefitMessages.hasSpouse, profile: 'hasSpouse' },
+  hasSpouse: { type: 'switch', label: inputMessages.hasSpouse, profile: 'hasSpouse' },
   sharedCustody: { type: 'switch', label: benefitMessages.sharedCustody, help: benefitMessages.sharedCustodyHelp },
 });
 
@@ -77,9 +78,11 @@ export function createBenefitCurve(
   benefits: readonly { label: Message; getYearlyAmount: (income: Cents) => Cents }[],
 ): LineChart {
   const maxIncome = Math.max(toCents(maxDollars), familyNetIncome);
-  const incomes = Array.from({ length: CURVE_INTERVAL_COUNT + 1 }, (_, index) =>
+  const gridIncomes = Array.from({ length: CURVE_INTERVAL_COUNT + 1 }, (_, index) =>
     roundToCents((maxIncome * index) / CURVE_INTERVAL_COUNT),
   );
+  // The readout snaps to the nearest point, so the family's own income must be one.
+  const incomes = [...new Set([...gridIncomes, familyNetIncome])].sort((a, b) => a - b);
   return {
     type: 'line',
     title: benefitMessages.byFamilyIncome,

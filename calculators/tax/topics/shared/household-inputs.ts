@@ -2,7 +2,7 @@ import { defineInputs, provinceInput, type ValuesOf } from '@/calculators/model'
 import { employmentIncomeInput } from '@/calculators/shared/income-inputs';
 import type { Household } from '@/engine/income-tax';
 import { returnLineNames } from '@/locales/calculators/return-lines';
-import { benefitMessages } from '@/locales/calculators/tax/benefits';
+import { inputMessages } from '@/locales/calculators/tax/return-inputs';
 import { topicMessages } from '@/locales/calculators/tax/topics';
 import { federalTaxTable } from '@/rates/federal-tax';
 
@@ -11,7 +11,7 @@ const group = topicMessages.situation;
 export const earnerInputs = defineInputs({ employmentIncome: employmentIncomeInput, province: provinceInput });
 
 export const spouseInputs = defineInputs({
-  hasSpouse: { type: 'switch', label: benefitMessages.hasSpouse, profile: 'hasSpouse' },
+  hasSpouse: { type: 'switch', label: inputMessages.hasSpouse, profile: 'hasSpouse' },
   spouseEmploymentIncome: {
     type: 'money',
     label: topicMessages.spouseEmploymentIncome,
@@ -24,7 +24,7 @@ export const situationInputs = defineInputs({
   spouseOtherIncome: { type: 'money', label: topicMessages.spouseOtherIncome, showWhen: { hasSpouse: true }, group },
   age: {
     type: 'integer',
-    label: topicMessages.age({ year: federalTaxTable.taxYear }),
+    label: inputMessages.age({ year: federalTaxTable.taxYear }),
     max: 120,
     nullable: true,
     profile: 'age',

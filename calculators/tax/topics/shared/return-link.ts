@@ -1,5 +1,6 @@
 import type { Link } from '@/calculators/model';
 import type { Household } from '@/engine/income-tax';
+import { topicMessages } from '@/locales/calculators/tax/topics';
 
 import { getSpouseKey } from '../../shared/spouse-inputs';
 
@@ -8,6 +9,7 @@ export function createReturnLink({ person, spouse, children, ...sharedValues }: 
   const spouseValues = Object.entries(spouse ?? {}).map(([key, value]) => [getSpouseKey(key), value]);
   return {
     calculatorId: 'tax-return',
+    label: topicMessages.fullReturn,
     values: {
       ...sharedValues,
       ...person,

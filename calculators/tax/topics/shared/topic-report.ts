@@ -4,7 +4,7 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
 import { type Government, joinKey } from '@/calculators/shared/return-lines';
 import { findLine, getLineAmount, type LineId, type ReturnComparison, type TaxReturn } from '@/engine/income-tax';
-import { addCents, type Cents, getRatio, subtractCents, ZERO_CENTS } from '@/engine/money';
+import { type Cents, getRatio, subtractCents, ZERO_CENTS } from '@/engine/money';
 import { asMoney, asPercent, asText } from '@/lib/figure';
 import { topicMessages } from '@/locales/calculators/tax/topics';
 import type { Message } from '@/locales/message';
@@ -30,7 +30,7 @@ export function createAddedTaxSection(comparison: ReturnComparison): Section {
 
 export function createSavingSection(comparison: ReturnComparison): Section {
   return {
-    title: topicMessages.effectOnReturn,
+    title: topicMessages.whatYouSave,
     lines: [
       ...createDifferenceLines(comparison, { direction: 'saving' }),
       createMoneyLine(topicMessages, 'saving', getSaving(comparison), { role: 'total' }),
@@ -103,9 +103,7 @@ export function listNetCostCharts(title: Message, expense: Cents, saving: Cents)
 }
 
 export function listMinimumTaxNotices({ federal, provincial }: TaxReturn): Notice[] {
-  const amount = addCents(getLineAmount(federal, 'minimumTax'), getLineAmount(provincial, 'minimumTax'));
+  const isPayable = [federal, provincial].some((part) => findLine(part, 'minimumTax'));
   const years = federalTaxTable.minimumTax.carryForwardYears;
-  return amount > 0
-    ? [{ tone: 'warning', message: topicMessages.minimumTaxNotice({ amount: asMoney(amount), years }) }]
-    : [];
+  return isPayable ? [{ tone: 'warning', message: topicMessages.minimumTaxNotice({ years }) }] : [];
 }

@@ -32,7 +32,7 @@ export interface Earner {
   qpipWithheld?: Cents | null;
 }
 
-export interface EmployeeContribution extends Derivation<Cents> {
+interface EmployeeContribution extends Derivation<Cents> {
   /** The amount withheld above the amount due, which the return refunds. */
   overpayment: Cents;
 }

@@ -3,7 +3,7 @@
 import { type Bracket, type BracketSlice, splitIntoBrackets, sumBracketSlices } from './brackets';
 import { type Cents, toCents } from './money';
 
-export type TermId =
+type TermId =
   | 'maximum'
   | 'fullAmount'
   | 'incomeReduction'

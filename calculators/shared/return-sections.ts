@@ -10,7 +10,7 @@ import { createReturnLine, getLineLabel, type Government, joinKey } from './retu
 type IncomeTotalId = 'totalIncome' | 'netIncome' | 'taxableIncome';
 
 /** Supplies the small print of a line, such as its number on the government's form. */
-export type LineNoteLookup = (government: Government, id: LineId | IncomeTotalId) => Message | undefined;
+type LineNoteLookup = (government: Government, id: LineId | IncomeTotalId) => Message | undefined;
 
 function createIncomeLines(
   { province }: TaxReturn,

@@ -61,3 +61,12 @@ test('cpp-ei has the contributions of income-tax', () => {
     }),
   );
 });
+
+test('take-home-pay has the after-tax income of income-tax', () => {
+  fc.assert(
+    fc.property(provinceArbitrary, fc.integer({ min: 1000, max: 300_000 }), (province, salary) => {
+      const { afterTaxIncome } = calculateValues('income-tax', { province, employmentIncome: salary });
+      expect(calculateValues('take-home-pay', { province, salary }).netYearly).toBe(afterTaxIncome);
+    }),
+  );
+});

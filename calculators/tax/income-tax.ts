@@ -1,4 +1,4 @@
-import { defineCalculator, type DonutChart } from '@/calculators/model';
+import { defineCalculator, type DonutChart, type Link, type ValuesOf } from '@/calculators/model';
 import { getContributionLabels } from '@/calculators/shared/contribution-labels';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createReturnSections } from '@/calculators/shared/return-sections';
@@ -13,7 +13,8 @@ import { shortProvinceNames } from '@/locales/province-phrases';
 import { calculateYear, createAfterTaxLines, type YearResult } from './shared/after-tax-income';
 import { createAverageRateLine, createMarginalRateWorking } from './shared/rate-lines';
 import { incomeMixInputs } from './shared/return-inputs';
-import { listMinimumTaxNotices, listWorkersBenefitAssumptions } from './shared/return-notes';
+import { listWorkersBenefitAssumptions } from './shared/return-notes';
+import { listMinimumTaxNotices } from './topics/shared/topic-report';
 
 export const incomeTax = defineCalculator({
   id: 'income-tax',
@@ -33,7 +34,7 @@ export const incomeTax = defineCalculator({
         { key: 'provincialTax', label: shortProvinceNames[province], figure: asMoney(taxReturn.provincialTax) },
         averageRateLine,
       ],
-      notices: listMinimumTaxNotices([taxReturn]),
+      notices: listMinimumTaxNotices(taxReturn),
       sections: [
         ...createReturnSections(taxReturn),
         {
@@ -55,6 +56,7 @@ export const incomeTax = defineCalculator({
         { calculatorId: 'rrsp-tax-savings', values },
         { calculatorId: 'province-comparison', values, label: messages.allProvinces },
         { calculatorId: 'tax-return', values },
+        ...(values.employmentIncome > 0 ? [createTakeHomeLink(values)] : []),
         { calculatorId: 'marginal-rate', values: { province, taxableIncome: taxReturn.taxableIncome } },
       ],
       assumptions: [
@@ -71,6 +73,14 @@ function createSummary({ province, taxReturn, afterTaxIncome }: YearResult): Mes
   const amount = asMoney(afterTaxIncome);
   if (taxReturn.ei > 0) return messages.summary({ amount, contributions: getContributionLabels(province).all });
   return taxReturn.cpp > 0 ? messages.summaryWithoutEi({ amount }) : messages.summaryWithoutContributions({ amount });
+}
+
+function createTakeHomeLink(values: ValuesOf<typeof incomeMixInputs>): Link {
+  const { province, age, unionDues, employmentIncome: salary, rppContributions: rpp } = values;
+  return {
+    calculatorId: 'take-home-pay',
+    values: { province, age, salary, rpp: { mode: 'amount', value: rpp }, unionDues },
+  };
 }
 
 function createIncomeChart({ province, taxReturn, payrollTax, afterTaxIncome }: YearResult): DonutChart {

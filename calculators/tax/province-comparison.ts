@@ -5,6 +5,7 @@ import { PROVINCE_CODES } from '@/constants/provinces';
 import { roundToCents, subtractCents } from '@/engine/money';
 import { asMoney, asNumber } from '@/lib/figure';
 import { returnMessages } from '@/locales/calculators/annual-return';
+import { payMessages } from '@/locales/calculators/pay/common';
 import { messages as incomeTaxMessages } from '@/locales/calculators/tax/income-tax';
 import { messages } from '@/locales/calculators/tax/province-comparison';
 import { inProvince } from '@/locales/province-phrases';
@@ -65,7 +66,7 @@ function createDifferenceLine(year: YearResult, own: YearResult): Line {
   const amounts = [
     { label: incomeTaxMessages.cashIncome, amount: taxReturn.cashIncome },
     ...CHARGE_KEYS.map((key) => ({ label: getChargeLabel(key, province), amount: -taxReturn[key] })),
-    { label: incomeTaxMessages.payrollTax, amount: -payrollTax.amount },
+    { label: payMessages.payrollTax, amount: -payrollTax.amount },
     { label: returnMessages.refundableCredits, amount: taxReturn.refundableCredits },
   ].filter(({ amount }) => amount !== 0);
 

@@ -15,9 +15,10 @@ import { createOutcomeLine } from './shared/balance-lines';
 import { createAverageRateLine } from './shared/rate-lines';
 import { readHousehold, type ReturnValues } from './shared/read-household';
 import { returnInputs } from './shared/return-inputs';
-import { listMinimumTaxNotices, listWorkersBenefitAssumptions } from './shared/return-notes';
+import { listWorkersBenefitAssumptions } from './shared/return-notes';
 import { createReturnLinks, hasSelfEmployment } from './tax-return-links';
 import { createHouseholdSections } from './tax-return-sections';
+import { listMinimumTaxNotices } from './topics/shared/topic-report';
 
 const RRSP_DEADLINE = registeredAccountsTable.rrspDeadline.date;
 
@@ -33,12 +34,13 @@ export const taxReturn = defineCalculator({
     const returns = spouse ? [person, spouse] : [person];
     const canContribute = today <= RRSP_DEADLINE && (values.age ?? 0) < registeredAccountsTable.rrsp.lastAge;
     const clearingContribution = canContribute ? findClearingContribution(reading.household, result) : null;
+    const summary = reading.isWithholdingEstimated
+      ? messages.estimateSummary
+      : createSummary(values, household.balanceOwing);
 
     return {
       headline: createOutcomeLine(household.balanceOwing),
-      summary: reading.isWithholdingEstimated
-        ? messages.estimateSummary
-        : createSummary(values, household.balanceOwing),
+      summary: values.hasSpouse ? messages.coupleSummary({ summary }) : summary,
       sideFigures: [
         { key: 'householdFederalTax', label: returnLineNames.federalTax, figure: asMoney(household.federalTax) },
         {
@@ -48,7 +50,7 @@ export const taxReturn = defineCalculator({
         },
         createAverageRateLine(household),
       ],
-      notices: [...listRrspNotices(clearingContribution), ...listMinimumTaxNotices(returns)],
+      notices: [...listRrspNotices(clearingContribution), ...returns.flatMap(listMinimumTaxNotices)],
       sections: createHouseholdSections(result),
       links: createReturnLinks(values, result, clearingContribution),
       assumptions: [
@@ -66,11 +68,9 @@ export const taxReturn = defineCalculator({
 function createSummary(values: ReturnValues, balanceOwing: Cents): Message {
   if (balanceOwing === 0) return messages.evenSummary;
   const { payment, filing, selfEmployedFiling } = filingTable.deadlines;
-  const summary =
-    balanceOwing > 0
-      ? messages.owingSummary({ date: asDate(payment) })
-      : messages.refundSummary({ date: asDate(hasSelfEmployment(values) ? selfEmployedFiling : filing) });
-  return values.hasSpouse ? messages.coupleSummary({ summary }) : summary;
+  return balanceOwing > 0
+    ? messages.owingSummary({ date: asDate(payment) })
+    : messages.refundSummary({ date: asDate(hasSelfEmployment(values) ? selfEmployedFiling : filing) });
 }
 
 function listRrspNotices(clearingContribution: Cents | null): Notice[] {

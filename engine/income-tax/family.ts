@@ -40,7 +40,7 @@ export interface Family<Member extends Filer = Filer> {
   round: Rounder;
 }
 
-export type FamilyType = 'single' | 'singleParent' | 'couple' | 'coupleWithChildren';
+type FamilyType = 'single' | 'singleParent' | 'couple' | 'coupleWithChildren';
 
 export function mapAdults<Value, Result>(
   adults: Adults<Value>,

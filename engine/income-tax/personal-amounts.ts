@@ -1,6 +1,5 @@
 // The credit amounts of T1 lines 30000 to 31800, and their provincial counterparts.
 import { federalTaxTable } from '@/rates/federal-tax';
-import type { Provenance } from '@/rates/provenance';
 import type { CreditRates } from '@/rates/provincial-tax';
 
 import {
@@ -33,7 +32,7 @@ export interface CreditAmount {
 }
 
 export function calculateBasicAmount(
-  { max, phaseOut }: Pick<CreditRates['basicAmount'], 'max' | 'phaseOut'> & Partial<Provenance>,
+  { max, phaseOut }: Pick<CreditRates['basicAmount'], 'max' | 'phaseOut'>,
   netIncome: number,
 ): Derivation {
   if (!phaseOut || netIncome <= toCents(phaseOut.from)) return createAmount(toCents(max));

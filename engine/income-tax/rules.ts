@@ -7,7 +7,7 @@ import { applyMaximum, applyRate, applyRateAbove, createTerm, type Derivation, t
 import { type Cents, floorToCents, roundToCents, sumCents, toCents } from '../money';
 import type { Child, Taxpayer } from './household';
 
-export type DividendKind = 'eligible' | 'nonEligible';
+type DividendKind = 'eligible' | 'nonEligible';
 
 export function isSenior({ age }: Taxpayer): boolean {
   return (age ?? 0) >= federalTaxTable.ages.senior;

@@ -22,7 +22,7 @@ export const returnLineNames = defineMessages('returnLine', {
 
   unusedLoss: { en: 'Loss left for other years', fr: 'Perte à reporter à d’autres années' },
   workersDeduction: { en: 'Deduction for workers', fr: 'Déduction pour travailleur' },
-  rppContributions: { en: 'Workplace pension contributions', fr: 'Cotisations à un régime de pension (RPA)' },
+  rppContributions: { en: 'Workplace pension contributions', fr: 'Cotisations à un régime de pension agréé' },
   rrspDeduction: { en: 'RRSP deduction', fr: 'Déduction pour REER' },
   fhsaDeduction: { en: 'FHSA deduction', fr: 'Déduction pour CELIAPP' },
   splitPensionGiven: { en: 'Pension income moved to spouse', fr: 'Revenu de pension attribué au conjoint' },

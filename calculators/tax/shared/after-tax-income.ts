@@ -4,7 +4,8 @@ import { createChargeLines } from '@/calculators/shared/return-charges';
 import type { ProvinceCode } from '@/constants/provinces';
 import { calculateReturn, type Taxpayer } from '@/engine/income-tax';
 import { subtractCents, ZERO_CENTS } from '@/engine/money';
-import { computeTerritorialPayrollTax } from '@/engine/payroll';
+import { computeTerritorialPayrollTax } from '@/engine/payroll/territorial-tax';
+import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/tax/income-tax';
 
 export type YearResult = ReturnType<typeof calculateYear>;
@@ -25,7 +26,7 @@ export function createAfterTaxLines({ taxReturn, payrollTax, afterTaxIncome }: Y
   return [
     createMoneyLine(messages, 'cashIncome', taxReturn.cashIncome),
     ...createChargeLines(taxReturn, 'subtract'),
-    createMoneyLine(messages, 'payrollTax', payrollTax.amount, {
+    createMoneyLine(payMessages, 'payrollTax', payrollTax.amount, {
       role: 'subtract',
       hideWhenZero: true,
       working: { steps: [createRateStep(payrollTax.rate, payrollTax.base, payrollTax.amount)] },

@@ -44,6 +44,7 @@ export function createAllReturnsSections({ person, spouse, household }: Househol
   const createLine = ({ balance }: Account, keyPrefix: string, qualifier: Message): Line => ({
     ...createOutcomeLine(balance.total, keyPrefix, qualifier),
     role: getRoleTowards(household.balanceOwing, balance.total > 0),
+    hideWhenZero: true,
   });
   const lines: Line[] = [
     ...listAccounts(person).map((account) => createLine(account, account.government, account.authority)),

@@ -1,4 +1,5 @@
 import type { Line, Working } from '@/calculators/model';
+import { getLineLabel } from '@/calculators/shared/return-lines';
 import type { ProvinceCode } from '@/constants/provinces';
 import type { MarginalRate, ReturnTotals } from '@/engine/income-tax';
 import { getRatio } from '@/engine/money';
@@ -14,11 +15,18 @@ export function createAverageRateLine({ totalTax, cashIncome }: ReturnTotals): L
   return { key: 'averageRate', label: messages.averageRate, figure, working: { steps: [{ label, figure }] } };
 }
 
-export function createMarginalRateWorking({ federal, provincial }: MarginalRate, province: ProvinceCode): Working {
+export function createMarginalRateWorking(
+  { federal, provincial, healthLevy }: MarginalRate,
+  province: ProvinceCode,
+): Working {
+  const levyId = province === 'QC' ? 'healthFund' : 'healthPremium';
   return {
     steps: [
       { label: returnMessages.federal, figure: asPercent(federal) },
       { label: provinceNames[province], figure: asPercent(provincial) },
+      ...(healthLevy > 0
+        ? [{ label: messages.leftOutOfRate({ levy: getLineLabel(levyId, province) }), figure: asPercent(healthLevy) }]
+        : []),
     ],
     rateGroup: 'combinedRates',
   };

@@ -16,7 +16,7 @@ interface AdultEntry {
   getInputKey: (key: string) => string;
 }
 
-export interface HouseholdReading {
+interface HouseholdReading {
   household: Household;
   estimatedInputs: Record<string, Figure>;
   /** True when an employee's tax withheld was left blank. */
@@ -72,7 +72,10 @@ function readAdult({ values, getInputKey }: AdultEntry, { province, publicDrugPl
   return {
     taxpayer,
     estimatedInputs: Object.fromEntries(
-      Object.entries(estimate).map(([key, amount]) => [getInputKey(key), asMoney(amount)]),
+      Object.entries({ ...estimate, quebecEmploymentIncome: values.employmentIncome }).map(([key, amount]) => [
+        getInputKey(key),
+        asMoney(amount),
+      ]),
     ),
     isWithholdingEstimated: isTaxBlank && values.employmentIncome > 0,
   };

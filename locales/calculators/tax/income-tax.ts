@@ -17,9 +17,9 @@ export const messages = defineMessages('incomeTax', {
     en: 'On your next dollar of ordinary income',
     fr: 'Sur votre prochain dollar de revenu ordinaire',
   },
+  leftOutOfRate: { en: '%{levy}, on top of this rate', fr: '%{levy}, en plus de ce taux' },
   whatYouKeep: { en: 'What you keep', fr: 'Ce qu’il vous reste' },
   cashIncome: { en: 'Income received', fr: 'Revenus reçus' },
-  payrollTax: { en: 'Territorial payroll tax', fr: 'Impôt territorial sur le salaire' },
   afterTaxIncome: { en: 'After-tax income', fr: 'Revenu après impôt' },
   whereItGoes: { en: 'Where it goes', fr: 'Où va votre revenu' },
   youKeep: { en: 'You keep', fr: 'Il vous reste' },
@@ -33,10 +33,6 @@ export const messages = defineMessages('incomeTax', {
   quebecAssumption: {
     en: 'Leaves out Quebec’s drug insurance premium and living-alone amount.',
     fr: 'La prime d’assurance médicaments du Québec et le montant pour personne vivant seule sont exclus.',
-  },
-  minimumTaxNotice: {
-    en: 'Minimum tax applies, and is estimated here. The extra tax can be recovered over the next %{years} years.',
-    fr: 'L’impôt minimum s’applique; il est estimé ici. L’impôt additionnel peut être récupéré au cours des %{years} prochaines années.',
   },
   workersBenefitAssumption: {
     en: 'The Canada Workers Benefit is an estimate, from provisional amounts.',

@@ -19,7 +19,7 @@ export const messages = defineMessages('taxReturn', {
     en: 'Tax withheld is estimated. Enter the amount on your slips for your real result.',
     fr: 'L’impôt retenu est estimé. Saisissez celui de vos feuillets pour un résultat réel.',
   },
-  coupleSummary: { en: 'For the two of you together. %{summary}', fr: 'Pour les deux conjoints ensemble. %{summary}' },
+  coupleSummary: { en: 'For both of you. %{summary}', fr: 'Pour le couple. %{summary}' },
   withholdingEstimated: {
     en: 'Tax withheld is estimated from employment income. Enter the amount on each slip for your real result.',
     fr: 'L’impôt retenu est estimé d’après le revenu d’emploi. Saisissez le montant de chaque feuillet pour connaître votre résultat réel.',

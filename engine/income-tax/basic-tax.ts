@@ -19,7 +19,6 @@ import {
   type Family,
   type Filer,
   findSpouse,
-  hasEligibleDependant,
   selectAdult,
   sumBy,
 } from './family';

@@ -49,17 +49,7 @@ export const payEntries = defineEntries('pay', [
     icon: 'arrow-undo-outline',
     title: { en: 'Net to gross', fr: 'Du net au brut' },
     purpose: { en: 'The salary that gives the take-home you want', fr: 'Le salaire qui donne le net visé' },
-    keywords: [
-      'gross up',
-      'reverse salary',
-      'salary needed',
-      'target income',
-      'before tax',
-      'net brut',
-      'salaire brut',
-      'salaire requis',
-      'calcul inversé',
-    ],
+    keywords: ['gross up', 'reverse salary', 'salary needed', 'net brut', 'salaire brut', 'calcul inversé'],
   },
   {
     id: 'hourly-salary',

@@ -1,7 +1,6 @@
 import { defineCalculator, provinceInput, rejectInput, resolveAmount, type Table } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createChargeLines } from '@/calculators/shared/return-charges';
-import { MONTHS_PER_YEAR } from '@/engine/derivation';
 import { calculateReturn } from '@/engine/income-tax';
 import { addCents, ceilToCents, type Cents, divideCents, subtractCents } from '@/engine/money';
 import { computeTakeHome, createJob, findGrossForNet, WEEKS_PER_YEAR } from '@/engine/payroll';
@@ -10,7 +9,7 @@ import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/contractor-rate';
 import { messages as businessMessages } from '@/locales/calculators/pay/self-employment';
 
-import { selfEmploymentInputs } from './self-employment/inputs';
+import { getDrugPlanMonths, selfEmploymentInputs } from './self-employment/inputs';
 import { createQuotientStep, OPTIONAL_DEDUCTION, prefixKeys, withSteps } from './shared/lines';
 import { hoursPerWeekInput, jobInputs, salaryInput } from './shared/pay-inputs';
 import { asHours } from './shared/standards';
@@ -59,7 +58,7 @@ export const contractorRate = defineCalculator({
     const { province, salary, hoursPerWeek, billableShare, expenses, insurance, privateDrugPlan } = values;
     const employerRrsp = resolveAmount(values.employerRrsp, salary);
     const employee = computeTakeHome(createJob({ province, salary, employerRrsp }));
-    const drugPlanMonths = province === 'QC' && !privateDrugPlan ? MONTHS_PER_YEAR : 0;
+    const drugPlanMonths = getDrugPlanMonths(values);
     const computeReturn = (selfEmploymentIncome: Cents) =>
       calculateReturn({ province, person: { selfEmploymentIncome, rrspDeduction: employerRrsp, drugPlanMonths } })
         .person;

@@ -126,6 +126,7 @@ export const holidayPay = defineCalculator({
           ? messages.workedSummary({ hours: asHours(hoursWorked), inJurisdiction, dayOff: asMoney(pay.dayPay.amount) })
           : messages.dayOffSummary({ inJurisdiction }),
       badge: standardsMessages.rulesBadge({ year: PAYROLL_YEAR }),
+      notices: listWageInstructions(rule).map((message) => ({ tone: 'info', message })),
       sections: [
         {
           title: reportMessages.breakdown,
@@ -161,6 +162,13 @@ function createDayPayLine(dayPay: DayPay): Line {
       ? createRateStep(dayPay.share, wages, amount)
       : createQuotientStep(wages, dayPay.divisor, amount);
   return createMoneyLine(messages, 'holidayPay', amount, { note, ...withSteps(step) });
+}
+
+function listWageInstructions({ endsBeforeHolidayWeek, includesVacationPay }: HolidayPayRule): Message[] {
+  return [
+    ...(endsBeforeHolidayWeek ? [messages.endsBeforeHolidayWeek] : []),
+    ...(includesVacationPay ? [messages.includesVacationPay] : []),
+  ];
 }
 
 function describeEligibility({ eligibility }: HolidayPayRule): Message[] {

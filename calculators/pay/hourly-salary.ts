@@ -17,7 +17,7 @@ import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/hourly-salary';
 
 import { createMoneyStep, createProductStep, createQuotientStep, withSteps } from './shared/lines';
-import { hoursPerWeekInput } from './shared/pay-inputs';
+import { hourlyRateInput, hoursPerWeekInput } from './shared/pay-inputs';
 import { asHours, createMinimumWageNotices } from './shared/standards';
 import { listJobAssumptions, PERIOD_COUNTS } from './shared/take-home-report';
 
@@ -37,7 +37,7 @@ type Period = (typeof PERIODS)[number];
 export const hourlySalary = defineCalculator({
   id: 'hourly-salary',
   inputs: {
-    amount: { type: 'money', label: payMessages.grossPay, example: 25, quickValues: [20, 25, 35, 50_000, 80_000] },
+    amount: { type: 'money', label: payMessages.grossPay, example: 25, quickValues: hourlyRateInput.quickValues },
     period: {
       type: 'choice',
       label: payMessages.period,

@@ -45,7 +45,7 @@ interface Offer extends TakeHome {
 
 function createOfferInputs(letter: Letter, exampleSalary: number) {
   const name = messages.offer({ letter });
-  const group = messages.detailsGroup({ letter });
+  const group = messages[`detailsGroup${letter}`];
   return {
     salary: {
       type: 'money',

@@ -95,9 +95,9 @@ export const overtime = defineCalculator({
       headline: overtimePayLine,
       summary: describeThresholds(pay, week),
       sideFigures: [
+        afterTaxLine,
         { key: 'overtimeHours', label: messages.overtimeHours, figure: asHours(overtimeHours) },
         weekTotalLine,
-        afterTaxLine,
       ],
       notices: [...createMinimumWageNotices(hourlyRate, values, date), ...createBasisNotices(pay, week)],
       sections: [

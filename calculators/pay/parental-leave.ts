@@ -176,6 +176,7 @@ function createWeeklyChart(plans: readonly NamedPlan[]): LineChart {
     xValues,
     series,
     stepped: true,
+    marker: { x: 1, label: messages.start },
   };
 }
 

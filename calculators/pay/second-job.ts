@@ -70,10 +70,8 @@ export const secondJob = defineCalculator({
     const payCount = paysLeft ?? payDates.length;
     const extraTaxes = listExtraTaxes(taxReturn, payCount);
     const extraPerPay = sumCents(extraTaxes.map(({ amount }) => amount));
-    const totals = [
-      { key: 'totalDue', label: messages.totalDue, figure: asMoney(netCharges) },
-      { key: 'totalWithheld', label: messages.totalWithheld, figure: asMoney(subtractCents(netCharges, balanceOwing)) },
-    ];
+    const totalDue = { key: 'totalDue', label: messages.totalDue, figure: asMoney(netCharges) };
+    const totalWithheld = { label: messages.totalWithheld, figure: asMoney(subtractCents(netCharges, balanceOwing)) };
 
     const chequeValues = {
       province,
@@ -89,7 +87,7 @@ export const secondJob = defineCalculator({
         roundToCents(Math.abs(balanceOwing)),
       ),
       summary: balanceOwing > 0 ? messages.owingSummary({ extra: asMoney(extraPerPay) }) : messages.coveredSummary,
-      sideFigures: [createMoneyLine(messages, 'extraPerPay', extraPerPay), ...totals],
+      sideFigures: [createMoneyLine(messages, 'extraPerPay', extraPerPay), totalDue],
       sections: [
         {
           title: messages.returnSection,
@@ -121,7 +119,7 @@ export const secondJob = defineCalculator({
         ...(province === 'QC' ? [payMessages.drugPlanAssumption] : []),
       ],
       estimatedInputs: { paysLeft: asNumber(payDates.length) },
-      buildCharts: () => [{ type: 'bars', title: payMessages.netCharges, bars: totals }],
+      buildCharts: () => [{ type: 'bars', title: payMessages.netCharges, bars: [totalDue, totalWithheld] }],
     };
   },
 });

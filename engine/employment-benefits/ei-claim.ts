@@ -51,7 +51,7 @@ export function computeEiWeeklyBenefit(
   };
 }
 
-export function getWaitingWeeks(startDate: IsoDate): number {
+function getWaitingWeeks(startDate: IsoDate): number {
   const { waitingWeekWaiver, claim } = eiBenefitsTable;
   return startDate <= waitingWeekWaiver.lastClaimDate ? 0 : claim.waitingWeeks;
 }

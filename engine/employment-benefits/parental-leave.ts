@@ -7,8 +7,8 @@ import { QPIP_RATES, WEEKS_PER_YEAR } from '../payroll';
 import { computeEiWeeklyBenefit, type WeeklyBenefit } from './ei-claim';
 
 /** The first parent is the one who gives birth or, in an adoption, takes leave first. */
-export type Parent = 'first' | 'second';
-export type LeaveKind = 'maternity' | 'paternity' | 'parental' | 'adoption' | 'extra';
+type Parent = 'first' | 'second';
+type LeaveKind = 'maternity' | 'paternity' | 'parental' | 'adoption' | 'extra';
 
 export interface Family {
   annualEarnings: Readonly<Record<Parent, Cents>>;

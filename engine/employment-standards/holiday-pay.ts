@@ -20,7 +20,7 @@ export type DayPay =
   | { method: 'share'; wages: Cents; share: number; amount: Cents }
   | { method: 'average'; wages: Cents; divisor: number; amount: Cents };
 
-export interface HolidayPay {
+interface HolidayPay {
   /** What the holiday pays when it is taken off. */
   dayPay: DayPay;
   holidayPay: Cents;

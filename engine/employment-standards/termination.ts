@@ -3,6 +3,7 @@ import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { employmentStandardsTable } from '@/rates/employment-standards';
 
 import { addCalendarDays, addCalendarMonths, type IsoDate, toUtcDate } from '../dates';
+import { MONTHS_PER_YEAR } from '../derivation';
 import { findLastStep, getVersionInForce, type Jurisdiction } from './jurisdiction';
 
 const WORKDAYS_PER_WEEK = 5;
@@ -28,7 +29,7 @@ export function getNoticeRule(jurisdiction: Jurisdiction, date: IsoDate) {
 
 function getSeveranceWeeks({ jurisdiction, isLargeEmployer }: Employment, serviceMonths: number): number {
   const { federalSeverance: federal, ontarioSeverance: ontario } = employmentStandardsTable;
-  const serviceYears = serviceMonths / 12;
+  const serviceYears = serviceMonths / MONTHS_PER_YEAR;
   if (jurisdiction === 'FED' && serviceMonths >= federal.minServiceMonths) {
     return Math.max(federal.minDays, federal.daysPerYear * Math.floor(serviceYears)) / WORKDAYS_PER_WEEK;
   }

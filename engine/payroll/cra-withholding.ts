@@ -24,7 +24,7 @@ export interface TaxWithholding {
   amount: Cents;
 }
 
-export interface AnnualBases {
+interface AnnualBases {
   regular: AnnualBasis;
   bonus: { without: AnnualBasis; with: AnnualBasis } | null;
 }

@@ -2,7 +2,8 @@ import type { ProvinceCode } from '@/constants/provinces';
 import { payrollRulesTable } from '@/rates/payroll-rules';
 import { type WithholdingFormula, withholdingTables } from '@/rates/withholding';
 
-import { createIsoDate, type IsoDate } from '../dates';
+import { addCalendarMonths, createIsoDate, getCalendarYear, type IsoDate } from '../dates';
+import { MONTHS_PER_YEAR } from '../derivation';
 import { type ContributionRates, createContributionRates } from './contribution-rates';
 import { QUEBEC_FORMULA } from './quebec-withholding';
 
@@ -21,6 +22,11 @@ export interface Edition {
 export const PAYROLL_YEAR = payrollRulesTable.taxYear;
 export const PAYROLL_YEAR_START = createIsoDate(PAYROLL_YEAR, 1, 1);
 export const PAYROLL_YEAR_END = createIsoDate(PAYROLL_YEAR, 12, 31);
+
+/** The same month and day in the payroll year. */
+export function toPayrollYear(date: IsoDate): IsoDate {
+  return addCalendarMonths(date, (PAYROLL_YEAR - getCalendarYear(date)) * MONTHS_PER_YEAR);
+}
 
 const editionsByProvince: Partial<Record<ProvinceCode, Edition[]>> = {};
 

@@ -3,7 +3,7 @@ import { MONTHS_PER_YEAR } from '../derivation';
 
 export const PAY_FREQUENCIES = ['weekly', 'biweekly', 'semiMonthly', 'monthly'] as const;
 
-export type PayFrequency = (typeof PAY_FREQUENCIES)[number];
+type PayFrequency = (typeof PAY_FREQUENCIES)[number];
 
 /** In most years. A calendar year can hold 53 weekly or 27 biweekly pay dates. */
 export const USUAL_PERIODS_PER_YEAR = { weekly: 52, biweekly: 26, semiMonthly: 24, monthly: 12 } as const;

@@ -145,6 +145,32 @@ describe('income tax', () => {
     expect(computeLines({ province: 'QC', wages: toCents(300), bonus: toCents(1000) }).provincialTax).toBe(70);
   });
 
+  test('the published whole-dollar constant makes tax dip just past a bracket', () => {
+    // 10.8% × 47,000 = 5,076.00; 12.75% × 47,000.10 − 917 = 5,075.51
+    const getAnnualTax = (wages: number) =>
+      computeCheque({ province: 'MB', periodsPerYear: 10, wages: toCents(wages), isCppExempt: true }).provincialTax
+        .annual.total;
+    expect(getAnnualTax(4700.01) - getAnnualTax(4700)).toBe(-49);
+  });
+
+  test('an employer-paid health plan raises Quebec taxable income but not federal', () => {
+    // 52 × (1,050 − 27.88)
+    const { federalTax, provincialTax } = computeCheque({
+      province: 'QC',
+      quebecOnlyBenefits: toCents(50),
+      isCppExempt: true,
+    });
+    expect(federalTax.annual.taxableIncome).toBe(toCents(52_000));
+    expect(provincialTax.annual.taxableIncome).toBe(toCents(53_150.24));
+  });
+
+  test('the QPP deduction follows the formula where the guide’s example prints 71.24', () => {
+    // 95.94 / 6.3 + 56.00
+    const yearToDate = createYearToDate({ pensionable: 72_000, cpp: 4383.36 });
+    const cheque = computeCheque({ province: 'QC', periodsPerYear: 26, wages: toCents(4000), yearToDate });
+    expect(cheque.pensionDeduction.regular).toBe(toCents(71.23));
+  });
+
   test('union dues do not lower Quebec tax', () => {
     const withDues = computeLines({ province: 'QC', unionDues: toCents(30) });
     expect(withDues.provincialTax).toBe(computeLines({ province: 'QC' }).provincialTax);

@@ -34,7 +34,7 @@ export interface Paycheque {
   netPay: Cents;
 }
 
-export interface EmployerShares {
+interface EmployerShares {
   cpp: Cents;
   cpp2: Cents;
   ei: Cents;

@@ -7,10 +7,10 @@ import { computePaycheque, type Paycheque } from './paycheque';
 const TAX_LINES = ['federalTax', 'provincialTax'] as const;
 
 type TaxLine = (typeof TAX_LINES)[number];
-export type StubLine = TaxLine | ContributionKind | 'netPay';
+type StubLine = TaxLine | ContributionKind | 'netPay';
 
 /** Null for a line that was not entered. */
-export type Stub = Readonly<Record<StubLine, Cents | null>>;
+type Stub = Readonly<Record<StubLine, Cents | null>>;
 
 export type StubCause =
   | { kind: 'higherEarnings' | 'otherDeductions' | 'otherPay'; amount: Cents }

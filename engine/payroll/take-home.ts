@@ -52,7 +52,7 @@ export function createJob(terms: Pick<Job, 'province' | 'salary'> & Partial<Job>
   };
 }
 
-export function getEmploymentIncome({ salary, nonCashBenefits, employerRrsp }: Job): Cents {
+function getEmploymentIncome({ salary, nonCashBenefits, employerRrsp }: Job): Cents {
   return addCents(salary, nonCashBenefits, employerRrsp);
 }
 

@@ -3,7 +3,7 @@ import type { ProvinceCode } from '@/constants/provinces';
 import { countDaysBetween, createIsoDate, getCalendarYear, type IsoDate } from '../dates';
 import { addAmounts, compareReturns, type ReturnComparison } from '../income-tax';
 import { type Cents, multiplyCents, subtractCents } from '../money';
-import { PAYROLL_YEAR } from './editions';
+import { toPayrollYear } from './editions';
 import { computeLumpSumWithholding, type LumpSumWithholding } from './lump-sum';
 import { countDaysInYear, USUAL_PERIODS_PER_YEAR } from './pay-dates';
 import { estimateYearToDate } from './pay-year';
@@ -45,7 +45,7 @@ export function prorateSalary(salary: Cents, startDate: IsoDate, endDate: IsoDat
 /** Always uses the payroll year's rates: an `endDate` in another year is moved to the same day of that one. */
 export function computeTerminationTax(pay: TerminationPay): TerminationTax {
   const { province, payInLieu, retiringAllowance, sentToRrsp, employmentIncome, otherIncome } = pay;
-  const payDate = `${PAYROLL_YEAR}${pay.endDate.slice(4)}`;
+  const payDate = toPayrollYear(pay.endDate);
   const terms = toPayTerms(createJob({ province, salary: pay.salary }), USUAL_PERIODS_PER_YEAR.biweekly);
   const wasHiredThatYear = getCalendarYear(pay.startDate) === getCalendarYear(pay.endDate);
   const yearToDate = estimateYearToDate(terms, payDate, wasHiredThatYear ? pay.startDate : undefined);

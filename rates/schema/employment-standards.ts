@@ -39,6 +39,8 @@ const holidayPayRuleSchema = createGroupSchema({
   shareOfWages: rateSchema.nullable(),
   /** Whether steady hours earn a normal day's pay instead of the formula. */
   paysNormalDay: z.boolean(),
+  endsBeforeHolidayWeek: z.boolean().optional(),
+  includesVacationPay: z.boolean().optional(),
   includesOvertime: z.boolean(),
   workedMultiplier: z.number(),
   isAlsoPaidWhenWorked: z.boolean(),

@@ -20,6 +20,7 @@ import {
   type Paycheque,
   type PayInput,
   PAYROLL_YEAR_START,
+  toPayrollYear,
 } from '@/engine/payroll';
 import { asDate, asMoney, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
@@ -92,6 +93,7 @@ function needsYearToDate(cheque: Paycheque): boolean {
 function createNotices(cheque: Paycheque, { isProvisional, taxYear }: Edition): Notice[] {
   return [
     ...(isProvisional ? [messages.provisionalNotice({ year: taxYear })] : []),
+    ...(cheque.input.wages === 0 && cheque.input.bonus > 0 ? [messages.bonusOnlyNotice] : []),
     ...(needsYearToDate(cheque) ? [messages.maximumLikelyReached] : []),
   ].map((message) => ({ tone: 'info', message }));
 }
@@ -114,13 +116,19 @@ function createLinks({ input }: Paycheque, values: PaychequeValues): Link[] {
   } as const;
   return [
     { calculatorId: 'take-home-pay', values: { ...schedule, ...deductions }, label: messages.wholeYearLink },
-    { calculatorId: 'bonus', values: { ...schedule, ...deductions, ...(bonus > 0 ? { bonus, bonusRrsp } : {}) } },
+    {
+      calculatorId: 'bonus',
+      values: {
+        ...schedule,
+        ...deductions,
+        ...(bonus > 0 ? { bonus, bonusRrsp, bonusDate: toPayrollYear(payDate) } : {}),
+      },
+    },
   ];
 }
 
 function createReport(cheque: Paycheque, edition: Edition, values: PaychequeValues): Report {
   const stubReport = createStubReport(cheque, values);
-  const chequeSection = createChequeSection(cheque, values);
   const shares = getChequeShares(cheque);
   return {
     headline: createMoneyLine(payMessages, 'netPay', cheque.netPay),
@@ -138,7 +146,7 @@ function createReport(cheque: Paycheque, edition: Edition, values: PaychequeValu
     notices: [...stubReport.notices, ...createNotices(cheque, edition)],
     sections: [
       ...stubReport.sections,
-      chequeSection,
+      createChequeSection(cheque, values),
       ...(hasYearToDate(cheque) ? [createYearToDateSection(cheque)] : []),
       createEmployerSection(cheque),
     ],
@@ -153,6 +161,8 @@ function createReport(cheque: Paycheque, edition: Edition, values: PaychequeValu
       federalClaim: asShortMoney(cheque.federalTax.annual.claimAmount),
       provincialClaim: asShortMoney(cheque.provincialTax.annual.claimAmount),
     },
-    buildCharts: () => [createPayDonut(shares, cheque.grossPay, values.province)],
+    // Without the chart, a stub's findings sit directly under its fields.
+    buildCharts: () =>
+      stubReport.sections.length > 0 ? [] : [createPayDonut(shares, cheque.grossPay, values.province)],
   };
 }

@@ -2,12 +2,11 @@ import { defineInputs, provinceInput, type ValuesOf } from '@/calculators/model'
 import { MONTHS_PER_YEAR } from '@/engine/derivation';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { inputMessages as messages } from '@/locales/calculators/pay/paycheque-inputs';
-import { stubMessages } from '@/locales/calculators/pay/stub-check';
 import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
 
-import { type DeductionKind, getDeductionLabels } from '../shared/deduction-labels';
 import { DEFAULT_PAY_DATE, IN_QUEBEC, OUTSIDE_QUEBEC } from '../shared/pay-inputs';
+import { createDeductionWording, stubInputs } from './stub-inputs';
 
 const PERIOD_COUNTS = ['52', '26', '24', '12', '53', '27', '22', '13', '10', '240'] as const;
 const FREQUENCY_NAMES: Partial<Record<string, Message>> = {
@@ -37,14 +36,6 @@ const claimCodeOptions = CLAIM_CODES.map((value) => ({
   label: CLAIM_CODE_NAMES[value] ?? reportMessages.verbatim({ value }),
 }));
 
-/** A label built from a deduction's name, which differs in Quebec. */
-function createDeductionWording(kind: DeductionKind, template: (params: { name: Message }) => Message) {
-  return {
-    label: template({ name: kind === 'provincialTax' ? stubMessages.provincialTax : getDeductionLabels('ON')[kind] }),
-    variants: [{ when: IN_QUEBEC, label: template({ name: getDeductionLabels('QC')[kind] }) }],
-  };
-}
-
 const HAS_BONUS = { bonus: { atLeast: 1 } } as const;
 const extraPay = { type: 'money', group: messages.extraPayGroup } as const;
 const deduction = { type: 'money', group: messages.deductionsGroup } as const;
@@ -56,7 +47,6 @@ const yearToDate = {
 const claimCode = { type: 'choice', group: messages.claimsGroup, options: claimCodeOptions, default: '1' } as const;
 const claim = { type: 'money', group: messages.claimsGroup } as const;
 const exemption = { type: 'switch', group: messages.exemptionsGroup } as const;
-const stub = { type: 'money', group: stubMessages.group, nullable: true } as const;
 
 export const paychequeInputs = defineInputs({
   grossPay: {
@@ -69,18 +59,6 @@ export const paychequeInputs = defineInputs({
   periodsPerYear: { type: 'choice', label: payMessages.frequency, options: periodOptions, default: '26' },
   payDate: { type: 'date', label: messages.payDate, default: DEFAULT_PAY_DATE, todayShortcut: true },
   province: { ...provinceInput, label: messages.province },
-
-  stubFederalTax: {
-    ...stub,
-    ...createDeductionWording('federalTax', stubMessages.onStub),
-    help: stubMessages.federalTaxHelp,
-  },
-  stubProvincialTax: { ...stub, ...createDeductionWording('provincialTax', stubMessages.onStub) },
-  stubCpp: { ...stub, ...createDeductionWording('cpp', stubMessages.onStub), halfWidth: true },
-  stubCpp2: { ...stub, ...createDeductionWording('cpp2', stubMessages.onStub), halfWidth: true },
-  stubEi: { ...stub, ...createDeductionWording('ei', stubMessages.onStub), halfWidth: true },
-  stubQpip: { ...stub, ...createDeductionWording('qpip', stubMessages.onStub), halfWidth: true, showWhen: IN_QUEBEC },
-  stubNetPay: { ...stub, label: stubMessages.onStub({ name: payMessages.netPay }) },
 
   samePaySinceJanuary: {
     type: 'switch',
@@ -179,6 +157,8 @@ export const paychequeInputs = defineInputs({
   },
   eiExempt: { ...exemption, label: messages.eiExempt },
   qpipExempt: { ...exemption, label: messages.qpipExempt, showWhen: IN_QUEBEC },
+
+  ...stubInputs,
 });
 
 export type PaychequeValues = ValuesOf<typeof paychequeInputs>;

@@ -45,7 +45,7 @@ export function createChequeSection(cheque: Paycheque, values: PaychequeValues):
       ...taxLines,
       createMoneyLine(inputMessages, 'additionalTax', values.additionalTax, OPTIONAL_DEDUCTION),
       ...contributionLines,
-      createPayrollTaxLine(cheque.payrollTax),
+      { ...createPayrollTaxLine(cheque.payrollTax), note: messages.notInPdoc },
       createMoneyLine(payMessages, 'rrsp', addCents(values.rrsp, values.bonusRrsp), OPTIONAL_DEDUCTION),
       createMoneyLine(payMessages, 'rpp', values.rpp, OPTIONAL_DEDUCTION),
       createMoneyLine(payMessages, 'unionDues', values.unionDues, OPTIONAL_DEDUCTION),

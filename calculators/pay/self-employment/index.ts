@@ -26,7 +26,7 @@ import type { Message } from '@/locales/message';
 import { filingTable } from '@/rates/filing';
 
 import { createMoneyStep, OPTIONAL_DEDUCTION, prefixKeys, withSteps } from '../shared/lines';
-import { selfEmploymentInputs, type SelfEmploymentValues } from './inputs';
+import { getDrugPlanMonths, selfEmploymentInputs, type SelfEmploymentValues } from './inputs';
 import { createInvoiceSection, createRegistrationNotices } from './invoice';
 
 export const selfEmployment = defineCalculator({
@@ -35,7 +35,7 @@ export const selfEmployment = defineCalculator({
   compute(values, { today }) {
     const { province, revenue, expenses, salary, otherIncome, rrspDeduction, age } = values;
     const profit = subtractCents(revenue, expenses);
-    const drugPlanMonths = province === 'QC' && !values.privateDrugPlan ? MONTHS_PER_YEAR : 0;
+    const drugPlanMonths = getDrugPlanMonths(values);
     const year = computeSelfEmploymentYear({
       province,
       profit,
@@ -136,18 +136,28 @@ function createIncomeSection(taxReturn: TaxReturn, values: SelfEmploymentValues)
 }
 
 function createLinks(year: SelfEmploymentYear, values: SelfEmploymentValues, profit: Cents): Link[] {
-  const { province, salary, otherIncome, rrspDeduction } = values;
+  const { province, salary, otherIncome, rrspDeduction, instalments, age } = values;
   const instalmentValues = {
     province,
     owingTaxYear: maxCents(ZERO_CENTS, year.netTaxOwing.federal),
     quebecOwingTaxYear: maxCents(ZERO_CENTS, year.netTaxOwing.quebec),
     cppPayableTaxYear: year.contributionsPayable,
   };
-  const returnValues = { province, employmentIncome: salary, selfEmploymentIncome: profit, otherIncome, rrspDeduction };
+  const returnValues = {
+    province,
+    employmentIncome: salary,
+    selfEmploymentIncome: profit,
+    otherIncome,
+    rrspDeduction,
+    instalments,
+    age,
+    publicDrugPlan: getDrugPlanMonths(values) > 0,
+  };
   return [
     { calculatorId: 'tax-instalments', values: instalmentValues },
     { calculatorId: 'rrsp-tax-savings', values: returnValues },
     { calculatorId: 'tax-return', values: returnValues },
+    ...(profit > 0 ? [{ calculatorId: 'incorporation', values: { province, profit } }] : []),
   ];
 }
 

@@ -1,4 +1,5 @@
 import { createOptions, defineInputs, provinceInput, type ValuesOf } from '@/calculators/model';
+import { MONTHS_PER_YEAR } from '@/engine/derivation';
 import { messages } from '@/locales/calculators/pay/self-employment';
 import { returnLineNames } from '@/locales/calculators/return-lines';
 import { reportMessages } from '@/locales/report';
@@ -38,5 +39,13 @@ export const selfEmploymentInputs = defineInputs({
   instalments: { ...optionInput, label: returnLineNames.instalments },
   age: jobInputs.age,
 });
+
+/** Quebec's public drug plan covers everyone who has no group plan. */
+export function getDrugPlanMonths({
+  province,
+  privateDrugPlan,
+}: Pick<SelfEmploymentValues, 'province' | 'privateDrugPlan'>): number {
+  return province === 'QC' && !privateDrugPlan ? MONTHS_PER_YEAR : 0;
+}
 
 export type SelfEmploymentValues = ValuesOf<typeof selfEmploymentInputs>;

@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
-import { calculate, calculateValues } from '@/test/support/calculate';
+import { runCalculator } from '@/calculators/model/run-calculator';
+import { findCalculator } from '@/calculators/registry';
+import { calculate, calculateReport, calculateValues, TEST_TODAY } from '@/test/support/calculate';
 
 const QUEBEC_FREELANCER = { province: 'QC', revenue: 70_000, expenses: 10_000 };
 
@@ -22,6 +24,17 @@ test('a group drug plan removes the premium', () => {
 test('the amount to set aside is split between the two governments', () => {
   const { setAside, owingFederal, owingQuebec } = calculateValues('self-employment', QUEBEC_FREELANCER);
   expect(owingFederal + owingQuebec).toBeCloseTo(setAside, 2);
+});
+
+test('the linked tax return arrives at the same balance', () => {
+  const { links, headline } = calculateReport('self-employment', QUEBEC_FREELANCER);
+  const { values } = links!.find(({ calculatorId }) => calculatorId === 'tax-return')!;
+  const { report } = runCalculator(findCalculator('tax-return')!, values, {
+    today: TEST_TODAY,
+    province: 'ON',
+    numberFormat: 'en',
+  });
+  expect(report!.headline.figure.value).toBe(headline.figure.value);
 });
 
 test('beside a salary, only the tax that the profit adds is set aside', () => {

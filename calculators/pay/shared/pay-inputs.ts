@@ -80,7 +80,7 @@ export const jobInputs = defineInputs({
   },
 });
 
-export type JobValues = ValuesOf<typeof jobInputs> & { province: ProvinceCode };
+type JobValues = ValuesOf<typeof jobInputs> & { province: ProvinceCode };
 
 /** The values that a link carries to another calculator with `jobInputs`. */
 export function pickJobValues(values: JobValues): JobValues {

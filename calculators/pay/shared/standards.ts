@@ -6,7 +6,7 @@ import { getVersionInForce, type Jurisdiction } from '@/engine/employment-standa
 import { getMinimumWage } from '@/engine/employment-standards/minimum-wage';
 import type { PaidHours } from '@/engine/employment-standards/paid-hours';
 import { type Cents, maxCents } from '@/engine/money';
-import { PAYROLL_YEAR_END, PAYROLL_YEAR_START } from '@/engine/payroll';
+import { PAYROLL_YEAR_END } from '@/engine/payroll';
 import { asDate, asDuration, asMoney, asNumber } from '@/lib/figure';
 import { standardsMessages as messages } from '@/locales/calculators/pay/standards';
 import type { Message } from '@/locales/message';
@@ -77,7 +77,7 @@ export function createFormerRuleInput(versions: Readonly<Record<Jurisdiction, re
 }
 
 export function getRuleDate(usesFormerRule: boolean): IsoDate {
-  return usesFormerRule ? PAYROLL_YEAR_START : PAYROLL_YEAR_END;
+  return usesFormerRule ? employmentStandardsTable.firstCoveredDate : PAYROLL_YEAR_END;
 }
 
 export function createMinimumWageNotices(hourlyRate: Cents, workplace: Workplace, date: IsoDate): Notice[] {

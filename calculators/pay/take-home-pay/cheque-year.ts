@@ -55,7 +55,7 @@ function createStopLine(kind: ContributionKind, { cheques, first, stops }: Chequ
   const cheque = stops.find((stop) => stop.kind === kind)?.cheque;
   if (!cheque) {
     const note = messages.belowMaximum({ maximum: asShortMoney(annualMaximum) });
-    return { ...line, figure: asText('never', messages.allYear), note };
+    return { ...line, figure: asText('never', messages.toYearEnd), note };
   }
   return {
     ...line,

@@ -3,10 +3,13 @@ import { defineMessages } from '@/locales/message';
 export const messages = defineMessages('bonus', {
   bonus: { en: 'Bonus', fr: 'Prime' },
   salaryHelp: { en: 'Without the bonus.', fr: 'Sans la prime.' },
-  bonusRrspHelp: { en: 'No income tax is withheld on this part.', fr: 'Aucun impôt n’est retenu sur cette part.' },
+  bonusRrspHelp: {
+    en: 'This part isn’t taxed until you withdraw it.',
+    fr: 'Cette part ne sera imposée qu’au retrait.',
+  },
   bonusDate: { en: 'Date paid', fr: 'Date du versement' },
   scheduleGroup: { en: 'Pay schedule', fr: 'Calendrier de paie' },
-  netFinal: { en: 'Left after filing', fr: 'Net après la déclaration' },
+  netFinal: { en: 'Left after filing', fr: 'Prime nette finale' },
   netNow: { en: 'On payday', fr: 'À la paie' },
   taxWithheld: { en: 'Tax withheld', fr: 'Impôt retenu' },
   finalTax: { en: 'Tax owed', fr: 'Impôt réel' },
@@ -28,7 +31,7 @@ export const messages = defineMessages('bonus', {
   rrspChart: { en: 'What you keep, in cash and RRSP', fr: 'Ce que vous gardez, en argent et au REER' },
   shareToRrsp: { en: '%{share} to RRSP', fr: '%{share} au REER' },
   methodAssumption: {
-    en: 'The bonus is paid with a regular cheque and withheld by the government’s bonus method. An employer that treats it as regular pay withholds more, which comes back when you file.',
-    fr: 'La prime est versée avec une paie régulière, selon la méthode officielle des gratifications. Un employeur qui la traite comme du salaire régulier retient davantage, ce qui vous revient à la déclaration.',
+    en: 'The bonus is paid with a regular cheque and withheld by the government’s bonus method. An employer that treats it as regular pay may withhold more, which comes back when you file.',
+    fr: 'La prime est versée avec une paie régulière, selon la méthode officielle des gratifications. Un employeur qui la traite comme du salaire régulier peut retenir davantage, ce qui vous revient à la déclaration.',
   },
 });

@@ -13,7 +13,7 @@ export const payMessages = defineMessages('pay', {
   firstPayDate: { en: 'First pay date of %{year}', fr: 'Première paie de %{year}' },
   firstPayDateHelp: {
     en: 'Not sure? Any payday works: the rest are counted from it.',
-    fr: 'N’importe quel jour de paie convient : les autres en sont déduits.',
+    fr: 'N’importe quel jour de paie convient : les autres sont calculés à partir de celui-ci.',
   },
 
   deductionsGroup: { en: 'Yearly deductions and benefits', fr: 'Retenues et avantages annuels' },

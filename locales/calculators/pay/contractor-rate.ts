@@ -20,7 +20,7 @@ export const messages = defineMessages('contractorRate', {
     fr: 'Le coût annuel de votre propre protection, après impôt.',
   },
   unreachable: { en: 'Enter a smaller amount to match.', fr: 'Entrez un montant à égaler plus petit.' },
-  hourlyRate: { en: 'Hourly rate to charge', fr: 'Taux horaire à facturer' },
+  hourlyRate: { en: 'Hourly rate to charge', fr: 'Tarif horaire' },
   summary: {
     en: 'Billing %{hours} a year at this rate, before sales tax, leaves as much as a %{salary} salary.',
     fr: 'Facturer %{hours} par année à ce taux, avant taxes, vous laisse autant qu’un salaire de %{salary}.',

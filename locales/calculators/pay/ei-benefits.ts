@@ -35,7 +35,7 @@ export const messages = defineMessages('eiBenefits', {
     fr: 'Avec un revenu élevé, une partie est alors à rembourser.',
   },
 
-  badge: { en: 'Claim starting in %{year}', fr: 'Demande débutant en %{year}' },
+  badge: { en: '%{year} claim', fr: 'Demande de %{year}' },
   weeklyBenefit: { en: 'Weekly benefit', fr: 'Prestation par semaine' },
   summary: {
     en: 'You could receive this for up to %{weeks}, before tax.',
@@ -62,7 +62,7 @@ export const messages = defineMessages('eiBenefits', {
   weeklySection: { en: 'Each week', fr: 'Chaque semaine' },
   insuredEarnings: { en: 'Weekly insurable earnings', fr: 'Rémunération assurable par semaine' },
   atMaximum: { en: 'Limited to the insurable maximum', fr: 'Limitée au maximum assurable' },
-  fullBenefit: { en: 'Benefit on those earnings', fr: 'Prestation sur cette rémunération' },
+  fullBenefit: { en: 'Basic benefit', fr: 'Prestation de base' },
   roundedToDollar: { en: 'Rounded to the nearest dollar', fr: 'Arrondi au dollar près' },
   earningsDeduction: { en: 'Reduction for earnings', fr: 'Réduction pour vos gains' },
   deductedInFull: { en: 'Further earnings, deducted in full', fr: 'Gains excédentaires, déduits en entier' },

@@ -8,6 +8,14 @@ export const messages = defineMessages('holidayPay', {
     en: 'Wages in the %{days} days before, without overtime',
     fr: 'Salaire des %{days} jours précédents, sans heures sup.',
   },
+  endsBeforeHolidayWeek: {
+    en: 'Count the full weeks that end before the week of the holiday.',
+    fr: 'Comptez les semaines complètes qui précèdent celle du jour férié.',
+  },
+  includesVacationPay: {
+    en: 'Include vacation pay for that period in your wages.',
+    fr: 'Ajoutez au salaire l’indemnité de vacances de cette période.',
+  },
   overtimePay: { en: 'Overtime pay in those days', fr: 'Heures sup. payées pour ces jours' },
   daysWorked: { en: 'Days worked in that time', fr: 'Jours travaillés pendant cette période' },
   tooManyDays: { en: 'Enter at most %{days} days.', fr: 'Entrez au plus %{days} jours.' },

@@ -4,7 +4,8 @@ export const messages = defineMessages('jobOffers', {
   offer: { en: 'Offer %{letter}', fr: 'Offre %{letter}' },
   salary: { en: '%{name}: yearly salary', fr: '%{name} : salaire annuel' },
   province: { en: '%{name}: province or territory', fr: '%{name} : province ou territoire' },
-  detailsGroup: { en: 'More about offer %{letter}', fr: 'Détails de l’offre %{letter}' },
+  detailsGroupA: { en: 'More about offer A', fr: 'Détails de l’offre A' },
+  detailsGroupB: { en: 'More about offer B', fr: 'Détails de l’offre B' },
   bonus: { en: 'Yearly bonus', fr: 'Prime annuelle' },
   costs: { en: 'Yearly costs of the job', fr: 'Coûts annuels liés à l’emploi' },
   costsHelp: {
@@ -13,7 +14,7 @@ export const messages = defineMessages('jobOffers', {
   },
   vacationWeeks: { en: 'Paid vacation', fr: 'Vacances payées' },
   difference: { en: 'Yearly difference', fr: 'Écart annuel' },
-  lead: { en: '%{name} leads by', fr: '%{name} en avance de' },
+  lead: { en: '%{name} leads by', fr: '%{name} : avantage' },
   summary: {
     en: 'Offer %{letter} leaves that much more a year after tax, or %{monthly} a month.',
     fr: 'L’offre %{letter} vous laisse cette somme de plus par année après impôt, soit %{monthly} par mois.',

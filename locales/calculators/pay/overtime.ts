@@ -9,7 +9,7 @@ export const messages = defineMessages('overtime', {
   saturday: { en: 'Saturday', fr: 'Samedi' },
   sunday: { en: 'Sunday', fr: 'Dimanche' },
   compressedWeek: { en: 'Scheduled for a four-day week', fr: 'Horaire de quatre jours par semaine' },
-  date: { en: 'A day in that week', fr: 'Un jour de cette semaine' },
+  date: { en: 'Week of', fr: 'Semaine du' },
   contractWeeklyHours: { en: 'Your contract’s regular week', fr: 'Semaine normale selon votre contrat' },
   contractHelp: {
     en: 'Counts only if it is shorter than the law’s.',

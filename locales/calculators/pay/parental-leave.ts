@@ -19,7 +19,7 @@ export const messages = defineMessages('parentalLeave', {
   },
   arrival: { en: 'Event', fr: 'Événement' },
   birth: { en: 'Birth', fr: 'Naissance' },
-  multipleBirth: { en: 'Multiples', fr: 'Jumeaux' },
+  multipleBirth: { en: 'Twins +', fr: 'Jumeaux +' },
   adoption: { en: 'Adoption', fr: 'Adoption' },
   soleParent: { en: 'Sole parent', fr: 'Parent seul' },
   soleParentHelp: {
@@ -47,6 +47,7 @@ export const messages = defineMessages('parentalLeave', {
   forOtherParent: { en: '%{kind}, other parent', fr: '%{kind}, autre parent' },
   weeksAt: { en: '%{weeks} at %{weekly}', fr: '%{weeks} à %{weekly}' },
   weeklyChart: { en: 'Benefit week by week', fr: 'Prestation semaine par semaine' },
+  start: { en: 'Start', fr: 'Début' },
   week: { en: 'Week', fr: 'Semaine' },
   taxableAssumption: {
     en: 'Benefits are taxable, and both parents must choose the same option. An employer’s top-up is extra.',

@@ -85,6 +85,6 @@ export const inputMessages = defineMessages('paychequeInput', {
   pensionableMonths: { en: 'Months of contributions this year', fr: 'Mois de cotisation cette année' },
   pensionableMonthsHelp: {
     en: 'Fewer in the year you reach the age to start or stop contributing.',
-    fr: 'Moins l’année où vous atteignez l’âge de commencer ou de cesser de cotiser.',
+    fr: 'À réduire l’année où vous atteignez l’âge de commencer ou de cesser de cotiser.',
   },
 });

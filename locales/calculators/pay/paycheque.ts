@@ -19,11 +19,16 @@ export const messages = defineMessages('paycheque', {
     en: 'This code isn’t covered for %{year}. Enter the TD1 total instead.',
     fr: 'Ce code n’est pas couvert pour %{year}. Entrez plutôt le total du TD1.',
   },
+  bonusOnlyNotice: {
+    en: 'This treats the bonus as your only pay of the year. For a bonus on its own cheque, enter your usual pay and open the Bonus calculator below.',
+    fr: 'La prime est traitée comme votre seul salaire de l’année. Pour une prime versée à part, entrez votre paie habituelle et ouvrez le calculateur Prime plus bas.',
+  },
   maximumLikelyReached: {
     en: 'On this pay since January, a contribution would have reached its maximum by now. Fill in “Year to date” to allow for it.',
     fr: 'Avec cette paie depuis janvier, une cotisation aurait déjà atteint son maximum. Remplissez le « Cumul annuel » pour en tenir compte.',
   },
 
+  notInPdoc: { en: 'The CRA’s calculator leaves this out', fr: 'Absent du calculateur de l’ARC' },
   chequeSection: { en: 'This cheque', fr: 'Cette paie' },
   yearToDateSection: { en: 'Year to date, with this cheque', fr: 'Cumul annuel avec cette paie' },
   ofMaximum: { en: 'Maximum %{maximum}', fr: 'Maximum de %{maximum}' },

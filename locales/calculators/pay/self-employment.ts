@@ -4,7 +4,7 @@ export const messages = defineMessages('selfEmployment', {
   revenue: { en: 'Yearly revenue', fr: 'Chiffre d’affaires annuel' },
   revenueHelp: { en: 'What you invoice, before sales tax.', fr: 'Ce que vous facturez, avant les taxes.' },
   expenses: { en: 'Yearly business expenses', fr: 'Dépenses d’entreprise annuelles' },
-  privateDrugPlan: { en: 'Covered by a group drug plan', fr: 'Assurance médicaments collective' },
+  privateDrugPlan: { en: 'Covered by a group drug plan', fr: 'J’ai une assurance médicaments collective' },
   privateDrugPlanHelp: {
     en: 'Through a job, a spouse or an association. If not, the public plan’s premium applies.',
     fr: 'Par un emploi, un conjoint ou une association. Sinon, la cotisation au régime public s’applique.',
@@ -14,7 +14,7 @@ export const messages = defineMessages('selfEmployment', {
   invoiceGroup: { en: 'Your invoices', fr: 'Vos factures' },
   invoice: { en: 'Invoice before sales tax', fr: 'Facture avant taxes' },
   salesTaxStatus: { en: 'Sales tax', fr: 'Taxes de vente' },
-  ifRequired: { en: 'Charged only if required', fr: 'Perçues si c’est obligatoire' },
+  ifRequired: { en: 'Sales tax only if required', fr: 'Taxes si elles sont obligatoires' },
   registered: { en: 'Already registered', fr: 'Inscription déjà faite' },
   exempt: { en: 'My sales aren’t taxed', fr: 'Ventes exonérées ou détaxées' },
 

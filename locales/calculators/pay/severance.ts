@@ -45,8 +45,8 @@ export const messages = defineMessages('severance', {
     fr: 'L’offre est inférieure de %{amount} au minimum légal. L’impôt est calculé sur ce minimum.',
   },
   largeEmployerNotice: {
-    en: 'A large employer would also owe you %{amount} of severance pay. Check the payroll switch.',
-    fr: 'Un grand employeur vous devrait aussi une indemnité de départ de %{amount}. Vérifiez l’option de masse salariale.',
+    en: 'A large employer would also owe you %{amount} of severance pay. If yours is one, turn on the payroll option above.',
+    fr: 'Un grand employeur vous devrait aussi une indemnité de départ de %{amount}. Si c’est le cas du vôtre, activez l’option de masse salariale.',
   },
   provisionalNotice: {
     en: 'These notice periods are provisional. Confirm them with your employment standards office.',

@@ -48,8 +48,8 @@ export const stubMessages = defineMessages('stubCheck', {
     fr: 'C’est l’impôt sans aucun montant personnel, comme pour un deuxième emploi.',
   },
   followsContributions: {
-    en: 'A contribution differs too, and the same cause would change the tax. Settle that line first.',
-    fr: 'Une cotisation diffère aussi, et la même cause modifierait l’impôt. Réglez d’abord cette ligne.',
+    en: 'The cause is probably the same as for the contribution below.',
+    fr: 'La cause est sans doute la même que pour la cotisation ci-dessous.',
   },
   moreTax: {
     en: 'Look for a taxable benefit, extra tax you asked for, or a lower claim on your tax credit form.',

@@ -13,8 +13,8 @@ export const messages = defineMessages('takeHomePay', {
   firstCheque: { en: 'In January', fr: 'En janvier' },
   lastCheque: { en: 'In December', fr: 'En décembre' },
   contributionsStop: {
-    en: 'A January cheque is %{first}, not the %{average} average. %{plan} and EI come off only until you reach each one’s yearly maximum, so early cheques carry more than their share.',
-    fr: 'Une paie de janvier est de %{first}, et non de %{average} comme la moyenne. Le %{plan} et l’AE ne sont retenus que jusqu’à leur maximum annuel : les premières paies en portent donc une plus grande part.',
+    en: 'A January cheque is %{first}, not the %{average} average. %{plan} and EI come off only until you reach each one’s yearly maximum, so early cheques are smaller. The average also counts any refund when you file.',
+    fr: 'Une paie de janvier est de %{first}, et non de %{average} comme la moyenne. Le %{plan} et l’AE ne sont retenus que jusqu’à leur maximum annuel : les premières paies sont donc plus petites. La moyenne compte aussi un éventuel remboursement d’impôt.',
   },
   ratesChange: {
     en: 'A January cheque is %{first}, not the %{average} average. Withholding rates changed in July, and the average also counts what is settled when you file.',
@@ -25,7 +25,7 @@ export const messages = defineMessages('takeHomePay', {
     fr: 'Chaque paie est de %{first}. La moyenne de %{average} compte aussi le remboursement ou le solde à la déclaration, car les retenues ne font qu’estimer votre impôt.',
   },
   stopSection: { en: 'Last cheque with each contribution', fr: 'Dernière retenue de chaque cotisation' },
-  allYear: { en: 'Taken all year', fr: 'Toute l’année' },
+  toYearEnd: { en: 'To year end', fr: 'Fin d’année' },
   belowMaximum: { en: 'You stay under the %{maximum} maximum', fr: 'Vous restez sous le maximum de %{maximum}' },
   chequeNumber: { en: 'Cheque %{number} of %{total}', fr: 'Paie %{number} sur %{total}' },
   takenBefore: { en: 'Taken from earlier cheques', fr: 'Retenu sur les paies précédentes' },

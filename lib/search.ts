@@ -9,10 +9,15 @@ export interface SearchDocument<Item> {
 
 interface Phrase {
   words: string[];
-  weight: number;
+  weight: { word: number; phrase: number };
 }
 
-const FIELD_WEIGHTS = { titles: 10, keywords: 8, descriptions: 3 };
+/** `word` scores each query word that a field contains; `phrase` scores how much of one phrase the query covers. */
+const FIELD_WEIGHTS = {
+  titles: { word: 10, phrase: 10 },
+  keywords: { word: 10, phrase: 8 },
+  descriptions: { word: 3, phrase: 3 },
+};
 const MATCH_SCORES = { exact: 1, prefix: 0.7, typo: 0.25 };
 const MIN_TYPO_LENGTH = 4;
 const MAX_QUERY_LENGTH = 100;
@@ -69,8 +74,8 @@ function scorePhrases(
     let phraseScore = 0;
     queryWords.forEach((queryWord, index) => {
       const score = Math.max(...words.map((word) => scoreWord(queryWord, word, typoWords.has(queryWord))), 0);
-      bestScores[index] = Math.max(bestScores[index] ?? 0, score * weight);
-      phraseScore += score * weight;
+      bestScores[index] = Math.max(bestScores[index] ?? 0, score * weight.word);
+      phraseScore += score * weight.phrase;
     });
     coverageBonus = Math.max(coverageBonus, phraseScore / Math.max(words.length, queryWords.length, 1));
   }

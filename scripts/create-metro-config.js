@@ -6,5 +6,7 @@ module.exports = function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // The address is inlined at transform time, so a cached transform would keep the previous one.
+  config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
   return config;
 };

@@ -24,7 +24,7 @@ test.each([
   ['salaire net', 'take-home-pay'],
   ['refund', 'tax-return'],
   ['GST credit', 'groceries-benefit'],
-  ['tax brackets', 'rates'],
+  ['taux 2026', 'rates'],
   ['kg to lbs', 'weight'],
   ['maternity leave', 'parental-leave'],
 ])('searching %j finds %s first', (query, expectedId) => {

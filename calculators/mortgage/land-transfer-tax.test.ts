@@ -41,6 +41,12 @@ describe('Ontario', () => {
     expect(calculateTransfer('ON', 750_000, inputs).rebates).toBe(rebates);
   });
 
+  test('a partial share of the Toronto rebate comes with a notice', () => {
+    const { values, text } = calculate(ID, { city: 'toronto', buyer: 'neverOwned', firstTimeShare: 50 });
+    expect(values.municipalRebate).toBe(2237.5);
+    expect(text).toContain('Have your lawyer confirm it');
+  });
+
   test('a foreign buyer in Toronto pays 25% and a further 10%', () => {
     expect(calculateTransfer('ON', 1_000_000, { city: 'toronto', nonResident: true }).nonResidentTax).toBe(350_000);
   });
@@ -174,8 +180,12 @@ describe('registration fees', () => {
     );
   });
 
-  test('Newfoundland and Labrador caps the fee', () => {
-    expect(calculateTransfer('NL', 2_000_000).titleFee).toBe(5000);
+  test('Newfoundland and Labrador caps the mortgage fee but not the title fee', () => {
+    // 100 + 0.40 × (2,000,000 − 500) / 100
+    expect(calculateTransfer('NL', 2_000_000, { mortgageAmount: 1_600_000 })).toMatchObject({
+      titleFee: 8098,
+      mortgageFee: 5000,
+    });
   });
 
   test('Yukon charges the assurance fee on the increase in value', () => {
@@ -186,4 +196,8 @@ describe('registration fees', () => {
 
 test.each(['2025-12-31', '2028-01-01'])('a closing on %s, which no table covers, is refused', (closingDate) => {
   expect(calculate(ID, { closingDate }).errors).toHaveProperty('closingDate');
+});
+
+test('a Quebec municipal rate below the provincial top rate is refused', () => {
+  expect(calculate(ID, { province: 'QC', municipalTopRate: 1 }).errors).toHaveProperty('municipalTopRate');
 });

@@ -39,8 +39,8 @@ const TARIFF_LOOKUPS: Partial<Record<ProvinceCode, (closingDate: IsoDate) => Tar
   MB: () => fees.manitoba,
   NB: () => fees.newBrunswick,
   NL: () => {
-    const tariff = { ...fees.newfoundlandAndLabrador.perDocument, max: fees.newfoundlandAndLabradorCap.max };
-    return { title: tariff, mortgage: tariff };
+    const tariff = fees.newfoundlandAndLabrador.perDocument;
+    return { title: tariff, mortgage: { ...tariff, max: fees.newfoundlandAndLabradorMortgageCap.max } };
   },
   NT: () => fees.northwestTerritories,
   NU: () => fees.nunavut,

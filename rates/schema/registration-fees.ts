@@ -28,7 +28,7 @@ export const tableSchema = createTableSchema({
   manitoba: tariffGroupSchema,
   newBrunswick: tariffGroupSchema,
   newfoundlandAndLabrador: createGroupSchema({ perDocument: tariffSchema }),
-  newfoundlandAndLabradorCap: createGroupSchema({ max: dollarsSchema }),
+  newfoundlandAndLabradorMortgageCap: createGroupSchema({ max: dollarsSchema }),
   northwestTerritories: tariffGroupSchema,
   nunavut: tariffGroupSchema,
   saskatchewan: createGroupSchema({ title: tariffSchema }),

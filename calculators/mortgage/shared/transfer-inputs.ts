@@ -7,6 +7,7 @@ import { reportMessages } from '@/locales/report';
 import { landTransferTable } from '@/rates/land-transfer';
 
 const { quebec, novaScotiaMunicipalities } = landTransferTable;
+const quebecTopRate = toDeclaredUnits(Math.max(...quebec.brackets.map(({ rate }) => rate)), 'percent');
 const group = reportMessages.moreOptions;
 
 export const cityInput = {
@@ -43,7 +44,8 @@ export const localityInputs = defineInputs({
     type: 'percent',
     label: messages.municipalTopRate({ threshold: asShortMoney(toCents(quebec.municipalRateAbove)) }),
     help: messages.municipalTopRateHelp({ rate: asRate(quebec.maxMunicipalRate) }),
-    default: toDeclaredUnits(Math.max(...quebec.brackets.map(({ rate }) => rate)), 'percent'),
+    default: quebecTopRate,
+    min: quebecTopRate,
     max: toDeclaredUnits(quebec.maxMunicipalRate, 'percent'),
     showWhen: { province: 'QC', city: 'other' },
   },
@@ -54,6 +56,7 @@ export const transferDetailInputs = defineInputs({
     type: 'percent',
     label: messages.firstTimeShare,
     help: messages.firstTimeShareHelp,
+    variants: [{ when: { province: 'ON' }, help: messages.ontarioFirstTimeShareHelp }],
     default: 100,
     showWhen: { province: ['BC', 'ON', 'PE'], buyer: 'neverOwned' },
     group,

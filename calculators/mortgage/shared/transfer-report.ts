@@ -93,6 +93,9 @@ export function createTransferNotices(transfer: Transfer, costs: TransferCosts):
   if (buyer === 'notRecentOwner' && costs.rebates.length > 0 && costs.totalRebates === 0) {
     notices.push({ tone: 'info', message: messages.lifetimeTestNotMet({ inProvince: inProvince[province] }) });
   }
+  if (costs.rebates.some(({ kind, factor }) => kind === 'municipalRebate' && factor > 0 && factor < 1)) {
+    notices.push({ tone: 'info', message: messages.proratedTorontoRebate });
+  }
   if (nonResident && province !== 'NS') {
     notices.push({
       tone: 'warning',

@@ -19,6 +19,10 @@ export const transferMessages = defineMessages('landTransfer', {
     en: 'Lower it if a co-buyer has owned before.',
     fr: 'Réduisez-la si un coacheteur a déjà été propriétaire.',
   },
+  ontarioFirstTimeShareHelp: {
+    en: 'Lower it if a co-buyer, such as a parent, has owned before. It is zero if your spouse has owned a home since you became spouses.',
+    fr: 'Réduisez-la si un coacheteur, un parent par exemple, a déjà été propriétaire. Elle est nulle si votre conjoint l’a été durant votre union.',
+  },
   foreignBuyer: { en: 'Foreign buyer', fr: 'Acheteur étranger' },
   foreignBuyerHelp: { en: 'Neither a citizen nor a permanent resident.', fr: 'Ni citoyen ni résident permanent.' },
   outsideNovaScotia: { en: 'Living outside Nova Scotia', fr: 'Non-résident de la Nouvelle-Écosse' },
@@ -81,6 +85,10 @@ export const transferMessages = defineMessages('landTransfer', {
   lifetimeTestNotMet: {
     en: 'First-time relief %{inProvince} is only for people who have never owned their home.',
     fr: 'L’allègement pour un premier achat %{inProvince} est réservé aux personnes qui n’ont jamais été propriétaires de leur résidence.',
+  },
+  proratedTorontoRebate: {
+    en: 'Toronto’s rebate is reduced here by the same share as Ontario’s. Have your lawyer confirm it.',
+    fr: 'Le remboursement de Toronto est réduit ici dans la même proportion que celui de l’Ontario. Faites-le confirmer par votre avocat.',
   },
   foreignBuyerBan: {
     en: 'A federal ban on most purchases by non-Canadians was set to end on %{date}. Check whether it applies to you.',

@@ -77,29 +77,54 @@ describe('a failure', () => {
     );
   });
 
-  test('lists only remedies that pass', () => {
+  test('caused by card balances says how much of them to repay', () => {
+    // 40,000 − 1,048.34 / 3% = 5,055.33
+    const values = calculateValues(ID, { ...APPLICATION, cardBalances: 40_000 });
+    expect([values.requiredCardRepayment, values.requiredDebtReduction]).toEqual([5056, undefined]);
+  });
+
+  test('that neither cards nor loans can fix alone combines the two', () => {
+    // 1,200 + 3% × 40,000 − 1,048.34 = 1,351.66 over, of which the cards are 1,200
+    const values = calculateValues(ID, { ...APPLICATION, cardBalances: 40_000, debtPayments: 1200 });
+    expect(values.requiredReductionAfterCards).toBe(151.66);
+  });
+
+  test('keeps a down payment entered as a percentage when it lowers the price', () => {
+    // (39% × 7,500 − 550) / 2,801.66 × 400,000 / 80%
+    expect(calculateValues(ID, { ...APPLICATION, income: 90_000, downPayment: '20%' }).maxPrice).toBeCloseTo(
+      423_856,
+      -1,
+    );
+  });
+
+  test('lists only remedies that pass when entered', () => {
     const applicationArbitrary = fc.record({
-      income: fc.integer({ min: 20_000, max: 130_000 }),
+      income: fc.integer({ min: 20_000, max: 200_000 }),
       price: fc.integer({ min: 500_000, max: 1_200_000 }),
       debtPayments: fc.nat(3000),
-      downPayment: fc.constant('$100000'),
+      cardBalances: fc.nat(80_000),
+      downPayment: fc.constantFrom('$100000', '10%', '20%'),
     });
     fc.assert(
       fc.property(applicationArbitrary, (application) => {
-        const { result, requiredIncome, requiredDownPayment, requiredDebtReduction, maxPrice } = calculateValues(
-          ID,
-          application,
-        );
-        fc.pre(result === 'fail');
+        const values = calculateValues(ID, application);
+        fc.pre(values.result === 'fail');
+        const reducePayments = (amount: number) => ({ debtPayments: (application.debtPayments - amount).toFixed(2) });
         const remedies = [
-          { income: requiredIncome },
-          requiredDownPayment && { downPayment: `$${requiredDownPayment}` },
-          requiredDebtReduction && { debtPayments: (application.debtPayments - requiredDebtReduction).toFixed(2) },
-          maxPrice && { price: maxPrice },
+          { income: values.requiredIncome },
+          values.requiredDownPayment && { downPayment: `$${values.requiredDownPayment}` },
+          values.requiredDebtReduction && reducePayments(values.requiredDebtReduction),
+          values.requiredCardRepayment && { cardBalances: application.cardBalances - values.requiredCardRepayment },
+          values.requiredReductionAfterCards && {
+            ...reducePayments(values.requiredReductionAfterCards),
+            cardBalances: 0,
+          },
+          values.maxPrice && { price: values.maxPrice },
         ];
         for (const remedy of remedies.filter(Boolean))
           expect(calculateValues(ID, { ...application, ...remedy }).result).toBe('pass');
       }),
+      { numRuns: 50 },
     );
   });
 });

@@ -98,7 +98,7 @@ function createPurchaseReport(values: Values, today: IsoDate): Report | Rejectio
   const report = createAssessmentReport(values, assessment, createFinancingLines(purchase, financing, premiumTax));
   return {
     ...report,
-    sections: [createPurchaseRemedies(assessment, purchase, applicant), ...report.sections],
+    sections: [createPurchaseRemedies(assessment, purchase, values.downPayment, applicant), ...report.sections],
     links: [
       createLink('closing-costs', values),
       createLink('affordability', values, { downPayment: purchase.downPayment }),

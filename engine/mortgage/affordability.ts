@@ -1,6 +1,6 @@
 import { mortgageRulesTable } from '@/rates/mortgage-rules';
 
-import { type Cents, toCents, toDollars } from '../money';
+import { type Cents, multiplyCents, toCents, toDollars } from '../money';
 import { findLargestInteger, findSmallestInteger } from '../solver';
 import {
   calculateFinancing,
@@ -52,6 +52,21 @@ export function findMaxPrice(offer: Omit<Purchase, 'price'>, applicant: Applican
     Math.ceil(minDollars / LOWEST_DOWN_PAYMENT_RATE),
     (candidate) => findViolatedConstraint({ ...offer, price: toCents(candidate) }, applicant) === null,
   );
+  return dollars === null ? null : toCents(dollars);
+}
+
+/** As `findMaxPrice`, up to `priceLimit`, for a down payment that is `downPaymentShare` of the price. */
+export function findMaxPriceAtShare(
+  offer: Omit<Purchase, 'price' | 'downPayment'>,
+  applicant: Applicant,
+  downPaymentShare: number,
+  priceLimit: Cents,
+): Cents | null {
+  const dollars = findLargestInteger(1, toDollars(priceLimit), (candidate) => {
+    const price = toCents(candidate);
+    const downPayment = multiplyCents(price, downPaymentShare);
+    return findViolatedConstraint({ ...offer, price, downPayment }, applicant) === null;
+  });
   return dollars === null ? null : toCents(dollars);
 }
 

@@ -8,6 +8,7 @@ import {
   divideCents,
   floorToCents,
   getRatio,
+  minCents,
   multiplyCents,
   subtractCents,
   toCents,
@@ -54,6 +55,12 @@ export interface Assessment {
   /** The ratio with less headroom. */
   binding: DebtServiceRatio;
   passes: boolean;
+}
+
+export interface DebtReduction {
+  /** `paymentsAfterBalances` is the cut in monthly payments still needed once all revolving balances are repaid. */
+  kind: 'payments' | 'balances' | 'paymentsAfterBalances';
+  amount: Cents;
 }
 
 export function getQualifyingRate(contractRate: number): { bufferedRate: number; rate: number } {
@@ -104,15 +111,30 @@ export function runStressTest(terms: MonthlyTerms, household: Household): Assess
   return assessDebtService({ ...terms, rate: getQualifyingRate(terms.rate).rate }, household);
 }
 
-/** The lowest annual income, in whole dollars, that meets both limits. */
-export function calculateRequiredIncome({ gds, tds }: Assessment): Cents {
-  const income = ceilToCents(12 * Math.max(gds.monthlyCosts / gds.limit, tds.monthlyCosts / tds.limit));
-  return toCents(Math.ceil(toDollars(income)));
+function ceilToDollars(fractionalCents: number): Cents {
+  return toCents(Math.ceil(toDollars(ceilToCents(fractionalCents))));
 }
 
-/** The cut in monthly debt payments that passes. Null when none is needed, or when housing costs alone fail. */
-export function calculateRequiredDebtReduction({ passes, gds, tds }: Assessment): Cents | null {
-  return passes || gds.headroom < 0 ? null : subtractCents(tds.monthlyCosts, tds.allowance);
+/** The lowest annual income, in whole dollars, that meets both limits. */
+export function calculateRequiredIncome({ gds, tds }: Assessment): Cents {
+  return ceilToDollars(12 * Math.max(gds.monthlyCosts / gds.limit, tds.monthlyCosts / tds.limit));
+}
+
+/** Each reduction passes on its own. Empty when none is needed, or when housing costs alone fail. */
+export function listDebtReductions({ passes, household, revolvingPayment, gds, tds }: Assessment): DebtReduction[] {
+  if (passes || gds.headroom < 0) return [];
+  const { monthlyDebtPayments, revolvingBalances } = household;
+  const excess = subtractCents(tds.monthlyCosts, tds.allowance);
+  const reductions: DebtReduction[] = [];
+  if (excess <= monthlyDebtPayments) reductions.push({ kind: 'payments', amount: excess });
+  if (excess <= revolvingPayment) {
+    const maxBalances = (revolvingPayment - excess) / debtService.revolvingBalanceShare;
+    const amount = minCents(ceilToDollars(revolvingBalances - maxBalances), revolvingBalances);
+    reductions.push({ kind: 'balances', amount });
+  }
+  return reductions.length > 0
+    ? reductions
+    : [{ kind: 'paymentsAfterBalances', amount: subtractCents(excess, revolvingPayment) }];
 }
 
 /** The largest principal up to `loanLimit`, in whole dollars, that passes. Null when other costs leave no room. */

@@ -36,9 +36,18 @@ export const messages = defineMessages('stressTest', {
   margins: { en: 'How far you could go', fr: 'Jusqu’où vous pourriez aller' },
   requiredIncome: { en: 'Lowest total income', fr: 'Revenu total minimal' },
   requiredDownPayment: { en: 'A larger down payment', fr: 'Une mise de fonds plus élevée' },
-  requiredDebtReduction: { en: 'Cut monthly debt payments by', fr: 'Réduire les dettes mensuelles de' },
+  requiredDebtReduction: { en: 'Cut monthly debt payments by', fr: 'Réduire les mensualités de dettes de' },
+  requiredReductionAfterCards: {
+    en: 'Clear cards and credit lines, then cut monthly payments by',
+    fr: 'Solder cartes et marges, puis réduire les mensualités de',
+  },
+  requiredCardRepayment: {
+    en: 'Pay down cards and credit lines by',
+    fr: 'Réduire le solde des cartes et des marges de',
+  },
   maxPrice: { en: 'Highest price', fr: 'Prix maximal' },
-  maxPriceNote: { en: 'With the same %{amount} down', fr: 'Avec la même mise de fonds de %{amount}' },
+  sameShareNote: { en: 'With %{share} down, or %{amount}', fr: 'Avec une mise de fonds de %{share}, soit %{amount}' },
+  sameAmountNote: { en: 'With the same %{amount} down', fr: 'Avec la même mise de fonds de %{amount}' },
   maxPrincipal: { en: 'Largest mortgage', fr: 'Prêt maximal' },
   increase: { en: '%{amount} more', fr: '%{amount} de plus' },
 });

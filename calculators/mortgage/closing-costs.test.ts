@@ -43,3 +43,7 @@ test('a deposit reduces the cash to close', () => {
 test('a deposit above the down payment is refused', () => {
   expect(calculate(ID, { downPayment: '$100000', deposit: 100_001 }).errors).toHaveProperty('deposit');
 });
+
+test('a rate adds the monthly payment', () => {
+  expect(calculateValues(ID, { price: 500_000, downPayment: '20%', rate: 5 }).payment).toBe(2326.42);
+});

@@ -1,16 +1,30 @@
-import { defineCalculator, defineInputs, type Line, provinceInput, rejectInput } from '@/calculators/model';
+import {
+  defineCalculator,
+  defineInputs,
+  type Line,
+  provinceInput,
+  rejectInput,
+  type ValuesOf,
+} from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
-import { getRatio, subtractCents, toDollars } from '@/engine/money';
+import { type Cents, getRatio, subtractCents, toDollars } from '@/engine/money';
 import { calculateClosing, ESTIMATED_SERVICE_FEES } from '@/engine/mortgage/closing';
+import { calculatePaymentPlan } from '@/engine/mortgage/repayment';
 import { asDate, asMoney, asPercent, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/mortgage/closing-costs';
 import { purchaseMessages } from '@/locales/calculators/mortgage/purchase';
 import { reportMessages } from '@/locales/report';
 
-import { createClosingBadge, createDownPaymentLine, createPremiumTaxLine } from './shared/financing-report';
+import {
+  createClosingBadge,
+  createDownPaymentLine,
+  createFinancingLines,
+  createPremiumTaxLine,
+} from './shared/financing-report';
 import { createLink } from './shared/links';
-import { amortizationInput } from './shared/loan-inputs';
+import { amortizationInput, getCompounding, rateInput, rateTypeInputs } from './shared/loan-inputs';
 import { buyerInput, buyerInputs, priceInputs, resolvePurchase, validatePurchase } from './shared/purchase-inputs';
+import { createPaymentLine } from './shared/repayment-report';
 import { localityInputs, transferDetailInputs } from './shared/transfer-inputs';
 import {
   createQuebecCreditLine,
@@ -21,6 +35,7 @@ import {
 
 const COST_KEYS = ['legalFees', 'titleInsurance', 'inspection', 'adjustments', 'otherCosts'] as const;
 const costInput = { type: 'money', group: messages.feesGroup } as const;
+const { mortgageGroup } = messages;
 const group = reportMessages.moreOptions;
 
 const inputs = defineInputs({
@@ -44,8 +59,11 @@ const inputs = defineInputs({
   adjustments: { ...costInput, label: messages.adjustments, help: messages.adjustmentsHelp },
   otherCosts: { ...costInput, label: messages.otherCosts },
   deposit: { ...costInput, label: messages.deposit },
+  rate: { type: 'percent', label: rateInput.label, nullable: true, halfWidth: true, group: mortgageGroup },
+  amortizationYears: { ...amortizationInput, group: mortgageGroup },
+  rateType: { ...rateTypeInputs.rateType, group: mortgageGroup },
+  variableCompounding: { ...rateTypeInputs.variableCompounding, group: mortgageGroup },
   closingDate: { ...buyerInputs.closingDate, group },
-  amortizationYears: { ...amortizationInput, group },
   newBuild: { ...buyerInputs.newBuild, group },
   borrowedDownPayment: { ...buyerInputs.borrowedDownPayment, group },
   ...transferDetailInputs,
@@ -93,6 +111,10 @@ export const closingCosts = defineCalculator({
           title: purchaseMessages.cashNeeded,
           lines: [downPaymentLine, costsLine, depositLine, cashLine, ...creditLines],
         },
+        {
+          title: purchaseMessages.financing,
+          lines: [...createFinancingLines(purchase, financing), ...createPaymentLines(values, financing.principal)],
+        },
       ],
       links: [
         createLink('mortgage-payment', values),
@@ -103,3 +125,10 @@ export const closingCosts = defineCalculator({
     };
   },
 });
+
+function createPaymentLines(values: ValuesOf<typeof inputs>, principal: Cents): Line[] {
+  const { rate, amortizationYears } = values;
+  if (rate === null) return [];
+  const plan = calculatePaymentPlan({ principal, rate, amortizationYears, compounding: getCompounding(values) });
+  return [createPaymentLine(plan)];
+}

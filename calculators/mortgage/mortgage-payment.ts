@@ -17,6 +17,7 @@ import { calculateFinancing, calculatePremiumTax, type Financing } from '@/engin
 import {
   amortizeMortgage,
   calculateTriggerRate,
+  calculateYearsLeft,
   countMonthsToPayoff,
   getYearEndBalance,
   hasPrepayments,
@@ -25,6 +26,7 @@ import {
   type Repayment,
 } from '@/engine/mortgage/repayment';
 import { asDate, asDuration, asMoney, asNumber, asPercent, asShortMoney, asText, asYearsAndMonths } from '@/lib/figure';
+import { roundToDecimals } from '@/lib/format-number';
 import { messages } from '@/locales/calculators/mortgage/mortgage-payment';
 import { purchaseMessages } from '@/locales/calculators/mortgage/purchase';
 import { frequencyNames, repaymentMessages } from '@/locales/calculators/mortgage/repayment';
@@ -175,7 +177,7 @@ function createLoanReport(values: Values, principal: Cents, today: IsoDate, prem
       createTermSection(repayment, termYears),
       createLifetimeSection(repayment),
     ],
-    links: createRenewalLinks(values, repayment, termYears),
+    links: createRenewalLinks(values, terms, repayment, termYears),
     assumptions: [
       repaymentMessages.constantRateAssumption,
       ...(prepayments ? [repaymentMessages.prepaymentAssumption] : []),
@@ -210,10 +212,11 @@ function createTriggerRateLine(repayment: Repayment): Line {
   };
 }
 
-function createRenewalLinks(values: Values, repayment: Repayment, termYears: number): Link[] {
+function createRenewalLinks(values: Values, terms: MortgageTerms, repayment: Repayment, termYears: number): Link[] {
   const balance = getYearEndBalance(repayment, termYears);
   if (balance === 0) return [];
-  const amortizationYears = values.amortizationYears - termYears;
+  const yearsLeft = roundToDecimals(calculateYearsLeft(terms, balance, termYears), 2);
+  const amortizationYears = Math.max(amortizationInput.min, yearsLeft);
   return [createLink('mortgage-renewal', values, { balance, amortizationYears, currentPayment: repayment.payment })];
 }
 

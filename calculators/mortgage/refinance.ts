@@ -64,7 +64,7 @@ export const refinance = defineCalculator({
         createLink('mortgage-penalty', values),
         createLink(
           'stress-test',
-          { rate },
+          { rate: newRate },
           { purpose: 'refinance', loanAmount: balance, amortizationYears: Math.round(amortizationYears) },
         ),
       ],

@@ -135,6 +135,22 @@ export function getYearEndBalance({ principal, rows, periodsPerYear }: Repayment
   return rows[year * periodsPerYear - 1]?.balance ?? ZERO_CENTS;
 }
 
+/**
+ * The amortization left after `elapsedYears`: the time that the regular payment needs to repay `balance`.
+ * An accelerated payment is derived from the monthly one, so its amortization is measured on monthly payments.
+ */
+export function calculateYearsLeft(terms: MortgageTerms, balance: Cents, elapsedYears: number): number {
+  const plan = calculatePaymentPlan(terms);
+  const { payment, periodicRate, periodCount, periodsPerYear } = plan.acceleration
+    ? calculatePaymentPlan({ ...terms, frequency: 'monthly' })
+    : plan;
+  const { rows } = buildLedger(
+    { principal: balance, periodicRate, payment },
+    periodCount - elapsedYears * periodsPerYear,
+  );
+  return rows.length / periodsPerYear;
+}
+
 export function countMonthsToPayoff({ rows, periodsPerYear }: Repayment): number {
   return Math.ceil((rows.length * 12) / periodsPerYear);
 }

@@ -25,7 +25,7 @@ const CARRIED_KEYS = {
   affordability: ['city', ...OFFER_KEYS, ...RATE_KEYS, ...HOUSEHOLD_KEYS],
   'down-payment': ['price', 'rate'],
   'land-transfer-tax': TRANSFER_KEYS,
-  'closing-costs': [...OFFER_KEYS, ...TRANSFER_KEYS],
+  'closing-costs': [...OFFER_KEYS, ...RATE_KEYS, ...TRANSFER_KEYS],
   amortization: EXISTING_LOAN_KEYS,
   'rent-vs-buy': ['price', 'city', 'propertyTax', 'condoFees', ...OFFER_KEYS, ...RATE_KEYS],
   'mortgage-prepayment': EXISTING_LOAN_KEYS,
@@ -35,12 +35,14 @@ const CARRIED_KEYS = {
   'new-home-rebate': ['price', 'province', 'buyer'],
 };
 
-/** Links to a mortgage calculator with those of `values` that it shares, and then `overrides`. */
+/** Links to a mortgage calculator with the non-blank `values` that it shares, and then `overrides`. */
 export function createLink(
   calculatorId: keyof typeof CARRIED_KEYS,
   values: InputValues,
   overrides?: InputValues,
 ): Link {
-  const carried = Object.entries(values).filter(([key]) => CARRIED_KEYS[calculatorId].includes(key));
+  const carried = Object.entries(values).filter(
+    ([key, value]) => value !== null && CARRIED_KEYS[calculatorId].includes(key),
+  );
   return { calculatorId, values: { ...Object.fromEntries(carried), ...overrides } };
 }

@@ -16,6 +16,7 @@ export const messages = defineMessages('closingCosts', {
     en: 'The deposit is part of the down payment, so it can’t exceed %{max}.',
     fr: 'L’acompte fait partie de la mise de fonds : il ne peut pas dépasser %{max}.',
   },
+  mortgageGroup: { en: 'Mortgage', fr: 'Prêt hypothécaire' },
   cashToClose: { en: 'Cash to close', fr: 'Comptant à prévoir' },
   summary: {
     en: 'Closing costs add %{share} of the price to your down payment.',

@@ -4,6 +4,7 @@ import { addCalendarYears, getCalendarSpan } from '@/engine/everyday/calendar-sp
 import { asDate, asDuration } from '@/lib/figure';
 import { messages } from '@/locales/calculators/everyday/age';
 import { dateMessages } from '@/locales/calculators/everyday/dates';
+import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
 import { oldAgeSecurityTable } from '@/rates/old-age-security';
 import { publicPensionsTable } from '@/rates/public-pensions';
@@ -58,10 +59,17 @@ export const age = defineCalculator({
   },
 });
 
+function describeTfsaMilestone(birthDate: IsoDate): Message {
+  const { firstAge, limits } = registeredAccountsTable.tfsa;
+  const launchYear = Math.min(...limits.map(({ year }) => year));
+  const precedesLaunch = getCalendarYear(birthDate) + firstAge < launchYear;
+  return precedesLaunch ? messages.tfsaLaunchMilestone({ year: launchYear }) : messages.tfsaMilestone;
+}
+
 function createMilestoneTimeline(birthDate: IsoDate, today: IsoDate): TimelineChart {
   const { tfsa, rrsp } = registeredAccountsTable;
   const milestones = [
-    { years: tfsa.firstAge, detail: messages.tfsaMilestone },
+    { years: tfsa.firstAge, detail: describeTfsaMilestone(birthDate) },
     { years: publicPensionsTable.cppTiming.earliestAge, detail: messages.earlyPensionMilestone },
     { years: oldAgeSecurityTable.pensionRules.firstAge, detail: messages.oasMilestone },
     { years: rrsp.lastAge, detail: messages.rrspMilestone({ year: getCalendarYear(birthDate) + rrsp.lastAge }) },

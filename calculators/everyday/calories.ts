@@ -12,6 +12,7 @@ import { convertUnits } from '@/engine/everyday/units';
 import { asDuration, asNumber, type NumericFigure } from '@/lib/figure';
 import { activityDescriptions, messages } from '@/locales/calculators/everyday/calories';
 import { everydayMessages } from '@/locales/calculators/everyday/shared';
+import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
 import { healthTable } from '@/rates/health';
 
@@ -75,6 +76,7 @@ export const calories = defineCalculator({
 
     const goal = computeCalorieTarget(profile, GOAL_SIGNS[values.goal] * POUNDS_PER_WEEK[values.pace]);
     const daily = asCalories(needs.daily);
+    const adjustment = goal.target - daily.value;
     const restingLine: Line = {
       key: 'resting',
       label: messages.resting,
@@ -96,7 +98,7 @@ export const calories = defineCalculator({
 
     return {
       headline: targetLine,
-      summary: messages.summary({ daily }),
+      summary: describeTarget(daily, adjustment),
       badge: null,
       sideFigures: [restingLine, dailyLine],
       notices,
@@ -109,7 +111,7 @@ export const calories = defineCalculator({
             {
               key: 'adjustment',
               label: messages.adjustment,
-              figure: { ...asCalories(goal.target - daily.value), signed: true },
+              figure: { ...asCalories(adjustment), signed: true },
               hideWhenZero: true,
             },
             targetLine,
@@ -139,6 +141,12 @@ export const calories = defineCalculator({
 
 function asCalories(kilocalories: number): NumericFigure {
   return asMeasure(Math.round(kilocalories), 'kilocalorie');
+}
+
+function describeTarget(daily: NumericFigure, adjustment: number): Message {
+  if (adjustment === 0) return messages.summary({ daily });
+  const summarize = adjustment < 0 ? messages.deficitSummary : messages.surplusSummary;
+  return summarize({ daily, difference: asCalories(Math.abs(adjustment)) });
 }
 
 function createPaceOption<Pace extends keyof typeof POUNDS_PER_WEEK>(value: Pace) {

@@ -119,6 +119,7 @@ export const speed = defineConverter({
   from: 'kilometresPerHour',
   to: 'milesPerHour',
   amount: { label: messages.speed, example: 100, quickValues: [30, 50, 65, 80, 100] },
+  maxDecimals: 2,
   reference: {
     title: messages.usSpeedLimits,
     units: ['milesPerHour', 'kilometresPerHour'],

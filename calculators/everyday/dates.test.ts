@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
-import { calculate, calculateValues } from '@/test/support/calculate';
+import { calculate, calculateReport, calculateValues } from '@/test/support/calculate';
 
 // Apia skipped December 30, 2011, and St. John's is offset by half an hour.
 describe.each([
@@ -86,4 +86,26 @@ test.each(['add', 'subtract'])('date-add rejects a result out of range: %s', (op
 
 test('age rejects a birth date in the future', () => {
   expect(calculate('age', { birthDate: '2030-01-01' }).errors).toHaveProperty('birthDate');
+});
+
+describe('holidays', () => {
+  test('names the day off when the next holiday is on a weekend', () => {
+    const { text } = calculate('holidays', { province: 'ON' }, { today: '2027-12-01' });
+    expect(text).toMatch(/day off is usually Monday, December\s27/);
+  });
+
+  test.each([
+    { year: 2027, noticeCount: 0 },
+    { year: 2028, noticeCount: 1 },
+  ])('$year has $noticeCount notices about the projected list', ({ year, noticeCount }) => {
+    expect(calculateReport('holidays', { year }).notices).toHaveLength(noticeCount);
+  });
+});
+
+test.each([
+  { birthDate: '1990-12-31', expected: 'age.tfsaLaunchMilestone' },
+  { birthDate: '1991-01-01', expected: 'age.tfsaMilestone' },
+])('age implies no TFSA room before 2009 for a birth on $birthDate', ({ birthDate, expected }) => {
+  const [timeline] = calculateReport('age', { birthDate }).buildCharts!();
+  expect(timeline).toHaveProperty('events.1.detail.key', expected);
 });

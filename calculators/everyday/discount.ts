@@ -15,6 +15,7 @@ import { asMoney, asNumber, asPercent } from '@/lib/figure';
 import { messages } from '@/locales/calculators/everyday/discount';
 import { everydayMessages } from '@/locales/calculators/everyday/shared';
 import { reportMessages } from '@/locales/report';
+import { salesTaxTable } from '@/rates/sales-tax';
 
 import { createWorkedLine } from './shared/working';
 
@@ -80,6 +81,7 @@ export const discount = defineCalculator({
     return {
       headline: totalLine,
       summary: messages.summary({ savings: asMoney(savings), rate: effectiveRate }),
+      badge: everydayMessages.salesTaxBadge({ year: salesTaxTable.taxYear }),
       sideFigures: [
         saleLine,
         { key: 'tax', label: messages.tax, figure: asMoney(purchase.totalTax) },

@@ -10,6 +10,9 @@ import { healthTable } from '@/rates/health';
 
 import { asDays, asWeeksAndDays } from './shared/durations';
 
+/** How long after the due date the pregnancy is still reported as in progress. */
+const MAX_OVERDUE_DAYS = 14;
+
 export const dueDate = defineCalculator({
   id: 'due-date',
   inputs: {
@@ -88,7 +91,7 @@ export const dueDate = defineCalculator({
 function describeProgress(pregnancy: Pregnancy, today: IsoDate): Pick<Report, 'summary' | 'sideFigures'> {
   const { gestationStart, secondTrimesterStart, thirdTrimesterStart } = pregnancy;
   const daysToGo = countDaysBetween(today, pregnancy.dueDate);
-  if (daysToGo < 0) return { summary: messages.pastSummary({ days: asDays(-daysToGo) }) };
+  if (daysToGo < -MAX_OVERDUE_DAYS) return { summary: messages.pastSummary({ days: asDays(-daysToGo) }) };
   if (today < gestationStart) return { summary: messages.futureSummary({ date: asDate(gestationStart) }) };
 
   const trimester = [gestationStart, secondTrimesterStart, thirdTrimesterStart].filter(
@@ -100,7 +103,9 @@ function describeProgress(pregnancy: Pregnancy, today: IsoDate): Pick<Report, 's
     sideFigures: [
       { key: 'completedWeeks', label: dateMessages.weeks, figure: asNumber(Math.floor(elapsedDays / 7)) },
       { key: 'trimester', label: messages.trimester, figure: asNumber(trimester) },
-      { key: 'daysToGo', label: dateMessages.daysToGo, figure: asDays(daysToGo) },
+      daysToGo < 0
+        ? { key: 'daysOverdue', label: messages.overdue, figure: asDays(-daysToGo) }
+        : { key: 'daysToGo', label: dateMessages.daysToGo, figure: asDays(daysToGo) },
     ],
   };
 }

@@ -72,6 +72,13 @@ describe('calories', () => {
     expect(calculateValues('calories', inputs).target).toBe(minimum);
   });
 
+  test.each([
+    { goal: 'lose', expected: /500\sCal less than the 2,759\sCal/ },
+    { goal: 'gain', expected: /500\sCal more than the 2,759\sCal/ },
+  ])('the summary relates the target to the daily need: $goal', ({ goal, expected }) => {
+    expect(calculate('calories', { ...man, goal }).text).toMatch(expected);
+  });
+
   test('sets no deficit for someone who is underweight', () => {
     const { target, daily } = calculateValues('calories', { ...man, weightKg: 58, goal: 'lose' });
     expect(target).toBe(daily);
@@ -94,6 +101,12 @@ describe('due-date', () => {
     { today: '2026-06-21', completedWeeks: 14, trimester: 2 },
   ])('$today is in trimester $trimester', ({ today, ...expected }) => {
     expect(calculateValues('due-date', { lastPeriod: '2026-03-15' }, { today })).toMatchObject(expected);
+  });
+
+  test('keeps counting weeks just after the due date', () => {
+    // December 28 is 288 days after March 15.
+    const values = calculateValues('due-date', { lastPeriod: '2026-03-15' }, { today: '2026-12-28' });
+    expect(values).toMatchObject({ completedWeeks: 41, daysOverdue: 8 });
   });
 
   test('rejects an impossible date', () => {

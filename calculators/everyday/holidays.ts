@@ -45,12 +45,13 @@ export const holidays = defineCalculator({
 
     return {
       headline: { key: 'nextHoliday', label: messages.nextHoliday, figure: asDate(next.date) },
-      summary: messages.summary({ name: holidayNames[next.id], date: asDate(next.date, 'weekday') }),
+      summary: describeHoliday(next),
       badge: messages.badge({ year: holidayTable.taxYear }),
       sideFigures: [
         { key: 'daysToHoliday', label: dateMessages.daysToGo, figure: asDays(countDaysBetween(today, next.date)) },
         { key: 'holidays', label: messages.holidayCount({ year }), figure: asNumber(yearHolidays.length) },
       ],
+      notices: businessDays.notices,
       sections: [{ ...businessDays.section, title: messages.businessDaysIn({ year }) }],
       links: [
         {
@@ -74,6 +75,12 @@ export const holidays = defineCalculator({
     };
   },
 });
+
+function describeHoliday({ id, date, observedDate }: Holiday): Message {
+  const params = { name: holidayNames[id], date: asDate(date, 'weekday') };
+  if (observedDate === date) return messages.summary(params);
+  return messages.weekendSummary({ ...params, observedDate: asDate(observedDate, 'weekday') });
+}
 
 function createHolidayEvent({ id, date, observedDate }: Holiday, next: Holiday): TimelineChart['events'][number] {
   return {

@@ -12,12 +12,14 @@ import {
   type ValuesOf,
 } from '@/calculators/model';
 import { createSalesTaxLines } from '@/calculators/shared/sales-tax-lines';
-import { getMealTaxRates, roundUpToWholeShares } from '@/engine/everyday/bill';
+import { getMealTaxRates, isMealPstExempt, roundUpToWholeShares } from '@/engine/everyday/bill';
 import { addCents, type Cents, getRatio, multiplyCents, subtractCents } from '@/engine/money';
 import { addSalesTax, removeSalesTax } from '@/engine/sales-tax';
 import { asMoney, asPercent, asRate } from '@/lib/figure';
+import { everydayMessages } from '@/locales/calculators/everyday/shared';
 import { messages } from '@/locales/calculators/everyday/tip';
 import { reportMessages } from '@/locales/report';
+import { salesTaxTable } from '@/rates/sales-tax';
 
 import { createShareFigure, createSplitSections, peopleInput } from './shared/split';
 
@@ -95,6 +97,7 @@ export const tip = defineCalculator({
         tip: asMoney(totalTip),
         rate: asPercent(getRatio(totalTip, bill.subtotal), { maxDecimals: 1 }),
       }),
+      badge: everydayMessages.salesTaxBadge({ year: salesTaxTable.taxYear }),
       sideFigures: [
         { key: 'tip', label: messages.tip, figure: asMoney(totalTip) },
         { ...billLine, label: messages.bill },
@@ -127,7 +130,7 @@ export const tip = defineCalculator({
       estimatedInputs: { billTax: asMoney(subtractCents(bill.total, bill.subtotal)) },
       assumptions:
         values.billTax === null
-          ? [values.province === 'BC' ? messages.foodOnlyAssumption : messages.generalRateAssumption]
+          ? [isMealPstExempt(values.province) ? messages.foodOnlyAssumption : messages.generalRateAssumption]
           : [],
       buildTables: () => [createRateTable(bill, chosenRate)],
     };

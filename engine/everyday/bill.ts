@@ -9,9 +9,13 @@ interface ShareGroup {
   subtotal: Cents;
 }
 
-/** British Columbia exempts restaurant food from its provincial sales tax. */
+/** British Columbia exempts restaurant food from its provincial sales tax (Bulletin PST 119). */
+export function isMealPstExempt(province: ProvinceCode): boolean {
+  return province === 'BC';
+}
+
 export function getMealTaxRates(province: ProvinceCode): readonly SalesTaxRate[] {
-  return province === 'BC' ? GST_ONLY_RATES : getSalesTaxRates(province);
+  return isMealPstExempt(province) ? GST_ONLY_RATES : getSalesTaxRates(province);
 }
 
 export function getLargestShare(total: Cents, personCount: number): Cents {

@@ -49,16 +49,24 @@ export function describeBusinessDays(range: DateRange, jurisdiction: Jurisdictio
       { ...figure, role: 'total' },
     ],
   };
-  const precedesTable = jurisdiction !== null && getCalendarYear(range.first) < year;
-  const notices: Notice[] = precedesTable
-    ? [{ tone: 'info', message: dateMessages.earlierHolidaysNotice({ year }) }]
-    : [];
+  const notices = jurisdiction ? listHolidayYearNotices(range) : [];
   const assumptions = [
     ...(jurisdiction ? [dateMessages.holidayAssumption({ year })] : []),
     dateMessages.monthEndAssumption,
     dateMessages.deadlineAssumption,
   ];
   return { dayCount: counts.days, figure, section, notices, assumptions };
+}
+
+/** The year after the table's gets no notice, because a table is still in use then. */
+function listHolidayYearNotices({ first, last }: DateRange): Notice[] {
+  const year = holidayTable.taxYear;
+  const notices: Notice[] = [];
+  if (getCalendarYear(first) < year)
+    notices.push({ tone: 'info', message: dateMessages.earlierHolidaysNotice({ year }) });
+  if (getCalendarYear(last) > year + 1)
+    notices.push({ tone: 'info', message: dateMessages.laterHolidaysNotice({ year }) });
+  return notices;
 }
 
 /** Empty for a range that touches more than two calendar years. */

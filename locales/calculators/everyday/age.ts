@@ -16,6 +16,10 @@ export const messages = defineMessages('age', {
   birth: { en: 'Born', fr: 'Naissance' },
   turning: { en: 'Age %{years}', fr: '%{years} ans' },
   tfsaMilestone: { en: 'Old enough to earn TFSA room.', fr: 'Âge requis pour accumuler des droits de CELI.' },
+  tfsaLaunchMilestone: {
+    en: 'Old enough to earn TFSA room from its first year, %{year}.',
+    fr: 'Âge requis pour accumuler des droits de CELI dès sa création, en %{year}.',
+  },
   earlyPensionMilestone: {
     en: 'A reduced CPP or QPP pension can start the next month.',
     fr: 'Une rente réduite du RPC ou du RRQ peut débuter le mois suivant.',

@@ -27,6 +27,14 @@ export const messages = defineMessages('calories', {
     en: 'You burn about %{daily} a day at this level of activity.',
     fr: 'À ce niveau d’activité, vous dépensez environ %{daily} par jour.',
   },
+  deficitSummary: {
+    en: 'That’s %{difference} less than the %{daily} or so that you burn in a day.',
+    fr: 'C’est %{difference} de moins que votre dépense, d’environ %{daily} par jour.',
+  },
+  surplusSummary: {
+    en: 'That’s %{difference} more than the %{daily} or so that you burn in a day.',
+    fr: 'C’est %{difference} de plus que votre dépense, d’environ %{daily} par jour.',
+  },
   byActivity: { en: 'Calories burned, by activity', fr: 'Dépense selon l’activité' },
   underweightNotice: {
     en: 'Your weight is already below the normal range, so no calories are taken off. Talk to a health professional.',

@@ -5,7 +5,7 @@ export const dateMessages = defineMessages('dateTools', {
   endDate: { en: 'End date', fr: 'Date de fin' },
   includeBothDays: { en: 'Count both the first and last day', fr: 'Compter le premier et le dernier jour' },
   difference: { en: 'Time between', fr: 'Durée' },
-  differenceSummary: { en: 'From %{start} to %{end} is %{span}.', fr: 'Du %{start} au %{end}, il y a %{span}.' },
+  differenceSummary: { en: 'From %{start} to %{end} is %{span}.', fr: 'Du %{start} au %{end}, on compte %{span}.' },
   reversedNotice: {
     en: 'The end date is before the start date. The count runs from the earlier one.',
     fr: 'La date de fin précède la date de début. Le compte part de la plus ancienne.',
@@ -53,6 +53,10 @@ export const dateMessages = defineMessages('dateTools', {
   earlierHolidaysNotice: {
     en: 'Business days use the %{year} list of holidays. Some of them didn’t exist in earlier years.',
     fr: 'Les jours ouvrables suivent la liste des jours fériés de %{year}. Certains n’existaient pas auparavant.',
+  },
+  laterHolidaysNotice: {
+    en: 'Holidays are projected from the %{year} list. Later changes to the law aren’t counted.',
+    fr: 'Les jours fériés sont établis d’après la liste de %{year}, sans les modifications ultérieures de la loi.',
   },
   holidayAssumption: {
     en: 'Holidays follow the law of %{year}. One on a weekend is taken on the next free weekday; your employer may choose another.',

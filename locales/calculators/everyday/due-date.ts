@@ -19,6 +19,7 @@ export const messages = defineMessages('dueDate', {
     en: 'The weeks of pregnancy would count from %{date}.',
     fr: 'Les semaines de grossesse se compteraient à partir du %{date}.',
   },
+  overdue: { en: 'Past due', fr: 'Après terme' },
   trimester: { en: 'Trimester', fr: 'Trimestre' },
   timeline: { en: 'Your pregnancy', fr: 'Votre grossesse' },
   firstTrimester: { en: 'First trimester', fr: 'Premier trimestre' },

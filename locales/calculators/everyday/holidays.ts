@@ -10,6 +10,10 @@ export const messages = defineMessages('holidays', {
   thisYear: { en: 'This year', fr: 'Cette année' },
   nextHoliday: { en: 'Next holiday', fr: 'Prochain jour férié' },
   summary: { en: '%{name}: %{date}.', fr: '%{name} : %{date}.' },
+  weekendSummary: {
+    en: '%{name}: %{date}. The day off is usually %{observedDate}.',
+    fr: '%{name} : %{date}. Le congé est habituellement reporté au %{observedDate}.',
+  },
   badge: { en: '%{year} law', fr: 'Loi de %{year}' },
   holidayCount: { en: 'Holidays in %{year}', fr: 'Fériés en %{year}' },
   holidaysIn: { en: 'Statutory holidays in %{year}', fr: 'Jours fériés en %{year}' },

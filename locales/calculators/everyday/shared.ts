@@ -18,6 +18,7 @@ export const everydayMessages = defineMessages('everyday', {
   perMonth: { en: 'Per month', fr: 'Par mois' },
   perDay: { en: 'Per day', fr: 'Par jour' },
   elapsedTime: { en: 'Time elapsed', fr: 'Temps écoulé' },
+  salesTaxBadge: { en: '%{year} tax rates', fr: 'Taxes de %{year}' },
   pair: { en: '%{first} %{second}', fr: '%{first} %{second}' },
   source: { en: 'Source: %{source}.', fr: 'Source : %{source}.' },
 });

@@ -2,6 +2,7 @@ import {
   defineCalculator,
   defineInputs,
   type GaugeChart,
+  type InputValues,
   isRejection,
   type Notice,
   type Table,
@@ -11,6 +12,7 @@ import {
 import { computeBmi, getNormalWeightRange, WEIGHT_CLASSES, type WeightClass } from '@/engine/everyday/health';
 import { convertUnits } from '@/engine/everyday/units';
 import { asNumber, asText, type NumericFigure } from '@/lib/figure';
+import { roundToDecimals } from '@/lib/format-number';
 import { messages } from '@/locales/calculators/everyday/bmi';
 import { everydayMessages } from '@/locales/calculators/everyday/shared';
 import { unitSymbols } from '@/locales/calculators/everyday/units';
@@ -19,6 +21,7 @@ import { reportMessages } from '@/locales/report';
 import { healthTable } from '@/rates/health';
 
 import { bodyInputs, getBodyLinkValues, getWeightUnit, readBody, sexInput } from './shared/body';
+import { convertBodyValues, convertMeasurement } from './shared/body-units';
 import { asMeasure } from './shared/figures';
 import { createWorkedLine } from './shared/working';
 
@@ -38,6 +41,7 @@ const waistInput = { type: 'decimal', label: messages.waist, nullable: true, gro
 
 const inputs = defineInputs({
   ...bodyInputs,
+  units: { ...bodyInputs.units, convertValues: convertBodyAndWaistValues },
   waistCm: { ...waistInput, suffix: unitSymbols.centimetre, min: 40, max: 300, showWhen: { units: 'metric' } },
   waistInches: { ...waistInput, suffix: unitSymbols.inch, min: 16, max: 118, showWhen: { units: 'imperial' } },
   sex: { ...sexInput, group: messages.waist, showWhen: [{ waistCm: { atLeast: 1 } }, { waistInches: { atLeast: 1 } }] },
@@ -104,11 +108,21 @@ export const bmi = defineCalculator({
   },
 });
 
+function convertBodyAndWaistValues(values: InputValues): InputValues {
+  return {
+    ...convertBodyValues(values),
+    waistCm: convertMeasurement(values.waistInches, 'inch', 'centimetre'),
+    waistInches: convertMeasurement(values.waistCm, 'centimetre', 'inch'),
+  };
+}
+
 function listWaistNotices({ waistCm, waistInches, sex }: ValuesOf<typeof inputs>): Notice[] {
   const waist = waistCm ?? waistInches;
   if (waist === null) return [];
   const unit = waistCm === null ? 'inch' : 'centimetre';
-  const threshold = convertUnits(healthTable.waist.increasedRiskFromCm[sex], 'centimetre', unit).value;
+  const exactThreshold = convertUnits(healthTable.waist.increasedRiskFromCm[sex], 'centimetre', unit).value;
+  // Rounded like a converted waist, so that a waist at the threshold stays at it in inches.
+  const threshold = roundToDecimals(exactThreshold, 1);
   const params = { threshold: asMeasure(threshold, unit) };
   return [
     waist >= threshold

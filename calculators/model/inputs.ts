@@ -119,6 +119,8 @@ export interface ChoiceInput extends BaseInput {
   control?: 'segments' | 'picker' | 'tiles';
   /** Adds a button that exchanges this input's value with that of the named choice. */
   swapWith?: string;
+  /** Given the values before the option changes, returns those to fill in, such as a weight in the other unit. */
+  convertValues?: (values: InputValues) => InputValues;
 }
 
 export interface SwitchInput extends BaseInput {

@@ -11,6 +11,7 @@ import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
 
 import { useFormatter } from '../FormatterProvider';
+import { useStableCallback } from '../use-stable-callback';
 import { type FieldState, hasFieldError, listFieldStates } from './field-states';
 import { FieldGrid } from './FieldGrid';
 import { FieldGroup } from './FieldGroup';
@@ -49,17 +50,28 @@ function summarizeFields(
     .join(' · ');
 }
 
+/** Adds the values of `convertValues` for each choice whose option differs in `changes`. */
+function addConvertedValues(changes: Draft, inputs: Inputs, values: InputValues): Draft {
+  return Object.entries(changes).reduce((merged, [key, entry]) => {
+    const input = inputs[key];
+    return input?.type === 'choice' && entry !== values[key] ? { ...input.convertValues?.(values), ...merged } : merged;
+  }, changes);
+}
+
 /** Renders any set of input declarations: ungrouped fields first, then the collapsible groups. */
 export function InputForm({ inputs, draft, calculation, context, onEdit }: InputFormProps) {
   const formatter = useFormatter();
   const fields = listFieldStates(inputs, draft, calculation, context);
   const groups = listGroups(fields);
+  const editScalar = useStableCallback((changes: Draft) =>
+    onEdit(addConvertedValues(changes, inputs, calculation.values)),
+  );
 
   function renderField(field: FieldState) {
     return field.input.type === 'list' ? (
       <ListField field={field} input={field.input} context={context} onEdit={onEdit} />
     ) : (
-      <ScalarField field={field} onEdit={onEdit} />
+      <ScalarField field={field} onEdit={editScalar} />
     );
   }
 

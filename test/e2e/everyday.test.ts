@@ -89,3 +89,21 @@ test('feet, inches and pounds carry from BMI to calories', async ({ page }) => {
   await expect(getTextBox(page, 'heightFeet')).toHaveValue('6');
   await expect(getTextBox(page, 'weightLb')).toHaveValue('180');
 });
+
+test('switching units converts the typed height and weight', async ({ page }) => {
+  await page.goto('/calculator/bmi');
+  await fillFields(page, { heightCm: '180', weightKg: '90' });
+  await page.getByRole('radio', { name: 'Feet and pounds' }).click();
+  await expect(getTextBox(page, 'weightLb')).toHaveValue('198.4');
+  await expect(getHeadline(page)).toHaveText('27.8');
+});
+
+test('switching units back restores the typed measurements', async ({ page }) => {
+  await page.goto('/calculator/calories');
+  await page.getByRole('radio', { name: 'Feet and pounds' }).click();
+  await fillFields(page, { heightFeet: '5', heightInches: '10', weightLb: '180' });
+  await page.getByRole('radio', { name: 'cm and kg' }).click();
+  await expect(getTextBox(page, 'heightCm')).toHaveValue('177.8');
+  await page.getByRole('radio', { name: 'Feet and pounds' }).click();
+  await expect(getTextBox(page, 'weightLb')).toHaveValue('180');
+});

@@ -11,6 +11,7 @@ import { convertUnits } from '@/engine/everyday/units';
 import { bodyMessages } from '@/locales/calculators/everyday/body';
 import { unitSymbols } from '@/locales/calculators/everyday/units';
 
+import { convertBodyValues, getTotalInches } from './body-units';
 import { asMeasure } from './figures';
 
 const HEIGHT_RANGE_CM = { min: 50, max: 272 };
@@ -24,6 +25,7 @@ export const bodyInputs = defineInputs({
     label: bodyMessages.units,
     options: createOptions(['metric', 'imperial'], bodyMessages),
     default: 'metric',
+    convertValues: convertBodyValues,
   },
   heightCm: {
     ...metricInput,
@@ -77,7 +79,7 @@ export function getWeightUnit({ units }: BodyValues): WeightUnit {
 export function readBody(values: BodyValues): Body | Rejection {
   if (values.units === 'metric') return { heightCm: values.heightCm, weightKg: values.weightKg };
 
-  const inches = convertUnits(values.heightFeet, 'foot', 'inch').value + values.heightInches;
+  const inches = getTotalInches(values.heightFeet, values.heightInches);
   const heightCm = convertUnits(inches, 'inch', 'centimetre').value;
   const { min, max } = HEIGHT_RANGE_CM;
   if (heightCm < min || heightCm > max) {

@@ -21,7 +21,7 @@ import { reportMessages } from '@/locales/report';
 import { healthTable } from '@/rates/health';
 
 import { bodyInputs, getBodyLinkValues, getWeightUnit, readBody, sexInput } from './shared/body';
-import { convertBodyValues, convertMeasurement } from './shared/body-units';
+import { convertBodyValues, convertMeasurement, MEASUREMENT_DECIMALS } from './shared/body-units';
 import { asMeasure } from './shared/figures';
 import { createWorkedLine } from './shared/working';
 
@@ -122,7 +122,7 @@ function listWaistNotices({ waistCm, waistInches, sex }: ValuesOf<typeof inputs>
   const unit = waistCm === null ? 'inch' : 'centimetre';
   const exactThreshold = convertUnits(healthTable.waist.increasedRiskFromCm[sex], 'centimetre', unit).value;
   // Rounded like a converted waist, so that a waist at the threshold stays at it in inches.
-  const threshold = roundToDecimals(exactThreshold, 1);
+  const threshold = roundToDecimals(exactThreshold, MEASUREMENT_DECIMALS);
   const params = { threshold: asMeasure(threshold, unit) };
   return [
     waist >= threshold

@@ -94,7 +94,7 @@ test('switching units converts the typed height and weight', async ({ page }) =>
   await page.goto('/calculator/bmi');
   await fillFields(page, { heightCm: '180', weightKg: '90' });
   await page.getByRole('radio', { name: 'Feet and pounds' }).click();
-  await expect(getTextBox(page, 'weightLb')).toHaveValue('198.4');
+  await expect(getTextBox(page, 'weightLb')).toHaveValue('198.42');
   await expect(getHeadline(page)).toHaveText('27.8');
 });
 

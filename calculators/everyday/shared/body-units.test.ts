@@ -7,8 +7,8 @@ test('converts metric measurements to feet, inches and pounds', () => {
   // 160 / 2.54 = 62.99 in; 90 / 0.45359237 = 198.42 lb
   expect(convertBodyValues({ units: 'metric', heightCm: 160, weightKg: 90 })).toEqual({
     heightFeet: 5,
-    heightInches: 3,
-    weightLb: 198.4,
+    heightInches: 2.99,
+    weightLb: 198.42,
   });
 });
 
@@ -16,7 +16,7 @@ test('converts imperial measurements to centimetres and kilograms', () => {
   // 70 × 2.54 = 177.8 cm; 180 × 0.45359237 = 81.65 kg
   expect(convertBodyValues({ units: 'imperial', heightFeet: 5, heightInches: 10, weightLb: 180 })).toEqual({
     heightCm: 177.8,
-    weightKg: 81.6,
+    weightKg: 81.65,
   });
 });
 

@@ -1,20 +1,26 @@
 import type { InputValues } from '@/calculators/model';
-import { convertToCompound, convertUnits, type Unit } from '@/engine/everyday/units';
+import { convertUnits, type Unit } from '@/engine/everyday/units';
 import { roundToDecimals } from '@/lib/format-number';
 
+/** With fewer decimals, rounding would often move the BMI by a tenth. */
+export const MEASUREMENT_DECIMALS = 2;
+
+const INCHES_PER_FOOT = convertUnits(1, 'foot', 'inch').value;
+
 export function getTotalInches(feet: number, inches: number): number {
-  return convertUnits(feet, 'foot', 'inch').value + inches;
+  return feet * INCHES_PER_FOOT + inches;
 }
 
 /**
- * To a tenth of `to`, or to a whole number if that converts back to `value`, so that 180 lb survives a round trip.
+ * Prefers a whole number that converts back to `value`, so that 180 lb survives a round trip.
  * A blank or invalid field, which reads as zero or null, gives null.
  */
 export function convertMeasurement(value: InputValues[string] | undefined, from: Unit, to: Unit): number | null {
   if (typeof value !== 'number' || value === 0) return null;
   const exact = convertUnits(value, from, to).value;
   const whole = Math.round(exact);
-  return roundToDecimals(convertUnits(whole, to, from).value, 1) === value ? whole : roundToDecimals(exact, 1);
+  const isReversible = roundToDecimals(convertUnits(whole, to, from).value, MEASUREMENT_DECIMALS) === value;
+  return isReversible ? whole : roundToDecimals(exact, MEASUREMENT_DECIMALS);
 }
 
 /** The height and weight of `values`, as the inputs of the other unit system. */
@@ -27,10 +33,9 @@ export function convertBodyValues(values: InputValues): InputValues {
     };
   }
   const inches = convertMeasurement(values.heightCm, 'centimetre', 'inch');
-  const height = inches === null ? null : convertToCompound(inches, 'inch', { major: 'foot', minor: 'inch' });
   return {
-    heightFeet: height?.majorAmount ?? null,
-    heightInches: height?.minorAmount ?? null,
+    heightFeet: inches === null ? null : Math.floor(inches / INCHES_PER_FOOT),
+    heightInches: inches === null ? null : roundToDecimals(inches % INCHES_PER_FOOT, MEASUREMENT_DECIMALS),
     weightLb: convertMeasurement(values.weightKg, 'kilogram', 'pound'),
   };
 }

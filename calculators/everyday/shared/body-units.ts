@@ -8,7 +8,8 @@ export const MEASUREMENT_DECIMALS = 2;
 const INCHES_PER_FOOT = convertUnits(1, 'foot', 'inch').value;
 
 export function getTotalInches(feet: number, inches: number): number {
-  return feet * INCHES_PER_FOOT + inches;
+  // Drops the representation error of the sum, which convertMeasurement compares for equality.
+  return roundToDecimals(feet * INCHES_PER_FOOT + inches, 10);
 }
 
 /**

@@ -22,8 +22,9 @@ const MATCH_SCORES = { exact: 1, prefix: 0.7, typo: 0.25 };
 const MIN_TYPO_LENGTH = 4;
 const MAX_QUERY_LENGTH = 100;
 const STOP_WORDS = new Set([
-  ...'a an and the of for to in on my is how much what calculator'.split(' '),
-  ...'de du des d l la le les un une et en sur mon ma mes calcul calculateur calculatrice'.split(' '),
+  ...'a an and the of for to in on my i is be can do will should how much what calculate calculator'.split(' '),
+  ...'de du des d l la le les un une et en au sur mon ma mes je j vais dois puis combien quel quelle'.split(' '),
+  ...'calcul calculer calculateur calculatrice canada canadian canadien canadienne'.split(' '),
 ]);
 
 /** Drops a plural "s", so that "loans" and "impôts" match their singulars. */
@@ -62,12 +63,12 @@ function scoreWord(queryWord: string, word: string, allowsTypo: boolean): number
   return allowsTypo && isOneEditApart(queryWord, word) ? MATCH_SCORES.typo : 0;
 }
 
-/** Zero unless every query word matches. A phrase that the query covers more fully scores higher. */
-function scorePhrases(
+/** A phrase that the query covers more fully scores higher. */
+function matchPhrases(
   phrases: readonly Phrase[],
   queryWords: readonly string[],
   typoWords: ReadonlySet<string>,
-): number {
+): { matchedWordCount: number; score: number } {
   const bestScores = queryWords.map(() => 0);
   let coverageBonus = 0;
   for (const { words, weight } of phrases) {
@@ -79,11 +80,20 @@ function scorePhrases(
     });
     coverageBonus = Math.max(coverageBonus, phraseScore / Math.max(words.length, queryWords.length, 1));
   }
-  return bestScores.includes(0) ? 0 : bestScores.reduce((total, score) => total + score, coverageBonus);
+  return {
+    matchedWordCount: bestScores.filter((score) => score > 0).length,
+    score: bestScores.reduce((total, score) => total + score, coverageBonus),
+  };
 }
 
-/** Returns a search that ignores accents, case and word order, and lists the best match first. */
-export function createSearch<Item>(documents: readonly SearchDocument<Item>[]): (query: string) => Item[] {
+/**
+ * Returns a search that ignores accents, case and word order, and lists the best match first. When no document has
+ * every query word, numbers and the words of `qualifiers` are dropped, and a majority of the rest must match.
+ */
+export function createSearch<Item>(
+  documents: readonly SearchDocument<Item>[],
+  qualifiers: readonly string[] = [],
+): (query: string) => Item[] {
   const index = documents.map((document) => ({
     item: document.item,
     phrases: (['titles', 'keywords', 'descriptions'] as const).flatMap((field) =>
@@ -91,9 +101,9 @@ export function createSearch<Item>(documents: readonly SearchDocument<Item>[]): 
     ),
   }));
   const vocabulary = [...new Set(index.flatMap(({ phrases }) => phrases.flatMap(({ words }) => words)))];
+  const qualifierWords = new Set(qualifiers.flatMap(splitIntoWords));
 
-  return (query) => {
-    const queryWords = splitIntoWords(query.slice(0, MAX_QUERY_LENGTH));
+  function findItems(queryWords: readonly string[], minMatchedWordCount: number): Item[] {
     // Only a word that is found nowhere counts as mistyped, so "RESP" does not also find "RRSP".
     const typoWords = new Set(
       queryWords.filter(
@@ -101,9 +111,17 @@ export function createSearch<Item>(documents: readonly SearchDocument<Item>[]): 
       ),
     );
     return index
-      .map(({ item, phrases }) => ({ item, score: scorePhrases(phrases, queryWords, typoWords) }))
-      .filter(({ score }) => score > 0)
-      .sort((a, b) => b.score - a.score)
+      .map(({ item, phrases }) => ({ item, ...matchPhrases(phrases, queryWords, typoWords) }))
+      .filter(({ matchedWordCount }) => matchedWordCount >= Math.max(minMatchedWordCount, 1))
+      .sort((a, b) => b.matchedWordCount - a.matchedWordCount || b.score - a.score)
       .map(({ item }) => item);
+  }
+
+  return (query) => {
+    const queryWords = splitIntoWords(query.slice(0, MAX_QUERY_LENGTH));
+    const fullMatches = findItems(queryWords, queryWords.length);
+    if (fullMatches.length > 0) return fullMatches;
+    const subjectWords = queryWords.filter((word) => !qualifierWords.has(word) && !/^\d/.test(word));
+    return findItems(subjectWords, Math.floor(subjectWords.length / 2) + 1);
   };
 }

@@ -1,7 +1,9 @@
+import { PROVINCE_CODES } from '@/constants/provinces';
 import { createFormatter } from '@/lib/formatter';
 import { createSearch } from '@/lib/search';
 import { LANGUAGES } from '@/locales/i18n';
 import type { Message } from '@/locales/message';
+import { provinceNames } from '@/locales/provinces';
 import { frameMessages } from '@/locales/screens/frame';
 import { homeMessages } from '@/locales/screens/home';
 import rateVersion from '@/rates/version.json';
@@ -50,4 +52,6 @@ export const searchCatalogue = createSearch(
     keywords: entry.keywords,
     descriptions: listTranslations(entry.purpose),
   })),
+  // Every calculator covers every province, so none lists one as a keyword.
+  [...PROVINCE_CODES, 'PEI', ...Object.values(provinceNames).flatMap(listTranslations)],
 );

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { defineInputs } from '@/calculators/model';
-import type { Draft } from '@/calculators/model/draft';
+import { type Draft, isTypedText } from '@/calculators/model/draft';
 import { readInputs } from '@/calculators/model/read-inputs';
 import { settingsMessages as messages } from '@/locales/screens/settings';
 import rateVersion from '@/rates/version.json';
@@ -37,12 +37,17 @@ export function ProfileCard() {
   const profile = useAppSelector(selectProfile);
   const [edits, setEdits] = useState<Draft>({});
   const draft = { ...profile, ...edits };
+  // Each figure as it was before the current typing. Invalid text restores it, so no half-typed figure stays stored.
+  const committedValues = useRef<Draft>({ ...profile });
 
   const editProfile = useStableCallback((changes: Draft) => {
     setEdits({ ...edits, ...changes });
-    // A blank or invalid entry reads as null, which clears the stored figure rather than keeping a half-typed one.
-    const { values } = readInputs(PROFILE_INPUTS, changes, context);
-    void persist(updateProfile(Object.fromEntries(Object.keys(changes).map((key) => [key, values[key] ?? undefined]))));
+    const { values, errors } = readInputs(PROFILE_INPUTS, changes, context);
+    for (const [key, entry] of Object.entries(changes)) {
+      const value = errors[key] ? committedValues.current[key] : values[key];
+      if (!isTypedText(entry)) committedValues.current = { ...committedValues.current, [key]: value };
+      void persist(updateProfile({ [key]: value ?? undefined }));
+    }
   });
 
   return (

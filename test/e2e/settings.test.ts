@@ -22,6 +22,16 @@ test('a calculator starts from My figures and says so', async ({ page }) => {
   await expect(getVisibleText(page, 'From “My figures”')).toBeVisible();
 });
 
+test('a mistyped entry in My figures keeps the stored figure', async ({ page }) => {
+  await page.goto('/settings');
+  await fillFields(page, { income: '64,500' });
+  await getTextBox(page, 'income').blur();
+  await getTextBox(page, 'income').clear();
+  await getTextBox(page, 'income').pressSequentially('70x');
+  await page.reload();
+  await expect(getTextBox(page, 'income')).toHaveValue('64,500');
+});
+
 test('the number format can differ from the language', async ({ page }) => {
   await page.goto('/settings');
   await page.getByRole('combobox', { name: 'Number format' }).selectOption('fr');

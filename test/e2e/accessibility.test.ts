@@ -69,6 +69,7 @@ test('income tax can be worked out by keyboard alone', async ({ page }) => {
   await page.keyboard.press('Enter');
   await tabTo(page, getTextBox(page, 'employmentIncome'));
   await page.keyboard.type('9000');
+  await expect(getTextBox(page, 'employmentIncome')).toHaveValue('9000');
   await expect(getHeadline(page)).toHaveText('$0.00');
 });
 

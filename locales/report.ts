@@ -21,7 +21,7 @@ export const reportMessages = defineMessages('report', {
   inputsHeading: { en: 'Figures used', fr: 'Données utilisées' },
   listCell: { en: '%{row} %{number} · %{column}', fr: '%{row} %{number} · %{column}' },
   disclaimer: {
-    en: 'An estimate for information only. Tuque is independent of any government. Consult a professional.',
-    fr: 'Estimation fournie à titre indicatif. Tuque n’est liée à aucun gouvernement. Consultez un professionnel.',
+    en: 'An estimate for information only. Tuque is independent of any government. Before a major decision, consult a professional.',
+    fr: 'Estimation fournie à titre indicatif. Tuque n’est liée à aucun gouvernement. Avant une décision importante, consultez un professionnel.',
   },
 });

@@ -1,14 +1,16 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { LabelledFigure } from '@/calculators/model';
-import { SPACE, TWO_COLUMN_MIN_WIDTH } from '@/constants/theme';
+import { CONTENT_WIDTH, RADIUS, SPACE, TWO_COLUMN_MIN_WIDTH } from '@/constants/theme';
 
 import { ScrollBody } from '../frame/ScrollBody';
 import { HeadlineStrip } from '../report/HeadlineStrip';
 
 /** The scroll offset at which the result card's headline starts to leave the screen. */
 const HEADLINE_OFFSET = 72;
+const FORM_WIDTH = 512;
+const RESULT_WIDTH = CONTENT_WIDTH.wide - FORM_WIDTH;
 
 interface CalculatorLayoutProps {
   headline: LabelledFigure | undefined;
@@ -17,39 +19,69 @@ interface CalculatorLayoutProps {
   details: ReactNode;
 }
 
+/** The body of a `horizontal` Screen: one column on a phone, or a form and a result that scroll separately. */
 export function CalculatorLayout({ headline, resultCard, form, details }: CalculatorLayoutProps) {
   const { width, fontScale } = useWindowDimensions();
   const hasTwoColumns = width / fontScale >= TWO_COLUMN_MIN_WIDTH;
-  const [isHeadlineHidden, setIsHeadlineHidden] = useState(false);
 
-  // Both layouts have the same tree, so that rotating a tablet keeps the focus and the open groups.
+  // The form has the same ancestors in both layouts, so that rotating a tablet keeps the focus and the open groups.
+  return (
+    <>
+      <Column
+        style={hasTwoColumns ? styles.formColumn : styles.singleColumn}
+        contentContainerStyle={hasTwoColumns && styles.formContent}
+        renderStrip={() => !hasTwoColumns && <HeadlineStrip headline={headline} />}
+      >
+        {!hasTwoColumns && resultCard}
+        {form}
+        {!hasTwoColumns && details}
+      </Column>
+      {hasTwoColumns && (
+        <Column
+          style={styles.resultColumn}
+          contentContainerStyle={styles.resultContent}
+          renderStrip={(left) => <HeadlineStrip headline={headline} style={[styles.resultStrip, { left }]} />}
+        >
+          {resultCard}
+          {details}
+        </Column>
+      )}
+    </>
+  );
+}
+
+interface ColumnProps extends Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children'> {
+  /** Overlays the column, whose x position is `left`, once it has scrolled past HEADLINE_OFFSET. */
+  renderStrip: (left: number) => ReactNode;
+}
+
+function Column({ renderStrip, ...scrollProps }: ColumnProps) {
+  const [left, setLeft] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <>
       <ScrollBody
-        testID="calculator-scroll"
-        width={hasTwoColumns ? 'wide' : 'narrow'}
+        {...scrollProps}
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setIsHeadlineHidden(nativeEvent.contentOffset.y > HEADLINE_OFFSET)}
-      >
-        <View style={hasTwoColumns ? styles.columns : styles.stack}>
-          <View style={hasTwoColumns ? styles.formColumn : styles.stack}>
-            {!hasTwoColumns && resultCard}
-            {form}
-          </View>
-          <View style={hasTwoColumns ? styles.resultColumn : styles.stack}>
-            {hasTwoColumns && resultCard}
-            {details}
-          </View>
-        </View>
-      </ScrollBody>
-      {isHeadlineHidden && <HeadlineStrip headline={headline} />}
+        onLayout={({ nativeEvent }) => setLeft(nativeEvent.layout.x)}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > HEADLINE_OFFSET)}
+      />
+      {isScrolled && renderStrip(left)}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: SPACE.md },
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.lg },
-  formColumn: { flex: 5, gap: SPACE.md },
-  resultColumn: { flex: 6, gap: SPACE.md },
+  singleColumn: { flex: 1 },
+  formColumn: { flexGrow: 1, flexShrink: 1, flexBasis: FORM_WIDTH },
+  formContent: { maxWidth: FORM_WIDTH, alignSelf: 'flex-end', paddingRight: SPACE.sm },
+  resultColumn: { flexGrow: 1, flexShrink: 1, flexBasis: RESULT_WIDTH },
+  resultContent: { maxWidth: RESULT_WIDTH, alignSelf: 'flex-start', paddingLeft: SPACE.sm },
+  resultStrip: {
+    marginLeft: SPACE.sm,
+    marginRight: SPACE.lg,
+    maxWidth: RESULT_WIDTH - SPACE.sm - SPACE.lg,
+    borderBottomLeftRadius: RADIUS.lg,
+    borderBottomRightRadius: RADIUS.lg,
+  },
 });

@@ -40,7 +40,7 @@ export function CalculatorScreen() {
   );
   return (
     <AccentScope category={entry.category}>
-      <Screen title={entry.title} width="wide" headerAction={<FavouriteButton entry={entry} />}>
+      <Screen horizontal title={entry.title} width="wide" headerAction={<FavouriteButton entry={entry} />}>
         {params.scenario ? <ScenarioLoader>{workspace}</ScenarioLoader> : workspace}
       </Screen>
     </AccentScope>

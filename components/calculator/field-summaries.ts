@@ -6,6 +6,8 @@ import { inputErrors } from '@/locales/input-errors';
 import type { Message } from '@/locales/message';
 import { calculatorMessages } from '@/locales/screens/calculator';
 
+const BLANK_ERRORS = [inputErrors.required, inputErrors.requiredDate, inputErrors.tooFewRows({ count: 1 })];
+
 /** The labels of the visible inputs among `keys`, in form order. */
 export function joinInputLabels(
   inputs: Inputs,
@@ -29,9 +31,7 @@ export function describeProblem(
   if (report) return null;
   const inputKeys = Object.keys(errors).map((key) => key.split('.')[0] ?? key);
   const fields = joinInputLabels(inputs, inputKeys, values, formatter);
-  const isOnlyBlank = Object.values(errors).every(
-    (error) => error === inputErrors.required || error === inputErrors.requiredDate,
-  );
+  const isOnlyBlank = Object.values(errors).every((error) => BLANK_ERRORS.some(({ key }) => key === error.key));
   return (
     errors[RESULT_ERROR_KEY] ??
     (isOnlyBlank ? calculatorMessages.fillIn({ fields }) : calculatorMessages.check({ fields }))

@@ -1,5 +1,5 @@
 import { arc, pie } from 'd3-shape';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { DonutChart } from '@/calculators/model';
@@ -29,6 +29,7 @@ const createPieLayout = pie<number>().sort(null);
 export function DonutChartView({ chart }: { chart: DonutChart }) {
   const theme = useTheme();
   const { formatFigure } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   // Colours are assigned before empty slices are dropped, so that a slice keeps its colour while the user types.
   const slices = chart.slices
     .map((slice, index) => ({ ...slice, color: getSeriesColor(theme, index, chart.slices.length) }))
@@ -66,7 +67,7 @@ export function DonutChartView({ chart }: { chart: DonutChart }) {
           </View>
         )}
       </View>
-      <View style={[styles.legend, { flexBasis: MIN_LEGEND_LABEL_WIDTH + Math.max(0, ...figureWidths) }]}>
+      <View style={[styles.legend, { flexBasis: fontScale * (MIN_LEGEND_LABEL_WIDTH + Math.max(0, ...figureWidths)) }]}>
         {slices.map(({ color, label, figure }, index) => (
           <LegendRow key={index} color={color} label={label} figure={figure} />
         ))}

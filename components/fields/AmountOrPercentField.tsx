@@ -2,10 +2,12 @@ import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type DraftEntry, isBlankEntry, isTypedText } from '@/calculators/model/draft';
+import { isRequired } from '@/calculators/model/initial-values';
 import type { AmountMode, AmountOrPercentInput } from '@/calculators/model/inputs';
 import { convertToMode, toNumberInput } from '@/calculators/model/number-units';
 import { getAmountMode } from '@/calculators/model/read-number';
 import { readScalar } from '@/calculators/model/read-scalar';
+import { fieldMessages } from '@/locales/screens/fields';
 
 import { useFormatter } from '../FormatterProvider';
 import { FieldFrame } from '../ui/FieldFrame';
@@ -27,7 +29,7 @@ function getNumber(entry: DraftEntry | undefined): number | undefined {
 
 export function AmountOrPercentField(props: AmountOrPercentFieldProps) {
   const { input, label, help, error, entry, isInitial, base, onChange } = props;
-  const { numberFormat } = useFormatter();
+  const { formatMessage, numberFormat } = useFormatter();
   const percentInput = useMemo(() => toNumberInput(input, 'percent'), [input]);
   const selectPercent = useCallback((fraction: number) => onChange({ mode: 'percent', value: fraction }), [onChange]);
 
@@ -55,6 +57,7 @@ export function AmountOrPercentField(props: AmountOrPercentFieldProps) {
         <TextBox
           label={label}
           value={text}
+          placeholder={isRequired(input) ? formatMessage(fieldMessages.required) : '0'}
           onChangeText={(nextText) => onChange({ text: nextText, mode })}
           onBlur={commitTypedText}
           inputMode="decimal"

@@ -25,7 +25,12 @@ export function ChoiceField({ input, label, help, error, entry, options, onChang
     <FieldFrame label={label} help={help} error={error}>
       <View style={styles.row}>
         <View style={styles.control}>
-          <Control label={label} options={options} value={String(entry)} onChange={onChange} />
+          <Control
+            label={label}
+            options={options}
+            value={typeof entry === 'string' ? entry : null}
+            onChange={onChange}
+          />
         </View>
         {onSwap && (
           <IconButton

@@ -39,7 +39,8 @@ function getPlaceholder(
     return formatMessage(fieldMessages.estimate({ value: formatInputNumber(input, estimate.value, numberFormat) }));
   }
   if (input.placeholder) return formatMessage(input.placeholder);
-  return isRequired(input) || input.nullable ? '' : '0';
+  if (isRequired(input)) return formatMessage(fieldMessages.required);
+  return input.nullable ? '' : '0';
 }
 
 export function NumberField(props: FieldProps<NumberInput>) {

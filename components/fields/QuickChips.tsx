@@ -19,6 +19,7 @@ export function QuickChips({ chips }: { chips: readonly QuickChip[] }) {
       {chips.map(({ text, isSelected, onPress }) => (
         <Touchable
           key={text}
+          accessibilityState={{ selected: isSelected }}
           haptic="selection"
           onPress={onPress}
           style={[styles.chip, isSelected && styles.selectedChip]}

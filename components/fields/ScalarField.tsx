@@ -3,7 +3,7 @@ import { memo, useCallback } from 'react';
 import { View } from 'react-native';
 
 import type { Draft, DraftEntry } from '@/calculators/model/draft';
-import { DEFAULT_PROVINCE, isProvinceCode } from '@/constants/provinces';
+import { isProvinceCode } from '@/constants/provinces';
 
 import { useFormatter } from '../FormatterProvider';
 import { FieldError, FieldFrame } from '../ui/FieldFrame';
@@ -63,7 +63,7 @@ function FieldControl({ field, onEdit }: ScalarFieldProps) {
     case 'province':
       return (
         <FieldFrame {...frameProps}>
-          <ProvinceSelect label={label} value={isProvinceCode(entry) ? entry : DEFAULT_PROVINCE} onChange={onChange} />
+          <ProvinceSelect label={label} value={isProvinceCode(entry) ? entry : null} onChange={onChange} />
         </FieldFrame>
       );
     case 'switch':

@@ -1,8 +1,8 @@
 import type { Correction } from '@/calculators/model';
 import { getInputWording, getVisibleOptions, isConditionMet } from '@/calculators/model/conditions';
 import type { Draft, DraftEntry } from '@/calculators/model/draft';
-import { getInitialEntry } from '@/calculators/model/initial-values';
-import type { ChoiceOption, Input, Inputs, InputValue } from '@/calculators/model/inputs';
+import { getInitialEntry, isRequired } from '@/calculators/model/initial-values';
+import type { ChoiceInput, ChoiceOption, Input, Inputs, InputValue } from '@/calculators/model/inputs';
 import type { InputErrors, ReadContext } from '@/calculators/model/read-inputs';
 import type { Calculation } from '@/calculators/model/run-calculator';
 import type { Figure } from '@/lib/figure';
@@ -16,6 +16,8 @@ export interface FieldState {
   help: Message | undefined;
   entry: DraftEntry;
   isInitial: boolean;
+  /** True for a required field that opened blank and is still untouched. It is asked for, not shown as an error. */
+  isAwaitingEntry: boolean;
   error: Message | undefined;
   correction: Correction | undefined;
   estimate: Figure | undefined;
@@ -34,13 +36,18 @@ export function getNestedErrors(errors: InputErrors, prefix: string | number): I
   return Object.fromEntries(nested.map(([key, error]) => [key.slice(start.length), error]));
 }
 
-export function hasFieldError({ error, cellErrors = {} }: FieldState): boolean {
-  return error !== undefined || Object.keys(cellErrors).length > 0;
+export function hasFieldError({ error, isAwaitingEntry, cellErrors = {} }: FieldState): boolean {
+  return isAwaitingEntry || error !== undefined || Object.keys(cellErrors).length > 0;
 }
 
 function getRelatedKey(input: Input): string | undefined {
   if (input.type === 'choice') return input.swapWith;
   return input.type === 'amountOrPercent' ? input.percentOf : undefined;
+}
+
+/** The option that was read, which differs from `entry` when that option is hidden. Null for an unknown `entry`. */
+function getSelectedOption(input: ChoiceInput, entry: DraftEntry, value: InputValue = null): DraftEntry {
+  return input.options.some((option) => option.value === entry) ? value : null;
 }
 
 /** The state of each visible field, in declaration order. */
@@ -59,14 +66,15 @@ export function listFieldStates(
       const draftEntry = draft[key];
       const entry = draftEntry === undefined ? getInitialEntry(input, context) : draftEntry;
       const relatedKey = getRelatedKey(input);
+      const isAwaitingEntry = draftEntry === null && isRequired(input);
       return {
         key,
         input,
         ...getInputWording(input, getValue),
-        // A choice shows the option that was read, which differs from the entry when that option is hidden.
-        entry: input.type === 'choice' ? (values[key] ?? null) : entry,
+        entry: input.type === 'choice' ? getSelectedOption(input, entry, values[key]) : entry,
         isInitial: draftEntry === undefined,
-        error: errors[key],
+        isAwaitingEntry,
+        error: isAwaitingEntry ? undefined : errors[key],
         correction: rejection?.rejectedKey === key ? rejection.correction : undefined,
         estimate: report?.estimatedInputs?.[key],
         options: input.type === 'choice' ? getVisibleOptions(input, getValue) : [],

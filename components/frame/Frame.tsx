@@ -10,22 +10,27 @@ interface FrameProps {
   header: ReactNode;
   /** Draws the accent rule and glow. */
   accented?: boolean;
+  /** Lays the children out side by side. */
+  horizontal?: boolean;
   width?: keyof typeof CONTENT_WIDTH;
   children: ReactNode;
 }
 
 /** The header bar, safe areas and keyboard avoidance of every screen. */
-export function Frame({ header, accented, width = 'narrow', children }: FrameProps) {
+export function Frame({ header, accented, horizontal, width = 'narrow', children }: FrameProps) {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const sideInsets = { paddingLeft: left, paddingRight: right };
+  const barInsets = { paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
     // An edge-to-edge Android window does not resize for the keyboard. On iOS, ScrollBody adjusts its own insets.
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.screen}>
-      <View role="banner" style={[styles.bar, accented && styles.accentedBar, sideInsets, { paddingTop: top }]}>
+      <View role="banner" style={[styles.bar, accented && styles.accentedBar, barInsets]}>
         <View style={[styles.barContent, { maxWidth: CONTENT_WIDTH[width] }]}>{header}</View>
       </View>
-      <View role="main" style={[styles.body, sideInsets]}>
+      <View
+        role="main"
+        style={[styles.body, horizontal && styles.horizontalBody, { marginLeft: left, marginRight: right }]}
+      >
         {accented && (
           <View style={styles.glowClip}>
             <View style={styles.glow} />
@@ -51,6 +56,7 @@ const useStyles = createStyleHook((theme) => ({
     paddingVertical: SPACE.sm,
   },
   body: { flex: 1 },
+  horizontalBody: { flexDirection: 'row', justifyContent: 'center' },
   glowClip: {
     position: 'absolute',
     top: 0,

@@ -9,7 +9,11 @@ export function LoadingIndicator() {
   const { accent } = useTheme();
   const { formatMessage } = useFormatter();
   return (
-    <ActivityIndicator aria-label={formatMessage(frameMessages.loading)} color={accent} style={styles.indicator} />
+    <ActivityIndicator
+      accessibilityLabel={formatMessage(frameMessages.loading)}
+      color={accent}
+      style={styles.indicator}
+    />
   );
 }
 

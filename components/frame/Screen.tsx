@@ -5,6 +5,7 @@ import { type CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACE } from '@/constants/t
 import type { Message } from '@/locales/message';
 import { frameMessages } from '@/locales/screens/frame';
 
+import { useFormatter } from '../FormatterProvider';
 import { createStyleHook } from '../theme/theme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -12,44 +13,51 @@ import { Frame } from './Frame';
 import { goBack } from './navigation';
 import { usePageTitle } from './use-page-title';
 
+const DOT_SIZE = 10;
+
 interface ScreenProps {
   title: Message;
   headerAction?: ReactNode;
+  horizontal?: boolean;
   width?: keyof typeof CONTENT_WIDTH;
   children: ReactNode;
 }
 
 /** Every screen but Home: a back button, a centred title and an optional action. */
-export function Screen({ title, headerAction, width, children }: ScreenProps) {
+export function Screen({ title, headerAction, horizontal, width, children }: ScreenProps) {
   const styles = useStyles();
+  const titleText = useFormatter().formatMessage(title);
   usePageTitle(title);
   const header = (
     <>
       <IconButton variant="tinted" icon="chevron-back" label={frameMessages.back} onPress={goBack} />
-      <View style={styles.titleRow}>
-        <View style={styles.dot} />
-        <AppText
-          role="heading"
-          aria-level={1}
-          variant="title"
-          maxFontSizeMultiplier={1.5}
-          content={title}
-          style={styles.title}
-        />
-      </View>
+      <AppText
+        role="heading"
+        aria-level={1}
+        aria-label={titleText}
+        variant="title"
+        maxFontSizeMultiplier={1.5}
+        style={styles.title}
+      >
+        {/* The dot is inline, so that it stays beside the first word of a title that wraps. */}
+        <View style={styles.dotBox}>
+          <View style={styles.dot} />
+        </View>
+        {titleText}
+      </AppText>
       <View style={styles.action}>{headerAction}</View>
     </>
   );
   return (
-    <Frame accented header={header} width={width}>
+    <Frame accented header={header} horizontal={horizontal} width={width}>
       {children}
     </Frame>
   );
 }
 
 const useStyles = createStyleHook((theme) => ({
-  titleRow: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
-  dot: { width: 10, height: 10, borderRadius: RADIUS.round, backgroundColor: theme.accent },
-  title: { flexShrink: 1, fontSize: 17, lineHeight: 21, textAlign: 'center' },
+  dotBox: { width: DOT_SIZE + SPACE.sm, height: DOT_SIZE },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADIUS.round, backgroundColor: theme.accent },
+  title: { flex: 1, fontSize: 17, lineHeight: 21, textAlign: 'center' },
   action: { minWidth: MIN_TOUCH_SIZE },
 }));

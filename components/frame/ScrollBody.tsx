@@ -12,14 +12,18 @@ interface ScrollBodyProps extends ScrollViewProps {
   width?: keyof typeof CONTENT_WIDTH;
 }
 
-export function ScrollBody({ width = 'narrow', ...scrollProps }: ScrollBodyProps) {
+export function ScrollBody({ width = 'narrow', contentContainerStyle, ...scrollProps }: ScrollBodyProps) {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-      contentContainerStyle={[styles.content, { maxWidth: CONTENT_WIDTH[width], paddingBottom: bottom + SPACE.xl }]}
+      contentContainerStyle={[
+        styles.content,
+        { maxWidth: CONTENT_WIDTH[width], paddingBottom: bottom + SPACE.xl },
+        contentContainerStyle,
+      ]}
       {...scrollProps}
     />
   );

@@ -7,9 +7,12 @@ import { homeMessages } from '@/locales/screens/home';
 
 import { CalculatorRow } from '../catalogue/CalculatorRow';
 import { RatesRow } from '../catalogue/RatesRow';
+import { useFormatter } from '../FormatterProvider';
+import { useBackButton } from '../frame/use-back-button';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { StatusPanel } from '../ui/StatusPanel';
+import { useAnnouncement } from '../ui/use-announcement';
 
 /** A first letter matches most of the catalogue; rendering it all would slow typing. */
 const INITIAL_RESULT_COUNT = 10;
@@ -18,10 +21,13 @@ export function SearchResults({ query, onClear }: { query: string; onClear: () =
   const results = useMemo(() => searchCatalogue(query), [query]);
   const [expandedQuery, setExpandedQuery] = useState('');
   const visibleResults = expandedQuery === query ? results : results.slice(0, INITIAL_RESULT_COUNT);
+  const countMessage = homeMessages.resultCount({ count: results.length });
+  useAnnouncement(useFormatter().formatMessage(countMessage));
+  useBackButton(onClear);
 
   return (
     <View testID="search-results" style={styles.list}>
-      <AppText aria-live="polite" variant="label" content={homeMessages.resultCount({ count: results.length })} />
+      <AppText accessibilityLiveRegion="polite" variant="label" content={countMessage} />
       {visibleResults.map((entry) =>
         entry === RATES_ENTRY ? <RatesRow key={entry.id} /> : <CalculatorRow key={entry.id} entry={entry} />,
       )}

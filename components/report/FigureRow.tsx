@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import type { Figure } from '@/lib/figure';
 
 import { AppText } from '../ui/AppText';
+
+// Grows with the system text size, as a phone breaks a word that is wider than its box.
+const MIN_LABEL_WIDTH = 92 * PixelRatio.getFontScale();
 
 interface FigureRowProps {
   figure: Figure | undefined;
@@ -31,6 +34,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACE.sm,
   },
-  label: { flexGrow: 1, flexBasis: 92, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_LABEL_WIDTH, flexDirection: 'row', alignItems: 'center', gap: 6 },
   figure: { flexShrink: 1, textAlign: 'right' },
 });

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { LabelledFigure } from '@/calculators/model';
 import { CONTENT_WIDTH, MIN_TOUCH_SIZE, ON_GRADIENT, SPACE } from '@/constants/theme';
@@ -7,19 +7,36 @@ import { calculatorMessages } from '@/locales/screens/calculator';
 import { createStyleHook } from '../theme/theme';
 import { AppText } from '../ui/AppText';
 
+/** The strip overlays the form, so it stays slim under large text. The card shows the same figure at full scale. */
+const MAX_FONT_SCALE = 1.3;
+
 /** Keeps the headline in view once the result card has scrolled away. Screen readers get it from the card. */
-export function HeadlineStrip({ headline }: { headline: LabelledFigure | undefined }) {
+export function HeadlineStrip({
+  headline,
+  style,
+}: {
+  headline: LabelledFigure | undefined;
+  style?: StyleProp<ViewStyle>;
+}) {
   const styles = useStyles();
   return (
-    <View aria-hidden testID="headline-strip" style={styles.strip}>
+    <View aria-hidden testID="headline-strip" style={[styles.strip, style]}>
       <View style={styles.content}>
         <AppText
           variant="small"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           content={headline?.label ?? calculatorMessages.waitingTitle}
           style={styles.label}
         />
-        {headline && <AppText variant="title" content={headline.figure} style={styles.figure} />}
+        {headline && (
+          <AppText
+            variant="title"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            content={headline.figure}
+            style={styles.figure}
+          />
+        )}
       </View>
     </View>
   );

@@ -17,6 +17,8 @@ import { estimateTextWidth } from '../ui/text-width';
 import { useAnnouncement } from '../ui/use-announcement';
 
 const HEADLINE_FONT_SIZE = { min: 24, max: 40 };
+/** Reserved when the card opens without a report, so that the first digit typed does not push its field away. */
+const TYPICAL_HEIGHT = 208;
 
 interface ResultCardProps {
   report: Report | null;
@@ -26,7 +28,7 @@ interface ResultCardProps {
 
 export function ResultCard({ report, problem }: ResultCardProps) {
   const { gradient } = useTheme();
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [size, setSize] = useState({ width: 0, height: report ? 0 : TYPICAL_HEIGHT });
 
   // The card never shrinks at one width, so the field below it does not move while the user types.
   function keepLargestHeight({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -79,7 +81,7 @@ function ReportSummary({ report, cardWidth }: { report: Report; cardWidth: numbe
       <CardHeader label={headline.label} badge={getBadge(report)} />
       <AppText
         testID="headline"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         allowFontScaling={false}
         style={[styles.headline, { fontSize, lineHeight: Math.round(fontSize * 1.2) }]}
       >

@@ -44,7 +44,14 @@ export function FieldError({ id, error }: { id?: string; error: Message }) {
   return (
     <View style={styles.errorRow}>
       <Icon name="alert-circle" size={18} color={theme.danger} />
-      <AppText id={id} role="alert" aria-live="polite" variant="caption" content={error} style={styles.error} />
+      <AppText
+        id={id}
+        role="alert"
+        accessibilityLiveRegion="polite"
+        variant="caption"
+        content={error}
+        style={styles.error}
+      />
     </View>
   );
 }

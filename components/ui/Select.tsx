@@ -1,6 +1,6 @@
-import { Picker } from '@react-native-picker/picker';
+import { Picker, type PickerProps } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { frameMessages } from '@/locales/screens/frame';
@@ -15,6 +15,11 @@ import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
+/** A native picker always has a selected item, and reports no change when that item is chosen. */
+const PLACEHOLDER_OPTION = { value: '', label: frameMessages.choose } as const;
+/** TalkBack skips a view whose opacity is 0. */
+const OVERLAY_OPACITY = Platform.OS === 'android' ? 0.01 : 0;
+
 export function Select<Value extends string>({ label, options, value, onChange }: ChoiceControlProps<Value>) {
   const theme = useTheme();
   const controlStyles = useControlStyles();
@@ -23,14 +28,16 @@ export function Select<Value extends string>({ label, options, value, onChange }
 
   const labelText = formatMessage(label);
   const selectedOption = options.find((option) => option.value === value);
-  const selectedText = selectedOption ? formatMessage(selectedOption.label) : '';
-  const items = options.map((option) => (
+  const selectedText = formatMessage((selectedOption ?? PLACEHOLDER_OPTION).label);
+  const items = (selectedOption ? options : [PLACEHOLDER_OPTION, ...options]).map((option) => (
     <Picker.Item key={option.value} value={option.value} label={formatMessage(option.label)} />
   ));
-  const pickerProps = {
+  const pickerProps: PickerProps<Value | ''> = {
     accessibilityLabel: labelText,
-    selectedValue: value,
-    onValueChange: (next: Value) => onChange(next),
+    selectedValue: (selectedOption ?? PLACEHOLDER_OPTION).value,
+    onValueChange(nextValue: Value | '') {
+      if (nextValue !== '') onChange(nextValue);
+    },
   };
   const box = (
     <View aria-hidden style={[controlStyles.box, isActive && controlStyles.focusedBox]}>
@@ -39,11 +46,16 @@ export function Select<Value extends string>({ label, options, value, onChange }
     </View>
   );
 
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsActive(true);
+  }
+
   // On iOS the picker is a tall wheel, so it opens in a sheet.
   if (Platform.OS === 'ios') {
     return (
       <>
-        <Touchable aria-label={labelText} aria-valuetext={selectedText} onPress={() => setIsActive(true)}>
+        <Touchable aria-label={labelText} aria-valuetext={selectedText} onPress={openSheet}>
           {box}
         </Touchable>
         {isActive && (
@@ -77,5 +89,13 @@ export function Select<Value extends string>({ label, options, value, onChange }
 
 const styles = StyleSheet.create({
   value: { paddingVertical: SPACE.sm },
-  overlay: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%', opacity: 0, fontSize: 16 },
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: '100%',
+    height: '100%',
+    opacity: OVERLAY_OPACITY,
+    fontSize: 16,
+  },
 });

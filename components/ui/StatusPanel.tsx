@@ -28,6 +28,12 @@ export function StatusPanel({ icon, title, help, action }: StatusPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xxl },
+  panel: {
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.xxl,
+  },
   centred: { textAlign: 'center', maxWidth: 380 },
 });

@@ -37,7 +37,8 @@ export function SwitchRow({ label, help, value, onChange }: SwitchRowProps) {
       </Pressable>
       <Switch
         {...WEB_PROPS}
-        aria-label={formatMessage(label)}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={formatMessage(label)}
         value={value}
         onValueChange={handleChange}
         thumbColor={THUMB_COLOR}

@@ -1,8 +1,9 @@
-import { type ReactNode, type Ref, use, useState } from 'react';
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
+import { type ReactNode, use, useRef, useState } from 'react';
+import { Platform, type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 
 import { CONTROL_HEIGHT, FONT_FAMILY } from '@/constants/theme';
 import type { Message } from '@/locales/message';
+import { frameMessages } from '@/locales/screens/frame';
 
 import { useFormatter } from '../FormatterProvider';
 import { createStyleHook, useTheme } from '../theme/theme';
@@ -10,7 +11,6 @@ import { useControlStyles } from './control-styles';
 import { DescriptionIdContext } from './FieldFrame';
 
 interface TextBoxProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
-  ref?: Ref<TextInput>;
   label: Message;
   prefix?: ReactNode;
   suffix?: ReactNode;
@@ -21,13 +21,22 @@ interface TextBoxProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlu
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextBox({ label, prefix, suffix, invalid, muted, onBlur, style, ...inputProps }: TextBoxProps) {
+export function TextBox(props: TextBoxProps) {
+  const { label, prefix, suffix, invalid, muted, selectTextOnFocus, onBlur, style, ...inputProps } = props;
   const theme = useTheme();
   const styles = useStyles();
   const controlStyles = useControlStyles();
   const descriptionId = use(DescriptionIdContext);
   const { formatMessage } = useFormatter();
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus() {
+    setIsFocused(true);
+    // The native selectTextOnFocus is unreliable: iOS applies it only in focus(), not on a tap, and Android selects
+    // again at the next layout, so that a unit changing width would make the second digit replace the first.
+    if (selectTextOnFocus && Platform.OS !== 'web') inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -46,16 +55,20 @@ export function TextBox({ label, prefix, suffix, invalid, muted, onBlur, style, 
     >
       {prefix}
       <TextInput
+        ref={inputRef}
         aria-label={formatMessage(label)}
         aria-invalid={invalid}
         aria-describedby={descriptionId}
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="done"
+        // The default label above the iOS number pad is English in every language.
+        inputAccessoryViewButtonLabel={Platform.OS === 'ios' ? formatMessage(frameMessages.done) : undefined}
+        selectTextOnFocus={selectTextOnFocus && Platform.OS === 'web'}
         placeholderTextColor={theme.mutedText}
         cursorColor={theme.accent}
         {...inputProps}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={handleBlur}
         style={[controlStyles.value, styles.input, (muted || inputProps.value === '') && styles.mutedInput]}
       />

@@ -5,6 +5,7 @@ import type { Message } from '@/locales/message';
 export interface ChoiceControlProps<Value extends string> {
   label: Message;
   options: readonly { value: Value; label: Message; description?: Message; icon?: IconName }[];
-  value: Value;
+  /** Null when no option is selected. */
+  value: Value | null;
   onChange: (value: Value) => void;
 }

@@ -8,6 +8,7 @@ export const fieldMessages = defineMessages('field', {
   percent: { en: 'Percent', fr: 'Pourcentage' },
   amountMode: { en: 'Dollars or percent', fr: 'Dollars ou pourcentage' },
   swap: { en: 'Swap', fr: 'Inverser' },
+  required: { en: 'Required', fr: 'À remplir' },
   estimate: { en: '≈ %{value}', fr: '≈ %{value}' },
   datePlaceholder: { en: 'YYYY-MM-DD', fr: 'AAAA-MM-JJ' },
   today: { en: 'Today', fr: 'Aujourd’hui' },

@@ -6,6 +6,7 @@ export const frameMessages = defineMessages('frame', {
   close: { en: 'Close', fr: 'Fermer' },
   cancel: { en: 'Cancel', fr: 'Annuler' },
   done: { en: 'Done', fr: 'Terminé' },
+  choose: { en: 'Choose…', fr: 'Choisir…' },
   undo: { en: 'Undo', fr: 'Annuler' },
   retry: { en: 'Try again', fr: 'Réessayer' },
   loading: { en: 'Loading', fr: 'Chargement' },

@@ -1,5 +1,19 @@
+import { createScenario } from '@/test/support/scenarios';
+
 import { expect, test } from './support/fixtures';
-import { fillFields, getHeadline, getLine, getTextBox, getVisible, pressButton } from './support/screen';
+import { storeScenarios } from './support/scenarios';
+import {
+  fillFields,
+  followLink,
+  getField,
+  getHeadline,
+  getLine,
+  getResultCard,
+  getTextBox,
+  getVisible,
+  pressButton,
+  selectFieldOption,
+} from './support/screen';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/calculator/sales-tax');
@@ -52,4 +66,40 @@ test('Share copies the inputs, result, tax year and disclaimer', async ({ page, 
   await expect(page.getByRole('alert')).toContainText('Result copied');
   const text = await page.evaluate(() => navigator.clipboard.readText());
   expect(text).toMatch(/Tax year 2026.*Total with tax: \$113\.00.*Price before tax: \$100.*An estimate/s);
+});
+
+test('a figure that a link did not carry is asked for without an error', async ({ page }) => {
+  await page.goto('/calculator/mortgage-payment');
+  await fillFields(page, { price: '640,000' });
+  await followLink(page, 'Stress test');
+  await expect(getResultCard(page)).toContainText('Fill in:');
+  await expect(getTextBox(page, 'income')).toHaveAttribute('placeholder', 'Required');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('clearing a required field shows its error', async ({ page }) => {
+  await getTextBox(page, 'amount').clear();
+  await expect(getField(page, 'amount').getByRole('alert')).toHaveText('Enter a value.');
+});
+
+test('an unknown stored option selects nothing until the user chooses', async ({ page }) => {
+  await storeScenarios(page, [createScenario({ id: 'a', inputs: { amount: 10_000, province: 'XX' } })]);
+  await page.goto('/calculator/sales-tax?scenario=a');
+  await expect(getField(page, 'province').getByRole('combobox')).toHaveValue('');
+  await selectFieldOption(page, 'province', 'ON');
+  await expect(getHeadline(page)).toHaveText('$113.00');
+});
+
+test('on a wide screen the form stays in view while the result scrolls', async ({ page }) => {
+  await page.setViewportSize({ width: 1200, height: 700 });
+  await page.goto('/calculator/income-tax');
+  await getVisible(page, 'links').scrollIntoViewIfNeeded();
+  await expect(getTextBox(page, 'employmentIncome')).toBeInViewport();
+});
+
+test('widening the window to two columns keeps the focus', async ({ page }) => {
+  await getTextBox(page, 'amount').focus();
+  await page.setViewportSize({ width: 1200, height: 700 });
+  await expect.poll(async () => (await getResultCard(page).boundingBox())?.x).toBeGreaterThan(500);
+  await expect(getTextBox(page, 'amount')).toBeFocused();
 });

@@ -39,3 +39,10 @@ test('a split before 65 leaves Quebec tax unchanged', () => {
   expect(values.federalTax).toBeGreaterThan(0);
   expect(values.provincialTax).toBe(0);
 });
+
+test('the best split can stop at a step of Ontario’s health premium', () => {
+  // The spouse reaches 72,000 at 72,000 − 39,800 − 9,000 − 7,100.
+  const person = { age: 60, pensionIncome: 106_900, rrifIncome: 7500, cppBenefits: 14_100 };
+  const spouse = { spouseAge: 76, spouseRrifIncome: 39_800, spouseOasReceived: 9000, spouseCppBenefits: 7100 };
+  expect(calculateValues('pension-splitting', { province: 'ON', ...person, ...spouse }).transfer).toBe(16_100);
+});

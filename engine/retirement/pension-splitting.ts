@@ -1,14 +1,20 @@
 import { federalTaxTable } from '@/rates/federal-tax';
+import { provincialTaxTable } from '@/rates/provincial-tax';
 
+import type { Rounder } from '../derivation';
 import {
+  calculateOasRepayment,
   calculateReturn,
   compareReturns,
   getMaxPensionSplit,
   type Household,
+  type HouseholdReturn,
   type ReturnComparison,
   type Taxpayer,
+  type TaxReturn,
 } from '../income-tax';
 import { type Cents, getExcess, roundToCents, subtractCents, toCents, ZERO_CENTS } from '../money';
+import { findPiecewiseMinimum } from './piecewise-minimum';
 
 export type Couple = Household & { spouse: Taxpayer };
 
@@ -18,12 +24,13 @@ export interface PensionSplit extends ReturnComparison {
   saving: Cents;
 }
 
-const GRID_INTERVAL_COUNT = 12;
+const INTERVALS_PER_DIRECTION = 7;
 const PENSION_AMOUNT = toCents(federalTaxTable.pensionAmount.max);
 const RESOLUTION = toCents(10);
 
 /** A nominal cost per dollar moved, so that the smallest of several equally good transfers wins. */
 const TIE_BREAK_RATE = 0.0001;
+const skipRounding: Rounder = (fractionalCents) => fractionalCents as Cents;
 
 /** A positive `transfer` moves pension income from `person` to `spouse`, and a negative one the other way. */
 export function applyPensionSplit(couple: Couple, transfer: Cents): Couple {
@@ -44,46 +51,44 @@ export function evaluatePensionSplit(couple: Couple, transfer: Cents): PensionSp
   };
 }
 
-/**
- * The transfer, to the nearest `RESOLUTION`, with the lowest combined tax and repayments. Phase-outs give the cost
- * several local minima, so each one on a coarse grid is refined.
- */
+/** The transfer, to the nearest `RESOLUTION`, with the lowest combined tax and repayments. */
 export function findBestPensionSplit(couple: Couple): Cents {
-  const min = subtractCents(ZERO_CENTS, getMaxPensionSplit(couple.spouse));
-  const max = getMaxPensionSplit(couple.person);
-  const toTransfer = (amount: number) =>
-    roundToCents(Math.min(max, Math.max(min, Math.round(amount / RESOLUTION) * RESOLUTION)));
-  const getCost = createCostFunction(couple);
-  const selectCheaper = (first: Cents, second: Cents) => (getCost(second) < getCost(first) ? second : first);
-
-  const gridStep = (max - min) / GRID_INTERVAL_COUNT;
-  const gridAmounts = Array.from({ length: GRID_INTERVAL_COUNT - 1 }, (_, index) => min + (index + 1) * gridStep);
-  // Giving the other spouse a pension credit makes a minimum too narrow for the grid to find.
-  const candidates = [...gridAmounts, PENSION_AMOUNT, -PENSION_AMOUNT].map(toTransfer);
-  const grid = [...new Set([min, ZERO_CENTS, max, ...candidates])].sort((a, b) => a - b);
-  const localMinima = grid.filter((transfer, index) =>
-    [grid[index - 1], grid[index + 1]].every((neighbour) => getCost(neighbour ?? transfer) >= getCost(transfer)),
-  );
-
-  function refineMinimum(start: Cents): Cents {
-    let best = start;
-    for (let step = gridStep / 2; step >= RESOLUTION / 2; step /= 2) {
-      const lower = selectCheaper(best, toTransfer(best - step));
-      best = lower === best ? selectCheaper(best, toTransfer(best + step)) : lower;
-    }
-    return best;
-  }
-
-  return localMinima.map(refineMinimum).reduce(selectCheaper, ZERO_CENTS);
+  // Without rounding, the charges are exactly piecewise linear in the transfer.
+  const unsplitReturns = calculateReturn(couple, skipRounding);
+  const getCost = (transfer: number) => {
+    const returns =
+      transfer === 0
+        ? unsplitReturns
+        : calculateReturn(applyPensionSplit(couple, roundToCents(transfer)), skipRounding);
+    return returns.household.netCharges + Math.abs(transfer) * TIE_BREAK_RATE;
+  };
+  return roundToCents(findPiecewiseMinimum(getCost, createSearchGrid(couple, unsplitReturns), RESOLUTION));
 }
 
-function createCostFunction(couple: Couple): (transfer: Cents) => number {
-  const costs = new Map<Cents, number>();
-  return (transfer) => {
-    const cost =
-      costs.get(transfer) ??
-      calculateReturn(applyPensionSplit(couple, transfer)).household.netCharges + Math.abs(transfer) * TIE_BREAK_RATE;
-    costs.set(transfer, cost);
-    return cost;
-  };
+/** Evenly spaced transfers, plus those where the pension credit or the health premium makes a narrow minimum. */
+function createSearchGrid(couple: Couple, { person, spouse }: HouseholdReturn): number[] {
+  const min = subtractCents(ZERO_CENTS, getMaxPensionSplit(couple.spouse));
+  const max = getMaxPensionSplit(couple.person);
+  const intervalCount = INTERVALS_PER_DIRECTION * (min < 0 && max > 0 ? 2 : 1);
+  const step = (max - min) / intervalCount;
+  const transfers = [
+    ...Array.from({ length: intervalCount - 1 }, (_, index) => min + (index + 1) * step),
+    PENSION_AMOUNT,
+    -PENSION_AMOUNT,
+    ...listHealthPremiumGaps(couple.person, person).map((gap) => -gap),
+    ...(spouse ? listHealthPremiumGaps(couple.spouse, spouse) : []),
+  ]
+    .map((transfer) => Math.round(transfer / RESOLUTION) * RESOLUTION)
+    .filter((transfer) => transfer > min && transfer < max);
+  return [...new Set([min, 0, max, ...transfers])].sort((a, b) => a - b);
+}
+
+/** The changes in income that bring taxable income to each step of the province's health premium. */
+function listHealthPremiumGaps({ oasPension = ZERO_CENTS }: Taxpayer, taxReturn: TaxReturn): number[] {
+  const { province, taxableIncome, oasRepayment } = taxReturn;
+  if (province === 'QC') return [];
+  return (provincialTaxTable.provinces[province].healthPremium?.tiers ?? []).map((tier) => {
+    const threshold = toCents(tier.threshold);
+    return threshold + calculateOasRepayment(threshold, oasPension).amount - (taxableIncome + oasRepayment);
+  });
 }

@@ -8,7 +8,6 @@ import {
 import { employmentIncomeInput } from '@/calculators/shared/income-inputs';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { ZERO_CENTS } from '@/engine/money';
-import { getPlannedAnnualContribution, limitToRoom, projectAccount } from '@/engine/registered/account-growth';
 import { calculateDeductionSaving } from '@/engine/registered/deduction-saving';
 import { calculateRrspRoom, calculateRrspValue } from '@/engine/registered/rrsp';
 import { asMoney, asRate, asShortMoney } from '@/lib/figure';
@@ -17,16 +16,9 @@ import { registeredMessages } from '@/locales/calculators/registered/shared';
 import { reportMessages } from '@/locales/report';
 import { registeredAccountsTable } from '@/rates/registered-accounts';
 
-import {
-  CONTRIBUTION_DISPLAY,
-  createBalanceHeadline,
-  createProjectionDetails,
-  createProjectionFigures,
-  createRoomNotices,
-  createWithdrawalTaxLine,
-  PROJECTION_ASSUMPTIONS,
-} from './shared/projection-report';
-import { createSavingsPlan, planInputs } from './shared/savings-plan';
+import { CONTRIBUTION_DISPLAY, createWithdrawalTaxLine, PROJECTION_ASSUMPTIONS } from './shared/projection-report';
+import { projectWithinRoom } from './shared/room-projection';
+import { planInputs } from './shared/savings-plan';
 import { createTaxSavedSection } from './shared/tax-saved-section';
 
 export const rrspGrowth = defineCalculator({
@@ -45,22 +37,16 @@ export const rrspGrowth = defineCalculator({
     pensionAdjustment: { ...planInputs.pensionAdjustment, group: registeredMessages.contributionRoom },
   },
   compute(values) {
-    const { years, employmentIncome, province, annualReturn, retirementTaxRate, room, pensionAdjustment } = values;
-    const plan = createSavingsPlan(values);
+    const { years, employmentIncome, province, annualReturn, retirementTaxRate, pensionAdjustment } = values;
     const annualRoom = calculateRrspRoom({ earnedIncome: employmentIncome, pensionAdjustment }).newRoom;
-    const accountYears = limitToRoom(getPlannedAnnualContribution(plan), years, {
-      firstYearRoom: room ?? annualRoom,
-      annualRoom,
-    });
-    const projection = projectAccount(plan, accountYears);
+    const { projection, baseReport } = projectWithinRoom(values, annualRoom);
     const value = calculateRrspValue(projection.closingBalance, retirementTaxRate);
-    const annualContribution = accountYears[0]?.contribution ?? ZERO_CENTS;
+    const annualContribution = projection.years[0]?.deposits ?? ZERO_CENTS;
+    const comparisonValues = { annualContribution, years, employmentIncome, province, annualReturn, retirementTaxRate };
 
     return {
-      headline: createBalanceHeadline(projection),
+      ...baseReport,
       summary: messages.summary({ rate: asRate(retirementTaxRate), amount: asMoney(value.afterTax, { decimals: 0 }) }),
-      sideFigures: createProjectionFigures(projection),
-      notices: createRoomNotices(plan, projection),
       sections: [
         {
           title: reportMessages.breakdown,
@@ -73,19 +59,12 @@ export const rrspGrowth = defineCalculator({
         },
         createTaxSavedSection(calculateDeductionSaving(values, 'rrspDeduction', annualContribution)),
       ],
-      links: [
-        {
-          calculatorId: 'rrsp-vs-tfsa',
-          values: { annualContribution, years, employmentIncome, province, annualReturn, retirementTaxRate },
-        },
-      ],
+      links: annualContribution > 0 ? [{ calculatorId: 'rrsp-vs-tfsa', values: comparisonValues }] : [],
       assumptions: [
         ...PROJECTION_ASSUMPTIONS,
         messages.roomAssumption({ room: asShortMoney(annualRoom) }),
         messages.ageAssumption({ age: registeredAccountsTable.rrsp.lastAge }),
       ],
-      estimatedInputs: { room: asShortMoney(annualRoom) },
-      ...createProjectionDetails(projection),
     };
   },
 });

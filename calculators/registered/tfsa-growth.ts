@@ -6,21 +6,14 @@ import {
   inflationInput,
 } from '@/calculators/shared/growth-report';
 import { toCents } from '@/engine/money';
-import { getPlannedAnnualContribution, limitToRoom, projectAccount } from '@/engine/registered/account-growth';
 import { LATEST_TFSA_LIMIT } from '@/engine/registered/tfsa';
 import { asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/registered/tfsa-growth';
 import { reportMessages } from '@/locales/report';
 
-import {
-  CONTRIBUTION_DISPLAY,
-  createBalanceHeadline,
-  createProjectionDetails,
-  createProjectionFigures,
-  createRoomNotices,
-  PROJECTION_ASSUMPTIONS,
-} from './shared/projection-report';
-import { createSavingsPlan, planInputs } from './shared/savings-plan';
+import { CONTRIBUTION_DISPLAY, PROJECTION_ASSUMPTIONS } from './shared/projection-report';
+import { projectWithinRoom } from './shared/room-projection';
+import { planInputs } from './shared/savings-plan';
 
 export const tfsaGrowth = defineCalculator({
   id: 'tfsa-growth',
@@ -34,20 +27,14 @@ export const tfsaGrowth = defineCalculator({
     inflation: inflationInput,
   },
   compute(values) {
-    const { years, room, inflation } = values;
-    const plan = createSavingsPlan(values);
-    const annualContribution = getPlannedAnnualContribution(plan);
     const annualRoom = toCents(LATEST_TFSA_LIMIT.amount);
-    const accountYears = limitToRoom(annualContribution, years, { firstYearRoom: room ?? annualRoom, annualRoom });
-    const projection = projectAccount(plan, accountYears);
-    const todaysDollarsLine = createTodaysDollarsLine(projection.closingBalance, inflation, years);
+    const { projection, baseReport } = projectWithinRoom(values, annualRoom);
+    const todaysDollarsLine = createTodaysDollarsLine(projection.closingBalance, values.inflation, values.years);
 
     return {
-      headline: createBalanceHeadline(projection),
+      ...baseReport,
       summary: messages.summary({ amount: todaysDollarsLine.figure }),
-      sideFigures: createProjectionFigures(projection),
       badge: null,
-      notices: createRoomNotices(plan, projection),
       sections: [
         {
           title: reportMessages.breakdown,
@@ -59,8 +46,6 @@ export const tfsaGrowth = defineCalculator({
         ...PROJECTION_ASSUMPTIONS,
         messages.limitAssumption({ limit: asShortMoney(annualRoom), year: LATEST_TFSA_LIMIT.year }),
       ],
-      estimatedInputs: { room: asShortMoney(annualRoom) },
-      ...createProjectionDetails(projection),
     };
   },
 });

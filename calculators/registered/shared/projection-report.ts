@@ -1,10 +1,9 @@
-import { createRateStep, type LabelledFigure, type Line, type Notice, type Report } from '@/calculators/model';
+import { createRateStep, type LabelledFigure, type Line, type Report } from '@/calculators/model';
 import { createGrowthChart, createGrowthTable } from '@/calculators/shared/growth-report';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { GrowthProjection } from '@/engine/growth';
-import { getExcludedContributions, type SavingsPlan } from '@/engine/registered/account-growth';
 import type { RrspValue } from '@/engine/registered/rrsp';
-import { asDuration, asMoney, asShortMoney } from '@/lib/figure';
+import { asDuration, asMoney } from '@/lib/figure';
 import { growthMessages } from '@/locales/calculators/growth';
 import { registeredMessages } from '@/locales/calculators/registered/shared';
 
@@ -14,12 +13,6 @@ export const PROJECTION_ASSUMPTIONS = [growthMessages.futureDollarsAssumption, r
 export function createBalanceHeadline({ years, closingBalance }: GrowthProjection): LabelledFigure {
   const label = registeredMessages.balanceAfter({ duration: asDuration(years.length, 'years') });
   return { key: 'finalBalance', label, figure: asMoney(closingBalance) };
-}
-
-export function createRoomNotices(plan: SavingsPlan, projection: GrowthProjection): Notice[] {
-  const excluded = getExcludedContributions(plan, projection);
-  if (excluded === 0) return [];
-  return [{ tone: 'warning', message: registeredMessages.roomNotice({ amount: asShortMoney(excluded) }) }];
 }
 
 export function createProjectionFigures({ deposits, growth }: GrowthProjection): LabelledFigure[] {

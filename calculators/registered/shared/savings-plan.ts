@@ -37,7 +37,7 @@ export const planInputs = defineInputs({
   },
 });
 
-interface PlanValues {
+export interface PlanValues {
   balance: Cents;
   contribution: Cents;
   frequency: keyof typeof PERIODS_PER_YEAR;

@@ -34,3 +34,9 @@ test('the supplement makes up what a partial pension lacks', () => {
 test('the increase at 75 does not apply to the supplement', () => {
   expect(calculateValues('gis', { ...inputs, age75plus: true })).toMatchObject({ monthly: 1138.9, withOas: 1977.65 });
 });
+
+test('a pensioner sees the Allowance that their spouse gets', () => {
+  // The published maximums for October to December 2026.
+  const values = calculateValues('gis', { situation: 'spouseHasAllowance', income: 0, quarter: '2026-Q4' });
+  expect(values).toMatchObject({ monthly: 685.56, spouseAllowance: 1448.06 });
+});

@@ -1,4 +1,4 @@
-import { createOptions, defineCalculator, type Line, type Section } from '@/calculators/model';
+import { createOptions, defineCalculator, type LabelledFigure, type Line, type Section } from '@/calculators/model';
 import { addCents, type Cents, multiplyCents, subtractCents } from '@/engine/money';
 import { calculateGis, findGisIncomeLimit, type GisBenefit, type GisClaim } from '@/engine/retirement/gis';
 import { calculateGisIncome, type GisIncome } from '@/engine/retirement/gis-income';
@@ -78,6 +78,7 @@ export const gis = defineCalculator({
         ...(isPensioner
           ? [{ key: 'withOas', label: messages.withOas, figure: asMoney(addCents(benefit.monthly, oas)) }]
           : []),
+        ...(situation === 'spouseHasAllowance' ? [createSpouseAllowanceFigure(claim, income.testedIncome)] : []),
       ],
       badge: getQuarterLabel(quarter),
       notices: createQuarterNotices(quarter),
@@ -94,6 +95,11 @@ function createSummary(claim: GisClaim, monthly: Cents): Message {
   const limit = asShortMoney(findGisIncomeLimit(claim));
   if (monthly === 0) return messages.noneSummary({ limit });
   return claim.situation === 'spouseHasOas' ? messages.eachSummary({ limit }) : messages.summary({ limit });
+}
+
+function createSpouseAllowanceFigure(claim: GisClaim, income: Cents): LabelledFigure {
+  const { monthly } = calculateGis({ ...claim, situation: 'allowance' }, income);
+  return { key: 'spouseAllowance', label: messages.spouseAllowance, figure: asMoney(monthly) };
 }
 
 function createBenefitLines(benefit: GisBenefit): Line[] {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { calculateValues } from '@/test/support/calculate';
+import { calculate, calculateValues } from '@/test/support/calculate';
 
 test('10,000 above the threshold repays 1,500', () => {
   expect(calculateValues('oas-clawback', { netIncome: 105_323 }).clawback).toBe(1500);
@@ -32,4 +32,9 @@ test('each spouse is tested on their own income', () => {
 test('splitting half of a pension lowers the clawback by 15% of that half', () => {
   const inputs = { netIncome: 115_323, pensionIncome: 20_000, hasSpouse: true, spouseNetIncome: 25_000 };
   expect(calculateValues('oas-clawback', inputs)).toMatchObject({ clawback: 3000, clawbackAfterSplit: 1500 });
+});
+
+test('a couple below the threshold is told the smaller room', () => {
+  const { text } = calculate('oas-clawback', { netIncome: 60_000, hasSpouse: true, spouseNetIncome: 94_000 });
+  expect(text).toContain('can add $1,323 of income');
 });

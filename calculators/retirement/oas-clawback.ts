@@ -1,18 +1,23 @@
 import {
   defineCalculator,
   defineInputs,
+  type InputValues,
   isRejection,
   provinceInput,
-  type Rejection,
   type Section,
 } from '@/calculators/model';
 import { createWorking } from '@/calculators/shared/derivation-working';
+import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
-import { joinKey } from '@/calculators/shared/return-lines';
-import { addCents, divideCents, sumCents } from '@/engine/money';
+import { addCents, divideCents, minCents, sumCents, ZERO_CENTS } from '@/engine/money';
 import { getFullAnnualOas } from '@/engine/retirement/oas';
 import { calculateOasClawback, OAS_CLAWBACK_THRESHOLD, type OasClawback } from '@/engine/retirement/oas-clawback';
-import { evaluatePensionSplit, findBestPensionSplit } from '@/engine/retirement/pension-splitting';
+import {
+  type Couple,
+  evaluatePensionSplit,
+  findBestPensionSplit,
+  type PensionSplit,
+} from '@/engine/retirement/pension-splitting';
 import { asRate, asShortMoney } from '@/lib/figure';
 import { householdMessages } from '@/locales/calculators/retirement/household';
 import { messages } from '@/locales/calculators/retirement/oas-clawback';
@@ -76,22 +81,28 @@ export const oasClawback = defineCalculator({
       values.spouseOasReceived ?? getFullAnnualOas(values.spouseAge),
     );
     const clawback = addCents(person.repayment.amount, spouse.repayment.amount);
-    const splitSections = createSplitSections(values);
-    if (isRejection(splitSections)) return splitSections;
+    const couple = hasPensionIncome(values) ? createCouple(values) : null;
+    if (couple && isRejection(couple)) return couple;
+    const split = couple && evaluatePensionSplit(couple, findBestPensionSplit(couple));
+    const linkValues = { ...values, ...(couple && getItemizedIncomeValues(couple)) };
 
     return {
       headline: createMoneyLine(householdMessages, 'clawback', clawback),
-      summary: hasSpouse ? messages.coupleSummary({ rate, threshold }) : createSummary(person),
+      summary: hasSpouse ? createCoupleSummary([person, spouse], split) : createSummary(person),
       sideFigures: [
         createMoneyLine(retirementMessages, 'perMonth', divideCents(clawback, 12)),
         createMoneyLine(messages, 'oasKept', addCents(person.oasKept, spouse.oasKept)),
       ],
       sections: hasSpouse
-        ? [createPersonSection('person', person), createPersonSection('spouse', spouse), ...splitSections]
+        ? [
+            createPersonSection('person', person),
+            createPersonSection('spouse', spouse),
+            ...(split ? [createSplitSection(split)] : []),
+          ]
         : [{ ...createPersonSection('person', person), title: reportMessages.breakdown }],
       links: [
-        ...(hasSpouse ? [createPensionSplittingLink(values)] : []),
-        createRetirementIncomeLink(values, { hasSpouse, splitPension: false }),
+        ...(hasSpouse ? [createPensionSplittingLink(linkValues)] : []),
+        createRetirementIncomeLink(linkValues, { hasSpouse, splitPension: false }),
       ],
       assumptions: [messages.incomeAssumption, messages.timingAssumption({ year: taxYear, nextYear: taxYear + 1 })],
       estimatedInputs: getEstimatedOas(values),
@@ -105,6 +116,21 @@ function createSummary({ oasReceived, repayment, oasKept, room, fullRepaymentInc
   return oasKept > 0
     ? messages.partialSummary({ rate, threshold })
     : messages.fullSummary({ income: asShortMoney(fullRepaymentIncome) });
+}
+
+function createCoupleSummary(results: readonly OasClawback[], split: PensionSplit | null): Message {
+  const [pensioner, ...otherPensioners] = results.filter(({ oasReceived }) => oasReceived > 0);
+  if (!pensioner) return messages.noPensionSummary;
+  if (results.every(({ repayment }) => repayment.amount === 0)) {
+    const room = minCents(pensioner.room, ...otherPensioners.map((result) => result.room));
+    return messages.coupleBelowSummary({ room: asShortMoney(room) });
+  }
+  return split && split.change.oasRepayment < 0
+    ? messages.splitSummary({
+        amount: asShortMoney(split.after.household.oasRepayment),
+        saving: asShortMoney(split.saving),
+      })
+    : messages.coupleSummary({ rate, threshold });
 }
 
 function createPersonSection(adult: 'person' | 'spouse', result: OasClawback): Section {
@@ -123,16 +149,24 @@ function createPersonSection(adult: 'person' | 'spouse', result: OasClawback): S
       createMoneyLine(messages, 'fullRepaymentIncome', fullRepaymentIncome, { role: 'info' }),
     );
   }
-  return { title: householdMessages[adult], lines: lines.map((line) => ({ ...line, key: joinKey(adult, line.key) })) };
+  return { title: householdMessages[adult], lines: prefixKeys(adult, lines) };
 }
 
-function createSplitSections(values: HouseholdValues): Section[] | Rejection {
-  if (sumCents([values.pensionIncome, values.rrifIncome, values.spousePensionIncome, values.spouseRrifIncome]) === 0)
-    return [];
-  const couple = createCouple(values);
-  if (isRejection(couple)) return couple;
+function hasPensionIncome(values: HouseholdValues): boolean {
+  return sumCents([values.pensionIncome, values.rrifIncome, values.spousePensionIncome, values.spouseRrifIncome]) > 0;
+}
 
-  const { after, saving } = evaluatePensionSplit(couple, findBestPensionSplit(couple));
+/** Replaces each net income with its unexplained part, so that editing a source on the next screen moves the total. */
+function getItemizedIncomeValues({ person, spouse }: Couple): InputValues {
+  return {
+    netIncome: ZERO_CENTS,
+    otherIncome: person.otherIncome ?? ZERO_CENTS,
+    spouseNetIncome: ZERO_CENTS,
+    spouseOtherIncome: spouse.otherIncome ?? ZERO_CENTS,
+  };
+}
+
+function createSplitSection({ after, saving }: PensionSplit): Section {
   const lines = [
     {
       ...createMoneyLine(householdMessages, 'clawback', after.household.oasRepayment, { role: 'info' }),
@@ -140,5 +174,5 @@ function createSplitSections(values: HouseholdValues): Section[] | Rejection {
     },
     createMoneyLine(householdMessages, 'splitSaving', saving, { role: 'info', note: messages.splitSavingNote }),
   ];
-  return [{ title: messages.withBestSplit, lines }];
+  return { title: messages.withBestSplit, lines };
 }

@@ -75,7 +75,8 @@ export const pensionSplitting = defineCalculator({
 });
 
 function createSummary({ person, spouse }: Couple, { amount, transferor }: PensionSplit): Message {
-  if (getMaxPensionSplit(person) === 0 && getMaxPensionSplit(spouse) === 0) return messages.ineligibleSummary;
+  if (getMaxPensionSplit(person) === 0 && getMaxPensionSplit(spouse) === 0)
+    return messages.ineligibleSummary({ age: seniorAge });
   if (amount === 0) return messages.noGainSummary;
   const createMessage = transferor === 'person' ? messages.toSpouseSummary : messages.fromSpouseSummary;
   return createMessage({ amount: asShortMoney(amount) });
@@ -83,9 +84,10 @@ function createSummary({ person, spouse }: Couple, { amount, transferor }: Pensi
 
 function createSavingChart(couple: Couple, { transferor, amount: bestAmount, before }: PensionSplit): LineChart {
   const maxAmount = getMaxPensionSplit(couple[transferor]);
-  const amounts = Array.from({ length: CHART_INTERVAL_COUNT + 1 }, (_, index) =>
+  const evenAmounts = Array.from({ length: CHART_INTERVAL_COUNT + 1 }, (_, index) =>
     multiplyCents(maxAmount, index / CHART_INTERVAL_COUNT),
   );
+  const amounts = [...new Set([...evenAmounts, bestAmount])].sort((a, b) => a - b);
   const savings = amounts.map((amount) => {
     const transfer = multiplyCents(amount, transferor === 'person' ? 1 : -1);
     return subtractCents(

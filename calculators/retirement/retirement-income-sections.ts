@@ -1,7 +1,7 @@
 import type { Line, Section } from '@/calculators/model';
+import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createChargeLines } from '@/calculators/shared/return-charges';
-import { joinKey } from '@/calculators/shared/return-lines';
 import { getLineAmount, type Household, type Taxpayer, type TaxReturn } from '@/engine/income-tax';
 import { addCents, type Cents, ZERO_CENTS } from '@/engine/money';
 import { calculateOasClawback, getClawbackIncome } from '@/engine/retirement/oas-clawback';
@@ -60,6 +60,6 @@ export function createReturnSection(adult: 'person' | 'spouse', taxpayer: Taxpay
   ];
   return {
     title: messages[`${adult}Return`],
-    lines: lines.map((line) => ({ ...line, key: joinKey(adult, line.key) })),
+    lines: prefixKeys(adult, lines),
   };
 }

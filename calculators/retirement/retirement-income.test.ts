@@ -41,3 +41,13 @@ test('a low income links to the GIS without its OAS', () => {
   const { links } = calculateReport('retirement-income', { ...inputs, pensionIncome: 0 });
   expect(links![0]).toMatchObject({ calculatorId: 'gis', values: { situation: 'single', income: 1_100_000 } });
 });
+
+test.each([
+  { spouseAge: 59, situation: 'spouseNoOas' },
+  { spouseAge: 60, situation: 'spouseHasAllowance' },
+  { spouseAge: 64, situation: 'spouseHasAllowance' },
+  { spouseAge: 65, situation: 'spouseHasOas' },
+])('a spouse aged $spouseAge links to the GIS as $situation', ({ spouseAge, situation }) => {
+  const { links } = calculateReport('retirement-income', { ...inputs, pensionIncome: 0, hasSpouse: true, spouseAge });
+  expect(links![0]).toMatchObject({ calculatorId: 'gis', values: { situation } });
+});

@@ -2,7 +2,7 @@ import { defineCalculator, isRejection, type Link, type Notice, provinceInput } 
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { calculateReturn, type Household, type HouseholdReturn } from '@/engine/income-tax';
 import { addCents, type Cents, divideCents, getExcess, getRatio, ZERO_CENTS } from '@/engine/money';
-import { calculateGis } from '@/engine/retirement/gis';
+import { calculateGis, getPensionerSituation } from '@/engine/retirement/gis';
 import { calculateGisIncome, getGisIncomeSources } from '@/engine/retirement/gis-income';
 import { LATEST_BENEFIT_QUARTER } from '@/engine/retirement/oas';
 import { applyPensionSplit, findBestPensionSplit } from '@/engine/retirement/pension-splitting';
@@ -12,6 +12,7 @@ import { messages } from '@/locales/calculators/retirement/retirement-income';
 import { retirementMessages } from '@/locales/calculators/retirement/shared';
 import { inProvince } from '@/locales/province-phrases';
 import { reportMessages } from '@/locales/report';
+import { oldAgeSecurityTable } from '@/rates/old-age-security';
 
 import { createReturnSection, createSourceLines } from './retirement-income-sections';
 import { createCouple, createNetIncomeNotices, createSingleHousehold, getEstimatedOas } from './shared/household';
@@ -109,8 +110,7 @@ function createBenefitNotices(oasRepayment: Cents, isGisMissing: boolean): Notic
 /** Empty unless this income would earn the supplement. */
 function createGisLinks({ person, spouse }: Household, returns: HouseholdReturn): Link[] {
   if (!person.oasPension) return [];
-  const coupleSituation = spouse?.oasPension ? 'spouseHasOas' : 'spouseNoOas';
-  const situation = spouse ? coupleSituation : 'single';
+  const situation = getPensionerSituation(spouse);
   const own = getGisIncomeSources(returns.person);
   const partner = returns.spouse
     ? getGisIncomeSources(returns.spouse)
@@ -119,7 +119,11 @@ function createGisLinks({ person, spouse }: Household, returns: HouseholdReturn)
   const { testedIncome } = calculateGisIncome(income, [own.earnings, partner.earnings]);
   if (calculateGis({ quarter: LATEST_BENEFIT_QUARTER, situation, missingOas: ZERO_CENTS }, testedIncome).monthly === 0)
     return [];
+  const age75plus = (person.age ?? 0) >= oldAgeSecurityTable.pensionRules.increaseAge;
   return [
-    { calculatorId: 'gis', values: { situation, income, earnings: own.earnings, spouseEarnings: partner.earnings } },
+    {
+      calculatorId: 'gis',
+      values: { situation, age75plus, income, earnings: own.earnings, spouseEarnings: partner.earnings },
+    },
   ];
 }

@@ -1,10 +1,11 @@
 import { oldAgeSecurityTable } from '@/rates/old-age-security';
 
+import type { Taxpayer } from '../income-tax';
 import { addCents, type Cents, getExcess, minCents, subtractCents, sumCents, toCents, ZERO_CENTS } from '../money';
 import { findSmallestInteger } from '../solver';
 import type { BenefitQuarter } from './oas';
 
-const { single, couple, allowanceLossPerStep, spouseOffsetDivisor } = oldAgeSecurityTable.incomeTest;
+const { single, couple, allowanceFirstAge, allowanceLossPerStep, spouseOffsetDivisor } = oldAgeSecurityTable.incomeTest;
 
 /** The upper bound of the search for the income at which a benefit ends. */
 const MAX_INCOME_LIMIT = toCents(200_000);
@@ -38,6 +39,15 @@ interface IncomeTest {
   step: number;
   threshold?: number;
   lossPerStep?: number;
+}
+
+/** The situation of an OAS pensioner. A spouse of Allowance age is taken to claim it. */
+export function getPensionerSituation(spouse: Taxpayer | null | undefined): GisSituation {
+  if (!spouse) return 'single';
+  if (spouse.oasPension) return 'spouseHasOas';
+  const age = spouse.age ?? 0;
+  const isAllowanceAge = age >= allowanceFirstAge && age < oldAgeSecurityTable.pensionRules.firstAge;
+  return isAllowanceAge ? 'spouseHasAllowance' : 'spouseNoOas';
 }
 
 /** `income` is yearly, for both spouses together, without OAS and after the earnings exemption. */

@@ -1,20 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import type { Report } from '@/calculators/model';
-import { createOpeningDraft } from '@/calculators/model/opening-draft';
-import { runCalculator } from '@/calculators/model/run-calculator';
-import { findCalculator } from '@/calculators/registry';
-import { calculateReport, TEST_TODAY } from '@/test/support/calculate';
-
-/** Opens a link as the screen does, with every example cleared. */
-function followLink(report: Report, calculatorId: string): Report {
-  const calculator = findCalculator(calculatorId)!;
-  const { values } = report.links!.find((link) => link.calculatorId === calculatorId)!;
-  const draft = createOpeningDraft(calculator.inputs, {}, { values, hasUserFigures: true });
-  const calculation = runCalculator(calculator, draft, { today: TEST_TODAY, province: 'BC', numberFormat: 'en' });
-  expect(calculation.errors).toEqual({});
-  return calculation.report!;
-}
+import { calculateReport } from '@/test/support/calculate';
+import { followLink } from '@/test/support/follow-link';
 
 describe.each(['ON', 'QC'])('a couple near the OAS threshold in %s', (province) => {
   const inputs = {
@@ -47,5 +34,13 @@ describe.each(['ON', 'QC'])('a couple near the OAS threshold in %s', (province) 
     // 15% × (9,899.46 + 14,000 + 48,000 + 22,000 + 6,000 × 1.38 + 1,500 − 95,323)
     const report = followLink(calculateReport('retirement-income', inputs), 'oas-clawback');
     expect(report.headline.figure.value).toBe(125_347);
+  });
+});
+
+test('a net income with listed sources leaves the clawback as other income', () => {
+  const inputs = { netIncome: 100_000, oasReceived: 9000, pensionIncome: 80_000, hasSpouse: true };
+  expect(calculateReport('oas-clawback', inputs).links![0]!.values).toMatchObject({
+    netIncome: 0,
+    otherIncome: 1_100_000,
   });
 });

@@ -31,6 +31,14 @@ export const messages = defineMessages('oasClawback', {
     en: 'Each of you is tested separately, and repays %{rate} of any income above %{threshold}.',
     fr: 'Chacun rembourse séparément %{rate} de son propre revenu au-delà de %{threshold}.',
   },
+  coupleBelowSummary: {
+    en: 'Neither of you repays any OAS. Whoever is closer to the clawback can add %{room} of income.',
+    fr: 'Aucun de vous ne rembourse de SV. Le plus près du seuil a une marge de revenu de %{room}.',
+  },
+  splitSummary: {
+    en: 'Splitting pension income would cut this to %{amount}, and save %{saving} in all.',
+    fr: 'Le fractionnement ramènerait ce montant à %{amount}, pour une économie totale de %{saving}.',
+  },
   oasKept: { en: 'OAS kept', fr: 'SV conservée' },
   fullRepaymentIncome: { en: 'Income at which all is repaid', fr: 'Revenu où tout est récupéré' },
   withBestSplit: { en: 'With the best pension split', fr: 'Avec le meilleur fractionnement' },

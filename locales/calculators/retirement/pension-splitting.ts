@@ -14,8 +14,8 @@ export const messages = defineMessages('pensionSplitting', {
     fr: 'Le fractionnement ne réduirait pas l’impôt du couple.',
   },
   ineligibleSummary: {
-    en: 'Neither of you has income that can be split.',
-    fr: 'Aucun de vos revenus ne peut être fractionné.',
+    en: 'None of the income entered can be split. It takes a workplace pension or, from %{age}, RRIF income.',
+    fr: 'Aucun revenu indiqué ne se fractionne. Il faut une rente d’employeur ou, dès %{age} ans, un revenu de FERR.',
   },
   transfer: { en: 'Amount split', fr: 'Montant attribué' },
   share: { en: 'Share', fr: 'Part' },

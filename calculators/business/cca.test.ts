@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { calculateValues } from '@/test/support/calculate';
+import { calculate, calculateValues } from '@/test/support/calculate';
 
 test.each([
   { rule: 'the accelerated incentive', inputs: { assetClass: '8' }, allowance: 3000 },
@@ -58,4 +58,8 @@ test('the allowance never exceeds the undepreciated cost', () => {
       expect(calculateValues('cca', inputs).closingBalance).toBeGreaterThanOrEqual(0);
     }),
   );
+});
+
+test('a class 10 addition above the passenger vehicle ceiling points to class 10.1', () => {
+  expect(calculate('cca', { assetClass: '10', additions: 39_001 }).text).toContain('belongs in class 10.1');
 });

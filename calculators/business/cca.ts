@@ -132,6 +132,12 @@ function createNotices({ assetClass, additions, usesProposedWriteOff }: ClassAct
   const ceiling = getCostCeiling(assetClass);
   if (ceiling !== null && additions > ceiling)
     notices.push({ tone: 'info', message: messages.ceilingNotice({ ceiling: asShortMoney(ceiling) }) });
+  const passengerCeiling = getCostCeiling('10.1');
+  if (assetClass === '10' && passengerCeiling !== null && additions > passengerCeiling)
+    notices.push({
+      tone: 'warning',
+      message: messages.passengerVehicleNotice({ ceiling: asShortMoney(passengerCeiling) }),
+    });
   if (usesProposedWriteOff) notices.push({ tone: 'warning', message: messages.proposalNotice });
   return notices;
 }

@@ -85,3 +85,8 @@ test('an owner’s salary pays Nunavut’s payroll tax', () => {
 test('a salary that the profit cannot cover is rejected', () => {
   expect(calculate('incorporation', { profit: 70_000, salary: 70_000 }).errors).toHaveProperty('salary');
 });
+
+test('the summary describes the mix when the mix leaves the most', () => {
+  const { text } = calculate('salary-vs-dividend', { province: 'AB', profit: 150_000, salary: 3500 });
+  expect(text).toContain('Most cash this year: Mix\nThis mix leaves you');
+});

@@ -81,3 +81,8 @@ test('no saving is shown for the self-employed in Quebec, whose deduction differ
 test('a work space larger than the home is rejected', () => {
   expect(calculate('home-office', { workArea: 200, homeArea: 100 }).errors).toHaveProperty('workArea');
 });
+
+test('the CRA’s business-use-of-home example gives its published 1,330', () => {
+  const costs = { rent: 0, utilities: 2500, maintenance: 350, mortgageInterest: 8000, taxAndInsurance: 2450 };
+  expect(calculateValues('home-office', { ...costs, workArea: 18, homeArea: 180, income: 7100 }).deduction).toBe(1330);
+});

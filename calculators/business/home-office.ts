@@ -68,7 +68,11 @@ export const homeOffice = defineCalculator({
           ],
         },
       ],
-      assumptions: [messages[`${worker}Assumption`]],
+      assumptions: [
+        messages[`${worker}Assumption`],
+        ...(worker === 'employee' && province === 'QC' ? [messages.quebecFormAssumption] : []),
+        messages.partYearAssumption,
+      ],
     };
     if (province === 'QC' && worker === 'selfEmployed') {
       return { ...report, notices: [{ tone: 'info', message: messages.quebecNotice }] };

@@ -1,5 +1,6 @@
 import { defineCalculator, provinceInput, rejectInput } from '@/calculators/model';
 import { getContributionLabels } from '@/calculators/shared/contribution-labels';
+import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { calculateOwnerPay, findLargestSalary } from '@/engine/business/owner-pay';
 import { calculateReturn } from '@/engine/income-tax';
@@ -15,7 +16,6 @@ import {
   profitInput,
   rejectSalary,
 } from './shared/corporation';
-import { prefixKeys } from './shared/lines';
 
 export const incorporation = defineCalculator({
   id: 'incorporation',

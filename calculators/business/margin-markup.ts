@@ -62,7 +62,7 @@ export const marginMarkup = defineCalculator({
           ],
         },
       ],
-      links: [{ calculatorId: 'break-even', values: { price: sellingPrice, unitCost: cost } }],
+      links: profit > 0 ? [{ calculatorId: 'break-even', values: { price: sellingPrice, unitCost: cost } }] : [],
     };
   },
 });

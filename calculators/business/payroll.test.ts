@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { calculateValues } from '@/test/support/calculate';
+import { calculateReport, calculateValues } from '@/test/support/calculate';
+import { followLink } from '@/test/support/follow-link';
 
 test('an Ontario employer adds CPP and 1.4 times the EI premium', () => {
   // 60,000 + 5.95% × 56,500 + 1.4 × 1.63% × 60,000
@@ -57,4 +58,15 @@ test('QPP goes to Revenu Québec', () => {
 
 test('Nunavut’s payroll tax goes to the territory', () => {
   expect(calculateValues('payroll', { province: 'NU', salary: 52_000 }).territoryTotal).toBe(40);
+});
+
+test.each(['BC', 'QC', 'NU'])('the linked paycheque has the same net pay in %s', (province) => {
+  const report = calculateReport('payroll', {
+    province,
+    frequency: 'semiMonthly',
+    isEiExempt: true,
+    payDate: '2026-08-14',
+  });
+  const netPay = report.sideFigures!.find(({ key }) => key === 'netPay')!;
+  expect(followLink(report, 'paycheque').headline.figure.value).toBe(netPay.figure.value);
 });

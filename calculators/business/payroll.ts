@@ -1,5 +1,4 @@
 import {
-  createOptions,
   createRateStep,
   defineCalculator,
   type Line,
@@ -7,7 +6,9 @@ import {
   resolveAmount,
   type Section,
 } from '@/calculators/model';
+import { DEFAULT_PAY_DATE, frequencyInput } from '@/calculators/pay/shared/pay-inputs';
 import { createWorking } from '@/calculators/shared/derivation-working';
+import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { CHARGE_RATE_GROUPS, getChargeLabel } from '@/calculators/shared/return-charges';
 import type { ProvinceCode } from '@/constants/provinces';
@@ -15,18 +16,12 @@ import { calculateEmployerCost, type EmployerCost } from '@/engine/business/empl
 import { sumAmounts } from '@/engine/business/rated-amount';
 import { calculateRemittances, type Remittance } from '@/engine/business/remittance';
 import { addCents, divideCents, multiplyCents } from '@/engine/money';
-import {
-  computePaycheque,
-  PAY_FREQUENCIES,
-  PAYROLL_YEAR_END,
-  PAYROLL_YEAR_START,
-  USUAL_PERIODS_PER_YEAR,
-} from '@/engine/payroll';
+import { computePaycheque, PAYROLL_YEAR_END, PAYROLL_YEAR_START, USUAL_PERIODS_PER_YEAR } from '@/engine/payroll';
 import { asMoney, asPercent } from '@/lib/figure';
 import { messages } from '@/locales/calculators/business/payroll';
 import { reportMessages } from '@/locales/report';
 
-import { createRatedLine, prefixKeys } from './shared/lines';
+import { createRatedLine } from './shared/lines';
 
 export const payroll = defineCalculator({
   id: 'payroll',
@@ -38,12 +33,7 @@ export const payroll = defineCalculator({
       min: 1,
       quickValues: [40_000, 60_000, 80_000, 100_000],
     },
-    frequency: {
-      type: 'choice',
-      label: messages.frequency,
-      options: createOptions(PAY_FREQUENCIES, messages),
-      default: 'biweekly',
-    },
+    frequency: frequencyInput,
     province: provinceInput,
     otherPayroll: {
       type: 'money',
@@ -68,7 +58,7 @@ export const payroll = defineCalculator({
     payDate: {
       type: 'date',
       label: messages.payDate,
-      default: PAYROLL_YEAR_END,
+      default: DEFAULT_PAY_DATE,
       min: PAYROLL_YEAR_START,
       max: PAYROLL_YEAR_END,
       group: reportMessages.moreOptions,
@@ -93,10 +83,8 @@ export const payroll = defineCalculator({
     const benefitsCost = resolveAmount(benefits, salary);
     const extraCost = addCents(cost.total, compensationCost, benefitsCost);
     const periodsPerYear = USUAL_PERIODS_PER_YEAR[frequency];
-    const cheque = computePaycheque(
-      { province, periodsPerYear, isEiExempt, wages: divideCents(salary, periodsPerYear) },
-      payDate,
-    );
+    const wages = divideCents(salary, periodsPerYear);
+    const cheque = computePaycheque({ province, periodsPerYear, isEiExempt, wages }, payDate);
     const remittances = calculateRemittances(cheque, cost.payrollTax.rate);
     const headline = createMoneyLine(messages, 'yearlyCost', addCents(salary, extraCost), { role: 'total' });
 
@@ -119,6 +107,13 @@ export const payroll = defineCalculator({
           ],
         },
         ...remittances.map((remittance) => createRemittanceSection(remittance, province)),
+      ],
+      links: [
+        {
+          calculatorId: 'paycheque',
+          label: messages.chequeLink,
+          values: { province, payDate, grossPay: wages, periodsPerYear: String(periodsPerYear), eiExempt: isEiExempt },
+        },
       ],
       assumptions: [
         messages.chequeAssumption,

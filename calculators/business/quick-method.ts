@@ -1,4 +1,5 @@
 import { createOptions, defineCalculator, provinceInput, type Section } from '@/calculators/model';
+import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { compareRemittanceMethods, type MethodComparison } from '@/engine/business/quick-method';
 import { roundToCents, subtractCents, sumCents, toCents } from '@/engine/money';
@@ -6,7 +7,7 @@ import { asMoney, asRate, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/business/quick-method';
 import { quickMethodTable } from '@/rates/quick-method';
 
-import { createRatedLine, prefixKeys } from './shared/lines';
+import { createRatedLine } from './shared/lines';
 
 const { salesLimit, resaleCostShare } = quickMethodTable.federal;
 

@@ -158,6 +158,7 @@ export const businessEntries = defineEntries('business', [
     title: { en: 'Break-even point', fr: 'Seuil de rentabilité' },
     purpose: { en: 'How much you must sell to cover your costs', fr: 'Combien vendre pour couvrir vos frais' },
     keywords: [
+      'break even',
       'fixed costs',
       'variable costs',
       'contribution margin',

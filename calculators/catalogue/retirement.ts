@@ -28,7 +28,7 @@ export const retirementEntries = defineEntries('retirement', [
     purpose: { en: 'The age at which waiting pays off', fr: 'L’âge où le report du RRQ ou du RPC devient rentable' },
     keywords: [
       'when to take CPP',
-      'break-even',
+      'CPP break-even',
       'CPP at 60',
       'CPP at 70',
       'defer',

@@ -1,6 +1,5 @@
 import { createRateStep, type Line } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
-import { joinKey } from '@/calculators/shared/return-lines';
 import { type RatedAmount, sumAmounts } from '@/engine/business/rated-amount';
 import type { Message } from '@/locales/message';
 
@@ -18,9 +17,4 @@ export function createRatedLine<Key extends string>(
     ...options,
     working: steps.length > 0 ? { steps } : undefined,
   });
-}
-
-/** Lets one report hold the same lines for several scenarios. */
-export function prefixKeys(prefix: string, lines: readonly Line[]): Line[] {
-  return lines.map((line) => ({ ...line, key: joinKey(prefix, line.key) }));
 }

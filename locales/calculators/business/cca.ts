@@ -47,6 +47,10 @@ export const messages = defineMessages('cca', {
     en: 'Only the first %{ceiling} of the price, plus tax on it, can be depreciated.',
     fr: 'Seule la première tranche de %{ceiling} du prix, avec ses taxes, est amortissable.',
   },
+  passengerVehicleNotice: {
+    en: 'A passenger vehicle that cost more than %{ceiling} before tax belongs in class 10.1, where the claim is capped.',
+    fr: 'Une voiture de tourisme payée plus de %{ceiling} avant taxes relève de la catégorie 10.1, où la déduction est plafonnée.',
+  },
   allowance: { en: 'Maximum CCA', fr: 'DPA maximale' },
   allowanceSummary: {
     en: 'You may claim any amount up to this. The rest stays for later years.',

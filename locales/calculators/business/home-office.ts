@@ -34,7 +34,7 @@ export const messages = defineMessages('homeOffice', {
     fr: 'Le travail représente %{share} de vos %{costs} de frais de logement.',
   },
   workShare: { en: 'Work share of your costs', fr: 'Part des frais liée au travail' },
-  carriedForward: { en: 'Above your income, carried forward', fr: 'Excédent du revenu, reporté' },
+  carriedForward: { en: 'Above your income, carried forward', fr: 'Excédent sur le revenu, reporté' },
   savingsSection: { en: 'What the deduction saves', fr: 'Économies grâce à la déduction' },
   savings: { en: 'You save', fr: 'Économie' },
   selfEmployedAssumption: {
@@ -42,8 +42,16 @@ export const messages = defineMessages('homeOffice', {
     fr: 'L’espace est votre principal lieu d’affaires, ou sert uniquement à travailler et à recevoir régulièrement des clients. L’amortissement du domicile est exclu.',
   },
   employeeAssumption: {
-    en: 'You work mainly from home, with form T2200 from your employer. Employees on commission can claim more.',
-    fr: 'Vous travaillez surtout à domicile et avez le formulaire T2200 de votre employeur. Les employés à commission peuvent déduire davantage.',
+    en: 'You work from home more than half the time, aren’t reimbursed, and have form T2200 from your employer. Employees on commission may also claim property tax and insurance.',
+    fr: 'Vous travaillez à domicile plus de la moitié du temps, sans remboursement de vos frais, et votre employeur vous a remis le formulaire T2200. Les employés à commission peuvent aussi déduire l’impôt foncier et l’assurance.',
+  },
+  quebecFormAssumption: {
+    en: 'Revenu Québec also asks for form TP-64.3 from your employer.',
+    fr: 'Revenu Québec exige aussi le formulaire TP-64.3, rempli par votre employeur.',
+  },
+  partYearAssumption: {
+    en: 'If you worked from home for part of the year, enter only the costs of that period.',
+    fr: 'Si vous avez travaillé à domicile une partie de l’année, n’entrez que les frais de cette période.',
   },
   returnAssumption: {
     en: 'Savings are for a single person with no other income.',

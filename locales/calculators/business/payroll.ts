@@ -2,11 +2,6 @@ import { defineMessages } from '@/locales/message';
 
 export const messages = defineMessages('employerPayroll', {
   salary: { en: 'Yearly salary', fr: 'Salaire annuel' },
-  frequency: { en: 'Pay frequency', fr: 'Fréquence de la paie' },
-  weekly: { en: 'Weekly', fr: 'Chaque semaine' },
-  biweekly: { en: 'Every two weeks', fr: 'Toutes les deux semaines' },
-  semiMonthly: { en: 'Twice a month', fr: 'Deux fois par mois' },
-  monthly: { en: 'Monthly', fr: 'Chaque mois' },
   otherPayroll: { en: 'Yearly pay of your other employees', fr: 'Masse salariale des autres employés' },
   otherPayrollHelp: {
     en: 'Your total payroll sets the province’s payroll tax.',
@@ -46,6 +41,7 @@ export const messages = defineMessages('employerPayroll', {
   cra: { en: 'To the CRA, per pay', fr: 'À l’ARC, par paie' },
   revenuQuebec: { en: 'To Revenu Québec, per pay', fr: 'À Revenu Québec, par paie' },
   territory: { en: 'To the territory, per pay', fr: 'Au territoire, par paie' },
+  chequeLink: { en: 'See the employee’s cheque', fr: 'Voir la paie de l’employé' },
   chequeAssumption: {
     en: 'The salary includes vacation pay. Amounts per pay use the basic personal amounts and hold until a yearly maximum is reached.',
     fr: 'Le salaire comprend l’indemnité de vacances. Les montants par paie reposent sur les montants personnels de base et valent jusqu’à l’atteinte d’un maximum annuel.',

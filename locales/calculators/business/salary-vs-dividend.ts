@@ -18,6 +18,10 @@ export const messages = defineMessages('salaryVsDividend', {
     en: 'Dividends leave you %{difference} more than salary, but build no %{plan} or RRSP room.',
     fr: 'Les dividendes vous laissent %{difference} de plus que le salaire, mais sans droits au %{plan} ni au REER.',
   },
+  mixSummary: {
+    en: 'This mix leaves you at least %{difference} more than salary or dividends alone.',
+    fr: 'Cette formule vous laisse au moins %{difference} de plus que le salaire ou les dividendes seuls.',
+  },
   grossSalary: { en: 'Salary paid', fr: 'Salaire versé' },
   dividendsPaid: { en: 'Dividends paid', fr: 'Dividendes versés' },
   rrspRoom: { en: 'RRSP room for next year', fr: 'Droits REER pour l’an prochain' },

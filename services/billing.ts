@@ -15,6 +15,9 @@ export interface Billing {
   getPrice(): Promise<Price>;
   /** Opens the store's purchase sheet. */
   buy(): Promise<BillingResult>;
-  /** Finds the store account's purchase without charging. Resolves to `cancelled` when it has none. */
+  /**
+   * Finds the store account's purchase without charging. Resolves to `cancelled` when it has none. It runs before each
+   * `buy()`, so it should not prompt the user.
+   */
   restore(): Promise<BillingResult>;
 }

@@ -6,6 +6,7 @@ import { selectEntitlement } from '@/state/entitlement';
 import { useAppSelector } from '@/state/hooks';
 import { updateSettings } from '@/state/settings';
 
+import { PendingPurchaseNotice } from '../purchase/PendingPurchaseNotice';
 import { PurchaseConfirmation } from '../purchase/PurchaseConfirmation';
 import { PurchaseSheet } from '../purchase/PurchaseSheet';
 import { appendPrice, usePrice } from '../purchase/use-price';
@@ -35,6 +36,7 @@ export function AdsCard() {
       ) : (
         <>
           <AppText variant="caption" content={adMessages.help} />
+          {apiUrl && billing && !openForm ? <PendingPurchaseNotice /> : null}
           {apiUrl && billing ? (
             <Button
               variant="primary"

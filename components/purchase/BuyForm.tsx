@@ -21,6 +21,8 @@ interface BuyFormProps {
 export function BuyForm({ apiUrl, billing, price, onOpenRestore }: BuyFormProps) {
   const emailField = useTextField(emailSchema, purchaseMessages.invalidEmail);
   const { activeRequest, failure, runRequest } = usePurchaseRequest();
+  const isPaymentPending =
+    failure === purchaseFailureMessages.paymentUnknown || failure === purchaseFailureMessages.declined;
 
   function submitPurchase() {
     const email = emailField.validate();
@@ -32,7 +34,7 @@ export function BuyForm({ apiUrl, billing, price, onOpenRestore }: BuyFormProps)
       <AppText content={purchaseMessages.offer} />
       <EmailField field={emailField} help={purchaseMessages.purchaseEmailHelp} onSubmit={submitPurchase} />
       {failure && <Callout tone="danger" message={failure} />}
-      {failure === purchaseFailureMessages.paymentUnknown ? (
+      {isPaymentPending ? (
         <Button variant="primary" label={purchaseMessages.restorePurchase} onPress={onOpenRestore} />
       ) : (
         <Button

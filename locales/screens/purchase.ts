@@ -54,6 +54,10 @@ export const purchaseMessages = defineMessages('purchase', {
     en: 'A purchase on this device hasn’t been confirmed yet. Finishing it won’t charge you again.',
     fr: 'Un achat sur cet appareil reste à confirmer. Vous ne paierez pas une deuxième fois.',
   },
+  pendingHint: {
+    en: 'Your purchase hasn’t been confirmed yet. Choose “Restore purchase” to finish it.',
+    fr: 'Votre achat reste à confirmer. Choisissez «\u00A0Restaurer l’achat\u00A0» pour le terminer.',
+  },
   finishPurchase: { en: 'Finish my purchase', fr: 'Terminer mon achat' },
 });
 

@@ -22,30 +22,29 @@ export function redeemReceipt(apiUrl: string, receipt: Receipt): AppThunk<Receip
   };
 }
 
-/** Also deletes the stored receipt once the server has ruled it out, so that it is no longer pending. */
-function redeemStoredReceipt(apiUrl: string, receipt: Receipt): AppThunk<ReceiptStatus> {
+/** A transaction that the store settled stays pending even if the server declines it, since the verifier can lag. */
+function redeemTransaction(apiUrl: string, transactionId: string, email: string): AppThunk<ReceiptStatus> {
   return async (dispatch) => {
+    const receipt = { email, transactionId };
+    await writeReceipt(receipt);
     const status = await dispatch(redeemReceipt(apiUrl, receipt));
-    if (status !== 'settled' && !isInconclusive(status)) await deleteReceipt();
+    if (status === 'refunded') await deleteReceipt();
     return status;
   };
 }
 
-/** Restores without a code or a charge: from the pending transaction, or else from the store account. */
+/** Restores without a code or a charge: from the stored receipt, or else from the store account. */
 export function recoverPurchase(apiUrl: string, billing: Billing, email: string): AppThunk<ReceiptStatus> {
   return async (dispatch) => {
-    const pending = await readReceipt();
-    if (pending?.transactionId || pending?.restoreCode) return dispatch(redeemStoredReceipt(apiUrl, pending));
+    const receipt = await readReceipt();
+    const status = receipt ? await dispatch(redeemReceipt(apiUrl, receipt)) : 'notFound';
+    if (status === 'settled' || isInconclusive(status)) return status;
 
     const result = await billing.restore().catch(() => UNKNOWN_RESULT);
     if (result.status === 'unknown') return 'unavailable';
-    if (result.status === 'cancelled') {
-      await deleteReceipt();
-      return 'notFound';
-    }
-    const receipt = { email, transactionId: result.transactionId };
-    await writeReceipt(receipt);
-    return dispatch(redeemStoredReceipt(apiUrl, receipt));
+    if (result.status === 'settled') return dispatch(redeemTransaction(apiUrl, result.transactionId, email));
+    await deleteReceipt();
+    return status === 'refunded' ? status : 'notFound';
   };
 }
 
@@ -59,21 +58,28 @@ function chargeAndRedeem(apiUrl: string, billing: Billing, email: string): AppTh
       await deleteReceipt();
       return 'cancelled';
     }
-    const receipt = { email, transactionId: result.transactionId };
-    await writeReceipt(receipt);
-    const status = await dispatch(redeemStoredReceipt(apiUrl, receipt));
+    const status = await dispatch(redeemTransaction(apiUrl, result.transactionId, email));
     return isInconclusive(status) ? 'paymentUnknown' : status;
   };
 }
 
+function recoverOrCharge(apiUrl: string, billing: Billing, email: string): AppThunk<PurchaseOutcome> {
+  return async (dispatch) => {
+    const status = await dispatch(recoverPurchase(apiUrl, billing, email));
+    if (status === 'notFound' || status === 'refunded') return dispatch(chargeAndRedeem(apiUrl, billing, email));
+    return isInconclusive(status) && (await readReceipt()) ? 'paymentUnknown' : status;
+  };
+}
+
+// A purchase outlives its sheet, so a reopened sheet joins the one in progress.
+let activePurchase: Promise<PurchaseOutcome> | null = null;
+
 /** Never opens the store's sheet while an earlier payment may have gone through. */
 export function buyRemoveAds(apiUrl: string, billing: Billing, email: string): AppThunk<PurchaseOutcome> {
-  return async (dispatch) => {
-    if (await readReceipt()) {
-      const status = await dispatch(recoverPurchase(apiUrl, billing, email));
-      if (status === 'settled') return status;
-      if (isInconclusive(status)) return 'paymentUnknown';
-    }
-    return dispatch(chargeAndRedeem(apiUrl, billing, email));
+  return (dispatch) => {
+    activePurchase ??= dispatch(recoverOrCharge(apiUrl, billing, email)).finally(() => {
+      activePurchase = null;
+    });
+    return activePurchase;
   };
 }

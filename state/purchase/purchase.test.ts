@@ -1,9 +1,11 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import type { Billing } from '@/services/billing';
+import purchaseV1 from '@/test/fixtures/purchase-v1.json';
 import { memoryStorage, resetStorage, storedValues } from '@/test/support/memory-storage';
 
 import { isVerificationDue, selectEntitlement } from '../entitlement';
+import { loadLaunchData } from '../lifecycle';
 import { type AppStore, createAppStore } from '../store';
 import { buyRemoveAds, recoverPurchase, redeemReceipt } from './purchase-actions';
 import { readReceipt } from './receipt-storage';
@@ -49,6 +51,19 @@ beforeEach(() => {
 
 afterEach(() => vi.useRealTimers());
 
+describe('records of format version 1', () => {
+  test('the entitlement is loaded at launch', async () => {
+    resetStorage(purchaseV1.asyncStorage);
+    await store.dispatch(loadLaunchData());
+    expect(getEntitlement()).toEqual(purchaseV1.asyncStorage['tuque:entitlement:current'].data);
+  });
+
+  test.each(Object.entries(purchaseV1.receipts))('the %s receipt is read', async (_name, storedReceipt) => {
+    keychain.set('tuque.receipt', JSON.stringify(storedReceipt));
+    expect(await readReceipt()).toEqual(storedReceipt.data);
+  });
+});
+
 describe('buying', () => {
   test('keeps the code and email in the keychain only', async () => {
     await runPurchase();
@@ -89,6 +104,55 @@ describe('buying', () => {
     await expect(runPurchase()).rejects.toThrow('keychain is locked');
     expect(billing.buy).not.toHaveBeenCalled();
   });
+
+  test('does not charge a store account that has already paid', async () => {
+    billing.restore.mockResolvedValue({ status: 'settled', transactionId });
+    expect(await runPurchase()).toBe('settled');
+    expect(billing.buy).not.toHaveBeenCalled();
+  });
+
+  test('does not charge when the store account cannot be checked', async () => {
+    billing.restore.mockResolvedValue({ status: 'unknown' });
+    expect(await runPurchase()).toBe('unavailable');
+    expect(billing.buy).not.toHaveBeenCalled();
+  });
+
+  test('two concurrent requests charge once', async () => {
+    expect(await Promise.all([runPurchase(), runPurchase()])).toEqual(['settled', 'settled']);
+    expect(billing.buy).toHaveBeenCalledOnce();
+  });
+
+  test('is possible again after a refund', async () => {
+    billing.restore.mockResolvedValue({ status: 'settled', transactionId: 'test_refunded' });
+    queueResponse({ restoreCode, status: 'refunded' });
+    expect(await runPurchase()).toBe('settled');
+    expect(getLastRequestBody()).toEqual({ transactionId, email });
+  });
+});
+
+describe('after the server declined a transaction that the store settled', () => {
+  beforeEach(async () => {
+    queueResponse({}, 402);
+    await runPurchase();
+  });
+
+  test('buying again finishes it without a second charge', async () => {
+    expect(await runPurchase()).toBe('settled');
+    expect(billing.buy).toHaveBeenCalledOnce();
+  });
+
+  test('buying again does not charge while the store account holds it', async () => {
+    fetchMock.mockImplementation(async () => Response.json({}, { status: 402 }));
+    billing.restore.mockResolvedValue({ status: 'settled', transactionId });
+    expect(await runPurchase()).toBe('declined');
+    expect(billing.buy).toHaveBeenCalledOnce();
+  });
+
+  test('buying again is possible once the store reports no payment', async () => {
+    queueResponse({}, 402);
+    expect(await runPurchase()).toBe('settled');
+    expect(billing.buy).toHaveBeenCalledTimes(2);
+  });
 });
 
 describe('with a transaction that the server has not confirmed', () => {
@@ -107,6 +171,12 @@ describe('with a transaction that the server has not confirmed', () => {
     queueNetworkError();
     expect(await runPurchase()).toBe('paymentUnknown');
     expect(billing.buy).toHaveBeenCalledOnce();
+  });
+
+  test('if it was refunded, Restore finds the store account’s later purchase', async () => {
+    queueResponse({ restoreCode, status: 'refunded' });
+    billing.restore.mockResolvedValue({ status: 'settled', transactionId: 'test_later' });
+    expect(await store.dispatch(recoverPurchase(API_URL, billing, email))).toBe('settled');
   });
 
   test('a wrong restore code does not discard it', async () => {
@@ -158,6 +228,14 @@ describe('verification', () => {
     expect(fetchMock).toHaveBeenNthCalledWith(2, `${API_URL}/purchases`, expect.anything());
   });
 
+  test('replaces a code that the server no longer has', async () => {
+    await runPurchase();
+    queueResponse({}, 404);
+    queueResponse({ restoreCode: 'RTVWXY234567', status: 'settled' });
+    await store.dispatch(verifyPurchase(API_URL));
+    expect(await readReceipt()).toEqual({ email, transactionId, restoreCode: 'RTVWXY234567' });
+  });
+
   test.each([
     { status: 200, body: { status: 'settled' }, removeAds: true, isDue: false },
     { status: 200, body: { status: 'refunded' }, removeAds: false, isDue: false },
@@ -165,7 +243,7 @@ describe('verification', () => {
     { status: 404, body: {}, removeAds: true, isDue: false },
     { status: 503, body: {}, removeAds: true, isDue: true },
   ])('HTTP $status with $body leaves removeAds $removeAds', async ({ status, body, removeAds, isDue }) => {
-    await runPurchase();
+    await store.dispatch(redeemReceipt(API_URL, { email, restoreCode }));
     vi.advanceTimersByTime(24 * HOUR_MS);
     queueResponse(body, status);
     await store.dispatch(verifyPurchase(API_URL));

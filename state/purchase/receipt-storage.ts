@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { z } from 'zod/v3';
 
 const RECEIPT_KEY = 'tuque.receipt';
+const RECEIPT_FORMAT_VERSION = 1;
 
 const receiptSchema = z.object({
   email: z.string(),
@@ -13,6 +14,8 @@ const receiptSchema = z.object({
   restoreCode: z.string().optional(),
 });
 
+const storedReceiptSchema = z.object({ version: z.literal(RECEIPT_FORMAT_VERSION), data: receiptSchema });
+
 /** What identifies a purchase to the server. Stored without the entitlement, it is a pending purchase. */
 export type Receipt = z.infer<typeof receiptSchema>;
 
@@ -20,18 +23,18 @@ export type Receipt = z.infer<typeof receiptSchema>;
 const storage =
   Platform.OS === 'web' ? AsyncStorage : { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync };
 
-/** Null when there is no receipt, or a corrupt one. Rejects when storage fails. */
+/** Null when there is no receipt, or an unreadable one. Rejects when storage fails. */
 export async function readReceipt(): Promise<Receipt | null> {
   const storedValue = await storage.getItem(RECEIPT_KEY);
   try {
-    return storedValue === null ? null : receiptSchema.parse(JSON.parse(storedValue));
+    return storedValue === null ? null : storedReceiptSchema.parse(JSON.parse(storedValue)).data;
   } catch {
     return null;
   }
 }
 
 export function writeReceipt(receipt: Receipt): Promise<void> {
-  return storage.setItem(RECEIPT_KEY, JSON.stringify(receipt));
+  return storage.setItem(RECEIPT_KEY, JSON.stringify({ version: RECEIPT_FORMAT_VERSION, data: receipt }));
 }
 
 export function deleteReceipt(): Promise<void> {

@@ -3,7 +3,7 @@ import type { PurchaseResponse, PurchaseStatus } from '@/services/api-contract';
 
 import { recordVerification } from '../entitlement';
 import type { AppThunk } from '../store';
-import { deleteReceipt, readReceipt, type Receipt } from './receipt-storage';
+import { deleteReceipt, readReceipt, type Receipt, writeReceipt } from './receipt-storage';
 
 export type ReceiptStatus = PurchaseStatus | 'declined' | 'notFound' | 'rateLimited' | 'unavailable';
 
@@ -28,11 +28,15 @@ export function isInconclusive(status: ReceiptStatus): boolean {
   return status === 'unavailable' || status === 'rateLimited';
 }
 
-/** Asks the server about a receipt: by its code if it has one, and otherwise by registering its transaction. */
+/**
+ * Asks the server about a receipt by its code, or else by registering its transaction. Registering also replaces a code
+ * that the server has lost, as after its database was restored from a backup.
+ */
 export async function checkReceipt(apiUrl: string, receipt: Receipt): Promise<ReceiptCheck> {
   const { email, restoreCode, transactionId } = receipt;
   if (restoreCode) {
-    return { ...toReceiptCheck(await postRestore(apiUrl, { restoreCode, email }), RESTORE_REFUSALS), restoreCode };
+    const { status } = toReceiptCheck(await postRestore(apiUrl, { restoreCode, email }), RESTORE_REFUSALS);
+    if (status !== 'notFound') return { status, restoreCode };
   }
   if (transactionId) return toReceiptCheck(await postPurchase(apiUrl, { transactionId, email }), PURCHASE_REFUSALS);
   return { status: 'notFound' };
@@ -43,11 +47,12 @@ export function verifyPurchase(apiUrl: string): AppThunk {
   return async (dispatch) => {
     const receipt = await readReceipt();
     if (!receipt) return;
-    const { status } = await checkReceipt(apiUrl, receipt);
+    const { status, restoreCode } = await checkReceipt(apiUrl, receipt);
     if (status === 'refunded') {
       await dispatch(recordVerification({ removeAds: false }));
       await deleteReceipt();
     } else if (!isInconclusive(status)) {
+      if (restoreCode && restoreCode !== receipt.restoreCode) await writeReceipt({ ...receipt, restoreCode });
       await dispatch(recordVerification());
     }
   };

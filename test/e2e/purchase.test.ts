@@ -97,12 +97,21 @@ for (const lostMessage of ['request', 'response']) {
     await expect(getBanner(page)).toBeVisible();
 
     await page.getByLabel('Settings').click();
+    await expect(page.getByTestId('ads-card')).toContainText('Your purchase hasn’t been confirmed yet');
     await pressButton(page, 'Restore purchase');
     await pressButton(page, 'Finish my purchase');
     await expect(getSheet(page).getByTestId('restore-code')).toBeVisible();
     expect(await schema.query('SELECT id FROM purchases')).toHaveLength(1);
   });
 }
+
+test('buying after a reinstall returns the first purchase’s code', async ({ page }) => {
+  const restoreCode = await completePurchase(page);
+  await page.evaluate(() =>
+    ['tuque.receipt', 'tuque:entitlement:current'].forEach((key) => localStorage.removeItem(key)),
+  );
+  expect(await completePurchase(page)).toBe(restoreCode);
+});
 
 test('erasing my data keeps a purchase', async ({ page }) => {
   const restoreCode = await completePurchase(page);

@@ -19,11 +19,17 @@ const FREQUENCIES_BY_PERIOD_COUNT: Readonly<Record<number, PayFrequency>> = {
   52: 'weekly',
   53: 'weekly',
 };
+const ALTERNATE_PERIOD_COUNTS: Readonly<Record<number, number>> = { 26: 27, 27: 26, 52: 53, 53: 52 };
 const MID_MONTH_DAY = 15;
 
 /** Undefined for a schedule such as ten pays a year. */
 export function findPayFrequency(periodsPerYear: number): PayFrequency | undefined {
   return FREQUENCIES_BY_PERIOD_COUNT[periodsPerYear];
+}
+
+/** The other number of pay dates that a year can hold on the same weekly or biweekly schedule. */
+export function findAlternatePeriodCount(periodsPerYear: number): number | undefined {
+  return ALTERNATE_PERIOD_COUNTS[periodsPerYear];
 }
 
 export function countDaysInYear(year: number): number {

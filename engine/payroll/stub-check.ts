@@ -1,6 +1,7 @@
 import { addCalendarDays } from '../dates';
-import { type Cents, roundToCents, subtractCents, sumCents, toCents, ZERO_CENTS } from '../money';
+import { type Cents, roundToCents, sumCents, toCents, ZERO_CENTS } from '../money';
 import { findEdition, getEdition } from './editions';
+import { findAlternatePeriodCount } from './pay-dates';
 import { CONTRIBUTION_KINDS, type ContributionKind } from './pay-year';
 import { computePaycheque, type Paycheque } from './paycheque';
 
@@ -14,12 +15,10 @@ type Stub = Readonly<Record<StubLine, Cents | null>>;
 
 export type StubCause =
   | { kind: 'higherEarnings' | 'otherDeductions' | 'otherPay'; amount: Cents }
+  | { kind: 'otherPeriodCount'; periodsPerYear: number }
   | {
       kind:
         | 'rounding'
-        | 'combinedTax'
-        | 'includesAdditionalTax'
-        | 'includesSecondTier'
         | 'previousEdition'
         | 'noClaim'
         | 'followsContributions'
@@ -31,8 +30,22 @@ export type StubCause =
         | 'followsLines';
     };
 
+/** One way that a stub can group amounts on a line. */
+interface Layout {
+  /** Null when the line holds its own amount only. */
+  grouping: 'combinedTax' | 'includesAdditionalTax' | 'includesSecondTier' | null;
+  getAmount: (cheque: Paycheque) => number;
+}
+
+/** The cheque recomputed under one common difference in payroll settings. */
+interface Alternative {
+  cause: StubCause;
+  cheque: Paycheque;
+}
+
 export interface StubFinding {
   line: StubLine;
+  grouping: Layout['grouping'];
   stubAmount: Cents;
   /** The stub's amount less the expected one. */
   difference: Cents;
@@ -47,93 +60,108 @@ function isWithinRounding(difference: number): boolean {
   return Math.abs(difference) <= ROUNDING_TOLERANCE;
 }
 
-function createFinding(line: StubLine, stubAmount: Cents, expected: number, cause: StubCause | null): StubFinding {
-  const difference = roundToCents(stubAmount - expected);
-  return { line, stubAmount, difference, cause: cause ?? (difference === 0 ? null : { kind: 'rounding' }) };
-}
-
 export function isDiscrepancy({ difference }: StubFinding): boolean {
   return !isWithinRounding(difference);
 }
 
-function recomputeWithPreviousEdition({ input, payDate }: Paycheque): Paycheque | null {
-  const previousDate = addCalendarDays(getEdition(input.province, payDate).firstPayDate, -1);
-  return findEdition(input.province, previousDate) ? computePaycheque(input, previousDate) : null;
+function getLineAmount(line: StubLine, cheque: Paycheque): Cents {
+  if (line === 'netPay') return cheque.netPay;
+  return line === 'federalTax' || line === 'provincialTax' ? cheque[line].amount : cheque.contributions[line].amount;
 }
 
-function explainContribution(kind: ContributionKind, stubAmount: Cents, cheque: Paycheque): StubCause | null {
-  const { rate, amount, uncappedAmount } = cheque.contributions[kind];
-  if (isWithinRounding(stubAmount - amount)) return null;
-  if (rate === 0) return { kind: 'notExempt' };
-  const outdatedAmount = recomputeWithPreviousEdition(cheque)?.contributions[kind].amount;
-  if (stubAmount === outdatedAmount) return { kind: 'previousEdition' };
-  if (kind === 'cpp2' || amount < uncappedAmount) return { kind: 'yearToDate' };
-  if (stubAmount < amount) return { kind: 'maximumReached' };
-  return { kind: 'higherEarnings', amount: roundToCents((stubAmount - amount) / rate) };
-}
+/** A line can hold another line's amount only when that one was left blank. */
+function listLayouts(line: StubLine, stub: Stub): Layout[] {
+  const getAmount = (cheque: Paycheque) => getLineAmount(line, cheque);
+  const layouts: Layout[] = [{ grouping: null, getAmount }];
+  const addLayout = (grouping: Layout['grouping'], getExtra: Layout['getAmount']) =>
+    layouts.push({ grouping, getAmount: (cheque) => getAmount(cheque) + getExtra(cheque) });
 
-function checkContribution(kind: ContributionKind, stubAmount: Cents, cheque: Paycheque): StubFinding {
-  const { cpp, cpp2 } = cheque.contributions;
-  const cause = explainContribution(kind, stubAmount, cheque);
-  return cause && kind === 'cpp' && isWithinRounding(stubAmount - cpp.amount - cpp2.amount)
-    ? createFinding(kind, stubAmount, cpp.amount + cpp2.amount, { kind: 'includesSecondTier' })
-    : createFinding(kind, stubAmount, cheque.contributions[kind].amount, cause);
-}
-
-/** Recomputes the cheque under each common mistake, to see whether one reproduces the stub. */
-function explainTax(line: TaxLine, stubAmount: Cents, cheque: Paycheque, doContributionsDiffer: boolean): StubCause {
-  const { input, payDate } = cheque;
-  const isReproducedBy = (candidate: Paycheque) => isWithinRounding(stubAmount - candidate[line].amount);
-  const outdatedCheque = recomputeWithPreviousEdition(cheque);
-  if (outdatedCheque && isReproducedBy(outdatedCheque)) return { kind: 'previousEdition' };
-  const claim = { kind: 'amount', amount: ZERO_CENTS } as const;
-  if (isReproducedBy(computePaycheque({ ...input, federalClaim: claim, provincialClaim: claim }, payDate))) {
-    return { kind: 'noClaim' };
+  if (line === 'cpp' && stub.cpp2 === null) addLayout('includesSecondTier', (cheque) => getLineAmount('cpp2', cheque));
+  if (line === 'federalTax' || line === 'provincialTax') {
+    addLayout('includesAdditionalTax', ({ input }) => input.additionalTax);
   }
-  if (doContributionsDiffer) return { kind: 'followsContributions' };
-  return { kind: stubAmount > cheque[line].amount ? 'moreTax' : 'lessTax' };
+  if (line === 'federalTax' && stub.provincialTax === null) {
+    addLayout('combinedTax', ({ provincialTax }) => provincialTax.amount);
+    addLayout('combinedTax', ({ provincialTax, input }) => provincialTax.amount + input.additionalTax);
+  }
+  return layouts;
 }
 
-function checkTax(line: TaxLine, stubAmount: Cents, cheque: Paycheque, doContributionsDiffer: boolean): StubFinding {
-  const { amount } = cheque[line];
-  const { additionalTax } = cheque.input;
-  const combinedTax = cheque.federalTax.amount + cheque.provincialTax.amount;
-  // Stubs group the tax lines in several ways.
-  const layouts: [number, StubCause | null][] = [
-    [amount, null],
-    [amount + additionalTax, { kind: 'includesAdditionalTax' }],
-    [combinedTax, { kind: 'combinedTax' }],
-    [combinedTax + additionalTax, { kind: 'combinedTax' }],
-  ];
-  const layout = layouts.find(([expected]) => isWithinRounding(stubAmount - expected));
-  if (layout) return createFinding(line, stubAmount, ...layout);
-  return createFinding(line, stubAmount, amount, explainTax(line, stubAmount, cheque, doContributionsDiffer));
+function listAlternatives({ input, payDate }: Paycheque): Alternative[] {
+  const alternatives: Alternative[] = [];
+  const previousDate = addCalendarDays(getEdition(input.province, payDate).firstPayDate, -1);
+  if (findEdition(input.province, previousDate)) {
+    alternatives.push({ cause: { kind: 'previousEdition' }, cheque: computePaycheque(input, previousDate) });
+  }
+  const periodsPerYear = findAlternatePeriodCount(input.periodsPerYear);
+  if (periodsPerYear) {
+    const cheque = computePaycheque({ ...input, periodsPerYear }, payDate);
+    alternatives.push({ cause: { kind: 'otherPeriodCount', periodsPerYear }, cheque });
+  }
+  const claim = { kind: 'amount', amount: ZERO_CENTS } as const;
+  const cheque = computePaycheque({ ...input, federalClaim: claim, provincialClaim: claim }, payDate);
+  return [...alternatives, { cause: { kind: 'noClaim' }, cheque }];
 }
 
-function explainNetPay(difference: Cents, deductionFindings: readonly StubFinding[]): StubCause | null {
-  if (isWithinRounding(difference)) return null;
+/**
+ * Empty when `line` was not entered. `inferCause` is called only when neither the cheque nor an alternative reproduces
+ * the stub's amount, with its difference from the closest layout.
+ */
+function checkLine(
+  line: StubLine,
+  stub: Stub,
+  cheque: Paycheque,
+  inferCause: (difference: Cents) => StubCause,
+): StubFinding[] {
+  const stubAmount = stub[line];
+  if (stubAmount === null) return [];
+  const layouts = listLayouts(line, stub);
+  const compareWithLayout = ({ grouping, getAmount }: Layout) => ({
+    line,
+    grouping,
+    stubAmount,
+    difference: roundToCents(stubAmount - getAmount(cheque)),
+  });
+  const closest = layouts
+    .map(compareWithLayout)
+    .reduce((best, next) => (Math.abs(next.difference) < Math.abs(best.difference) ? next : best));
+  if (isWithinRounding(closest.difference)) {
+    return [{ ...closest, cause: closest.difference === 0 ? null : { kind: 'rounding' } }];
+  }
+  for (const alternative of listAlternatives(cheque)) {
+    const layout = layouts.find(({ getAmount }) => isWithinRounding(stubAmount - getAmount(alternative.cheque)));
+    if (layout) return [{ ...compareWithLayout(layout), cause: alternative.cause }];
+  }
+  return [{ ...closest, cause: inferCause(closest.difference) }];
+}
+
+function inferContributionCause(difference: Cents, kind: ContributionKind, cheque: Paycheque): StubCause {
+  const { rate, amount, uncappedAmount } = cheque.contributions[kind];
+  if (rate === 0) return { kind: 'notExempt' };
+  if (kind === 'cpp2' || amount < uncappedAmount) return { kind: 'yearToDate' };
+  if (difference < 0) return { kind: 'maximumReached' };
+  return { kind: 'higherEarnings', amount: roundToCents(difference / rate) };
+}
+
+function inferTaxCause(difference: Cents, contributionFindings: readonly StubFinding[]): StubCause {
+  if (contributionFindings.some(isDiscrepancy)) return { kind: 'followsContributions' };
+  return { kind: difference > 0 ? 'moreTax' : 'lessTax' };
+}
+
+function inferNetPayCause(difference: Cents, deductionFindings: readonly StubFinding[]): StubCause {
   const unexplained = difference + sumCents(deductionFindings.map((finding) => finding.difference));
   if (isWithinRounding(unexplained)) return { kind: 'followsLines' };
   return { kind: unexplained < 0 ? 'otherDeductions' : 'otherPay', amount: roundToCents(Math.abs(unexplained)) };
 }
 
 export function checkStub(cheque: Paycheque, stub: Stub): StubFinding[] {
-  function checkLines<Line extends StubLine>(
-    lines: readonly Line[],
-    check: (line: Line, amount: Cents) => StubFinding,
-  ) {
-    return lines.flatMap((line) => {
-      const amount = stub[line];
-      return amount === null ? [] : [check(line, amount)];
-    });
-  }
-  const contributions = checkLines(CONTRIBUTION_KINDS, (kind, amount) => checkContribution(kind, amount, cheque));
-  const taxes = checkLines(TAX_LINES, (line, amount) =>
-    checkTax(line, amount, cheque, contributions.some(isDiscrepancy)),
+  const contributions = CONTRIBUTION_KINDS.flatMap((kind) =>
+    checkLine(kind, stub, cheque, (difference) => inferContributionCause(difference, kind, cheque)),
+  );
+  const taxes = TAX_LINES.flatMap((line) =>
+    checkLine(line, stub, cheque, (difference) => inferTaxCause(difference, contributions)),
   );
   const deductions = [...taxes, ...contributions];
-  const netPay = checkLines(['netPay'], (line, amount) =>
-    createFinding(line, amount, cheque.netPay, explainNetPay(subtractCents(amount, cheque.netPay), deductions)),
-  );
+  const netPay = checkLine('netPay', stub, cheque, (difference) => inferNetPayCause(difference, deductions));
   return [...deductions, ...netPay];
 }

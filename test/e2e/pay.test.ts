@@ -73,6 +73,12 @@ test.describe('a pay date of today, in January 2027', () => {
     await selectFieldOption(page, 'province', 'QC');
     await expect(getField(page, 'payDate')).toContainText('January 8, 2027 isn’t covered in Quebec');
   });
+
+  test('can be replaced in Quebec by the same day of 2026', async ({ page }) => {
+    await selectFieldOption(page, 'province', 'QC');
+    await page.getByRole('button', { name: /Use January\s8,\s2026/ }).click();
+    await expect(getResultCard(page)).toContainText('paid on January 8, 2026 in Quebec');
+  });
 });
 
 test('a Quebec freelancer sees what to set aside for each government and each invoice', async ({ page }) => {

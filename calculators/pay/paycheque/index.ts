@@ -7,7 +7,7 @@ import {
   type Report,
 } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
-import { clampDate } from '@/engine/dates';
+import { clampDate, getCalendarYear } from '@/engine/dates';
 import { type Cents, multiplyCents } from '@/engine/money';
 import {
   computePaycheque,
@@ -17,8 +17,10 @@ import {
   findPayFrequency,
   getLastCoveredPayDate,
   isClaimSupported,
+  listPayDates,
   type Paycheque,
   type PayInput,
+  PAYROLL_YEAR,
   PAYROLL_YEAR_START,
   toPayrollYear,
 } from '@/engine/payroll';
@@ -56,15 +58,18 @@ export const paycheque = defineCalculator({
 function rejectPayDate({ province, payDate }: PaychequeValues): Rejection {
   const lastDate = getLastCoveredPayDate(province);
   const nearestDate = clampDate(payDate, PAYROLL_YEAR_START, lastDate);
-  const message = messages.dateNotCovered({
+  const isYearCovered = getCalendarYear(nearestDate) === getCalendarYear(payDate);
+  // Contributions depend on the time of year, so a January cheque resembles the previous January's, not December's.
+  const suggestedDate = isYearCovered ? nearestDate : toPayrollYear(payDate);
+  const message = (isYearCovered ? messages.dateNotCovered : messages.yearNotCovered)({
     date: asDate(payDate),
     inProvince: inProvince[province],
     first: asDate(PAYROLL_YEAR_START),
     last: asDate(lastDate),
   });
   return rejectInput('payDate', message, {
-    label: messages.useDate({ date: asDate(nearestDate) }),
-    value: nearestDate,
+    label: messages.useDate({ date: asDate(suggestedDate) }),
+    value: suggestedDate,
   });
 }
 
@@ -105,7 +110,8 @@ function createLinks({ input }: Paycheque, values: PaychequeValues): Link[] {
   const annualize = (amount: Cents) => multiplyCents(amount, input.periodsPerYear);
   // Dividing a salary among cheques drops fractions of a cent, which rounding to the dollar restores.
   const salary = multiplyCents(multiplyCents(input.wages, input.periodsPerYear / 100), 100);
-  const schedule = { province, salary, frequency, firstPayDate: payDate };
+  const [firstPayDate = payDate] = listPayDates(PAYROLL_YEAR, frequency, payDate);
+  const schedule = { province, salary, frequency, firstPayDate };
   const deductions = {
     rrsp: { mode: 'amount', value: annualize(values.rrsp) },
     rpp: { mode: 'amount', value: annualize(values.rpp) },

@@ -67,6 +67,12 @@ describe('pay dates', () => {
     expect(calculate('paycheque', { province, payDate }).errors.payDate).toMatch(expected);
   });
 
+  test('the link to the whole year counts back from a 2027 date to the first pay date of 2026', () => {
+    // 26 × 14 days earlier.
+    const { links } = calculateReport('paycheque', { province: 'ON', payDate: '2027-01-08' });
+    expect(links![0].values).toMatchObject({ firstPayDate: '2026-01-09' });
+  });
+
   test('a claim code with no 2027 table is refused', () => {
     const { errors } = calculate('paycheque', { province: 'ON', payDate: '2027-01-08', federalClaimCode: 3 });
     expect(errors).toHaveProperty('federalClaimCode');
@@ -84,6 +90,9 @@ describe('comparing a stub', () => {
     { stub: { stubFederalTax: 125.91 }, expected: 'no personal amount claimed' },
     { stub: { stubFederalTax: 81.61, payDate: '2027-01-08' }, expected: 'what the previous rates give' },
     { stub: { stubCpp: 55.5, payDate: '2027-01-08' }, expected: 'what the previous rates give' },
+    { stub: { stubFederalTax: 127.41, payDate: '2027-01-08' }, expected: 'what the previous rates give' },
+    // 5.95% × (1,000 − 3,500 / 53)
+    { stub: { stubCpp: 55.57 }, expected: 'a year with 53 pay dates' },
     { stub: { stubNetPay: 775.79 }, expected: '$25.00 of other deductions' },
     { stub: { stubFederalTax: 91.61, stubNetPay: 790.79 }, expected: 'The differences above explain it' },
   ])('$stub is explained by "$expected"', ({ stub, expected }) => {
@@ -94,6 +103,16 @@ describe('comparing a stub', () => {
   test('a correct stub is confirmed', () => {
     const stub = { stubFederalTax: 81.61, stubCpp: 55.5, stubNetPay: 800.79 };
     expect(calculate('paycheque', { ...WEEKLY_CHEQUE, ...stub }).text).toContain('Every line you entered matches');
+  });
+
+  test('a single income tax line is compared with both taxes', () => {
+    // 132.41 − (81.61 + 45.80)
+    expect(calculateValues('paycheque', { ...WEEKLY_CHEQUE, stubFederalTax: 132.41 }).federalTaxDifference).toBe(5);
+  });
+
+  test('federal tax is compared alone when provincial tax is entered too', () => {
+    const stub = { stubFederalTax: 127.41, stubProvincialTax: 45.8 };
+    expect(calculateValues('paycheque', { ...WEEKLY_CHEQUE, ...stub }).federalTaxDifference).toBe(45.8);
   });
 
   test('only the line that differs shows a difference', () => {

@@ -10,18 +10,27 @@ import { getDeductionLabels } from '../shared/deduction-labels';
 import type { PaychequeValues } from './inputs';
 
 function describeCause(cause: StubCause): Message {
+  if (cause.kind === 'otherPeriodCount') return messages.otherPeriodCount({ total: cause.periodsPerYear });
   if (!('amount' in cause)) return messages[cause.kind];
   // Earnings inferred from a rounded contribution are only accurate to about a dollar.
   return messages[cause.kind]({ amount: asMoney(cause.amount, { decimals: cause.kind === 'higherEarnings' ? 0 : 2 }) });
 }
 
-function createFindingLine({ line, stubAmount, difference, cause }: StubFinding, label: Message): Line {
+function explainFinding({ grouping, cause }: StubFinding): Message | null {
+  if (!cause) return grouping && messages[grouping];
+  const reason = describeCause(cause);
+  return grouping ? messages.groupingAndCause({ grouping: messages[grouping], cause: reason }) : reason;
+}
+
+function createFindingLine(finding: StubFinding, label: Message): Line {
+  const { line, stubAmount, difference } = finding;
+  const cause = explainFinding(finding);
   return {
     key: `${line}Difference`,
     label,
     figure: difference === 0 ? asText('match', messages.matches) : asMoney(difference, { signed: true }),
     role: 'info',
-    note: cause ? messages.stubShows({ amount: asMoney(stubAmount), cause: describeCause(cause) }) : undefined,
+    note: cause ? messages.stubShows({ amount: asMoney(stubAmount), cause }) : undefined,
   };
 }
 

@@ -14,6 +14,10 @@ export const messages = defineMessages('paycheque', {
     en: '%{date} isn’t covered %{inProvince}. Enter a pay date from %{first} to %{last}.',
     fr: 'Le %{date} n’est pas couvert %{inProvince}. Entrez une date de paie du %{first} au %{last}.',
   },
+  yearNotCovered: {
+    en: '%{date} isn’t covered %{inProvince}. A pay date from %{first} to %{last} gives an estimate, which won’t match your stub exactly.',
+    fr: 'Le %{date} n’est pas couvert %{inProvince}. Une date de paie du %{first} au %{last} donne une estimation, qui différera un peu de votre bulletin.',
+  },
   useDate: { en: 'Use %{date}', fr: 'Utiliser le %{date}' },
   claimCodeNotCovered: {
     en: 'This code isn’t covered for %{year}. Enter the TD1 total instead.',

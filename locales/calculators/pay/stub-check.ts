@@ -25,6 +25,7 @@ export const stubMessages = defineMessages('stubCheck', {
     },
   },
   stubShows: { en: 'The stub shows %{amount}. %{cause}', fr: 'Le bulletin indique %{amount}. %{cause}' },
+  groupingAndCause: { en: '%{grouping} %{cause}', fr: '%{grouping} %{cause}' },
 
   rounding: {
     en: 'Payroll software may round differently by a cent or two.',
@@ -42,6 +43,10 @@ export const stubMessages = defineMessages('stubCheck', {
   previousEdition: {
     en: 'That is what the previous rates give. The payroll software may not be up to date.',
     fr: 'C’est le résultat des taux précédents. Le logiciel de paie n’est peut-être pas à jour.',
+  },
+  otherPeriodCount: {
+    en: 'That is the amount for a year with %{total} pay dates. Try that pay frequency.',
+    fr: 'C’est le montant pour une année de %{total} paies. Essayez cette fréquence.',
   },
   noClaim: {
     en: 'That is the tax with no personal amount claimed, as for a second job.',

@@ -89,6 +89,11 @@ export function getRegularPensionableIncome(input: PayInput): Cents {
   return input.province === 'QC' ? addCents(income, input.quebecOnlyBenefits) : income;
 }
 
+/** The bonus for CPP or QPP, and for Quebec tax. Quebec treats pay in lieu of notice as a retiring allowance instead. */
+export function getPensionableBonus({ province, bonus, isPayInLieu }: PayInput): Cents {
+  return province === 'QC' && isPayInLieu ? ZERO_CENTS : bonus;
+}
+
 function getPeriodExemption({ periodsPerYear }: PayInput, pension: PensionRates): Cents {
   return floorToCents(pension.exemption / periodsPerYear);
 }
@@ -121,7 +126,7 @@ export function computeEiPremium(insurable: Cents, input: PayInput, ei: PremiumR
 }
 
 export function computeContributions(input: PayInput, { pension, ei, qpip }: ContributionRates): Contributions {
-  const pensionable = addCents(getRegularPensionableIncome(input), input.bonus);
+  const pensionable = addCents(getRegularPensionableIncome(input), getPensionableBonus(input));
   const insurable = addCents(input.wages, input.bonus);
   const pensionCeiling = prorateByPensionableMonths(pension.ceiling, input);
   const computeQpip = (rates: PremiumRates | undefined, paidToDate: Cents) =>
@@ -166,9 +171,10 @@ export function splitPensionDeduction(
   pension: PensionRates,
 ): PensionDeduction {
   const deduction = addCents(multiplyCents(cpp.amount, pension.firstAdditionalRate / pension.rate), cpp2.amount);
-  if (input.bonus === 0) return { regular: deduction, bonus: ZERO_CENTS };
+  const bonus = getPensionableBonus(input);
+  if (bonus === 0) return { regular: deduction, bonus: ZERO_CENTS };
   const regularIncome = getRegularPensionableIncome(input);
-  const bonusPerPeriod = input.bonus / input.bonusPeriodCount;
+  const bonusPerPeriod = bonus / input.bonusPeriodCount;
   return {
     regular: multiplyCents(deduction, getRatio(regularIncome, regularIncome + bonusPerPeriod)),
     bonus: multiplyCents(deduction, getRatio(bonusPerPeriod, regularIncome + bonusPerPeriod)),

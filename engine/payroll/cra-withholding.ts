@@ -5,6 +5,7 @@ import type { ContributionRates, PensionRates, PremiumRates } from './contributi
 import {
   computeEiPremium,
   computeFirstTier,
+  getPensionableBonus,
   getRegularIncome,
   getRegularPensionableIncome,
   type PensionDeduction,
@@ -71,6 +72,7 @@ function createBasis(
   bonuses: readonly Cents[],
   input: PayInput,
   { pension, ei, qpip }: ContributionRates,
+  pensionableBonuses = bonuses,
 ): AnnualBasis {
   const bonusTotal = sumCents(bonuses);
   return {
@@ -78,7 +80,7 @@ function createBasis(
     netIncome: roundToCents(taxableIncome + input.annualNorthernDeduction),
     employmentIncome: roundToCents(input.periodsPerYear * getRegularIncome(input) + bonusTotal),
     creditableContributions: [
-      annualizeBasePension(input, pension, bonuses),
+      annualizeBasePension(input, pension, pensionableBonuses),
       annualizeEiPremium(input, ei, bonuses),
       annualizeQpipPremium(input, qpip?.employee, bonusTotal),
     ],
@@ -99,11 +101,12 @@ export function createAnnualBases(input: PayInput, rates: ContributionRates, ded
 
   const incomeWithout = addCents(taxableIncome, getExcess(input.earlierBonuses, input.earlierBonusDeductions));
   const incomeWith = addCents(incomeWithout, floorAtZero(input.bonus - input.bonusRrsp - deduction.bonus));
+  const pensionableBonuses = [input.earlierBonuses, getPensionableBonus(input)];
   return {
     regular,
     bonus: {
       without: createBasis(incomeWithout, [input.earlierBonuses], input, rates),
-      with: createBasis(incomeWith, [input.earlierBonuses, input.bonus], input, rates),
+      with: createBasis(incomeWith, [input.earlierBonuses, input.bonus], input, rates, pensionableBonuses),
     },
   };
 }

@@ -33,6 +33,8 @@ export interface PayInput {
   bonus: Cents;
   /** The number of pay periods that retroactive pay covers; 1 for a bonus. */
   bonusPeriodCount: number;
+  /** True when `bonus` is pay in lieu of notice. */
+  isPayInLieu: boolean;
   bonusRrsp: Cents;
   earlierBonuses: Cents;
   /** The plan contributions and enhanced CPP that were taken from `earlierBonuses`. */
@@ -75,6 +77,7 @@ const DEFAULT_TERMS: Omit<PayInput, 'province' | 'periodsPerYear' | 'wages'> = {
   quebecOnlyBenefits: ZERO_CENTS,
   bonus: ZERO_CENTS,
   bonusPeriodCount: 1,
+  isPayInLieu: false,
   bonusRrsp: ZERO_CENTS,
   earlierBonuses: ZERO_CENTS,
   earlierBonusDeductions: ZERO_CENTS,

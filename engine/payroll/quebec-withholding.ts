@@ -5,7 +5,7 @@ import type { WithholdingFormula } from '@/rates/withholding';
 
 import { addCents, type Cents, divideCents, getExcess, roundToCents, toCents, ZERO_CENTS } from '../money';
 import { computeAnnualTax, floorAtZero } from './annual-tax';
-import { getRegularPensionableIncome, type PensionDeduction } from './contributions';
+import { getPensionableBonus, getRegularPensionableIncome, type PensionDeduction } from './contributions';
 import { applyBonusRate, type BonusTax, createWithholding, type TaxWithholding } from './cra-withholding';
 import type { PayInput } from './pay-input';
 import { findTier } from './tiers';
@@ -31,7 +31,8 @@ export function computeWorkersDeduction(input: PayInput): Cents {
 
 /** The guide's second method: the rate of the bracket that the year's income reaches with the bonus. */
 function computeBonusTax(input: PayInput, taxableIncome: Cents, pensionDeduction: Cents): BonusTax | null {
-  const { bonus, bonusRrsp, earlierBonuses, earlierBonusDeductions } = input;
+  const { bonusRrsp, earlierBonuses, earlierBonusDeductions } = input;
+  const bonus = getPensionableBonus(input);
   if (bonus === 0) return null;
   const annualPay = input.periodsPerYear * getRegularPensionableIncome(input) + earlierBonuses + bonus;
   if (annualPay <= toCents(smallBonus.annualPayUpTo))

@@ -1,10 +1,11 @@
 import type { ProvinceCode } from '@/constants/provinces';
 
+import { calculateContributions } from '../contributions';
 import { countDaysBetween, createIsoDate, getCalendarYear, type IsoDate } from '../dates';
 import { addAmounts, compareReturns, type ReturnComparison } from '../income-tax';
-import { type Cents, multiplyCents, subtractCents } from '../money';
+import { addCents, type Cents, multiplyCents, subtractCents } from '../money';
 import { toPayrollYear } from './editions';
-import { computeLumpSumWithholding, type LumpSumWithholding } from './lump-sum';
+import { computeLumpSumWithholding } from './lump-sum';
 import { countDaysInYear, USUAL_PERIODS_PER_YEAR } from './pay-dates';
 import { estimateYearToDate } from './pay-year';
 import { computePaycheque, type Paycheque } from './paycheque';
@@ -16,7 +17,7 @@ interface TerminationPay {
   salary: Cents;
   startDate: IsoDate;
   endDate: IsoDate;
-  /** Employment income, which bears contributions. */
+  /** Employment income, which bears contributions. For Quebec tax and QPP, it is a retiring allowance. */
   payInLieu: Cents;
   /** Bears no contributions. */
   retiringAllowance: Cents;
@@ -26,11 +27,17 @@ interface TerminationPay {
   otherIncome: Cents;
 }
 
+export interface FlatTax {
+  rate: number;
+  base: Cents;
+  amount: Cents;
+}
+
 export interface TerminationTax {
   regularCheque: Paycheque;
   chequeWithPayInLieu: Paycheque;
-  allowanceInCash: Cents;
-  allowanceWithholding: LumpSumWithholding;
+  /** Withheld besides the deductions of `chequeWithPayInLieu`. */
+  flatTaxes: Record<'onPayInLieu' | 'onAllowance', FlatTax[]>;
   comparison: ReturnComparison;
   payrollTax: TerritorialPayrollTax;
 }
@@ -42,22 +49,45 @@ export function prorateSalary(salary: Cents, startDate: IsoDate, endDate: IsoDat
   return multiplyCents(salary, (countDaysBetween(firstDay, endDate) + 1) / countDaysInYear(year));
 }
 
+function computeFlatTaxes(pay: TerminationPay): TerminationTax['flatTaxes'] {
+  const { province, payInLieu } = pay;
+  const allowanceInCash = subtractCents(pay.retiringAllowance, pay.sentToRrsp);
+  const withhold = (rate: number, base: Cents): FlatTax => ({ rate, base, amount: multiplyCents(base, rate) });
+  const { federal } = computeLumpSumWithholding(allowanceInCash, province, 'retiringAllowance');
+  // Both parts form one payment for Quebec, so their sum selects its rate.
+  const { quebec } = computeLumpSumWithholding(addCents(payInLieu, allowanceInCash), province, 'retiringAllowance');
+  return {
+    onPayInLieu: quebec ? [withhold(quebec.rate, payInLieu)] : [],
+    onAllowance: (quebec ? [federal, quebec] : [federal]).map(({ rate }) => withhold(rate, allowanceInCash)),
+  };
+}
+
+function compareTerminationReturns(pay: TerminationPay): ReturnComparison {
+  const { province, employmentIncome, otherIncome } = pay;
+  // Fixing the QPP withheld at what the salary owes keeps pay in lieu out of it.
+  const cppWithheld =
+    province === 'QC' ? calculateContributions(province, { employmentIncome }).cppOnEmployment.amount : null;
+  const household = { province, person: { employmentIncome, otherIncome, cppWithheld } };
+  const amounts = {
+    employmentIncome: pay.payInLieu,
+    otherIncome: pay.retiringAllowance,
+    rrspDeduction: pay.sentToRrsp,
+  };
+  return compareReturns(household, addAmounts(household, amounts));
+}
+
 /** Always uses the payroll year's rates: an `endDate` in another year is moved to the same day of that one. */
 export function computeTerminationTax(pay: TerminationPay): TerminationTax {
-  const { province, payInLieu, retiringAllowance, sentToRrsp, employmentIncome, otherIncome } = pay;
+  const { province, payInLieu } = pay;
   const payDate = toPayrollYear(pay.endDate);
   const terms = toPayTerms(createJob({ province, salary: pay.salary }), USUAL_PERIODS_PER_YEAR.biweekly);
   const wasHiredThatYear = getCalendarYear(pay.startDate) === getCalendarYear(pay.endDate);
   const yearToDate = estimateYearToDate(terms, payDate, wasHiredThatYear ? pay.startDate : undefined);
-  const allowanceInCash = subtractCents(retiringAllowance, sentToRrsp);
-  const household = { province, person: { employmentIncome, otherIncome } };
-  const amounts = { employmentIncome: payInLieu, otherIncome: retiringAllowance, rrspDeduction: sentToRrsp };
   return {
     regularCheque: computePaycheque({ ...terms, yearToDate }, payDate),
-    chequeWithPayInLieu: computePaycheque({ ...terms, yearToDate, bonus: payInLieu }, payDate),
-    allowanceInCash,
-    allowanceWithholding: computeLumpSumWithholding(allowanceInCash, province, 'retiringAllowance'),
-    comparison: compareReturns(household, addAmounts(household, amounts)),
+    chequeWithPayInLieu: computePaycheque({ ...terms, yearToDate, bonus: payInLieu, isPayInLieu: true }, payDate),
+    flatTaxes: computeFlatTaxes(pay),
+    comparison: compareTerminationReturns(pay),
     payrollTax: computeTerritorialPayrollTax(province, payInLieu),
   };
 }

@@ -62,7 +62,11 @@ export const severance = defineCalculator({
           values: { province, salary, claimDate: endDate, otherIncome: addCents(employmentIncome, payment) },
         },
       ],
-      assumptions: [messages.scopeAssumption, messages.taxAssumption, payMessages.singleAssumption],
+      assumptions: [
+        messages.scopeAssumption,
+        province === 'QC' ? messages.quebecTaxAssumption : messages.taxAssumption,
+        payMessages.singleAssumption,
+      ],
       estimatedInputs: { employmentIncome: asMoney(employmentIncome) },
       buildTables: () => [createNoticeTable(values, noticeWeeks)],
     };

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { calculateValues } from '@/test/support/calculate';
 
@@ -47,4 +47,24 @@ test('the payment is finally taxed on top of the year’s pay', () => {
   expect(calculateValues('severance', { ...EMPLOYMENT, province: 'AB', employmentIncome: 100_000 }).netFinal).toBe(
     5212.5,
   );
+});
+
+describe('pay in lieu in Quebec', () => {
+  // Four weeks at 1,000.
+  const QUEBEC_EMPLOYMENT = { ...EMPLOYMENT, province: 'QC', salary: 52_000 };
+
+  test('bears EI and QPIP, but no QPP', () => {
+    // 1.3% and 0.43% of 4,000
+    expect(calculateValues('severance', QUEBEC_EMPLOYMENT)).toMatchObject({ cpp: 0, ei: 52, qpip: 17.2 });
+  });
+
+  test('has Quebec tax withheld at the single-payment rate', () => {
+    // Quebec 14% × 4,000; premiums 69.20; federal 14% × (4,000 − 69.20) × (1 − 16.5%)
+    expect(calculateValues('severance', QUEBEC_EMPLOYMENT).withheldOnNotice).toBeCloseTo(560 + 69.2 + 459.51, 1);
+  });
+
+  test('counts toward the threshold of Quebec’s higher rate', () => {
+    // (19% Quebec + 5% federal) × (6,000 − 4,000)
+    expect(calculateValues('severance', { ...QUEBEC_EMPLOYMENT, offer: 6000 }).withheldOnAllowance).toBe(480);
+  });
 });

@@ -1,12 +1,20 @@
-import { createRateStep, type Line, type Section } from '@/calculators/model';
+import { createRateStep, type Line, type Section, type WorkingStep } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
-import { type Cents, subtractCents } from '@/engine/money';
-import type { TerminationTax } from '@/engine/payroll/termination-tax';
+import { addCents, type Cents, subtractCents, sumCents } from '@/engine/money';
+import type { FlatTax, TerminationTax } from '@/engine/payroll/termination-tax';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/severance';
 
 import { createMoneyStep, createPayrollTaxLine, OPTIONAL_DEDUCTION, withSteps } from '../shared/lines';
+
+function sumFlatTaxes(taxes: readonly FlatTax[]): Cents {
+  return sumCents(taxes.map(({ amount }) => amount));
+}
+
+function createFlatTaxSteps(taxes: readonly FlatTax[]): WorkingStep[] {
+  return taxes.map(({ rate, base, amount }) => createRateStep(rate, base, amount));
+}
 
 /** What is withheld from the payment, beside what is finally owed on it. */
 export function createTaxSections(
@@ -14,13 +22,12 @@ export function createTaxSections(
   payment: Cents,
   sentToRrsp: Cents,
 ): { totals: Line[]; sections: Section[] } {
-  const { regularCheque, chequeWithPayInLieu, allowanceInCash, allowanceWithholding, comparison, payrollTax } = tax;
-  const withheldOnNotice = subtractCents(chequeWithPayInLieu.totalDeductions, regularCheque.totalDeductions);
-  const netNow = subtractCents(payment, withheldOnNotice, allowanceWithholding.total, sentToRrsp);
+  const { regularCheque, chequeWithPayInLieu, flatTaxes, comparison, payrollTax } = tax;
+  const addedDeductions = subtractCents(chequeWithPayInLieu.totalDeductions, regularCheque.totalDeductions);
+  const withheldOnNotice = addCents(addedDeductions, sumFlatTaxes(flatTaxes.onPayInLieu));
+  const withheldOnAllowance = sumFlatTaxes(flatTaxes.onAllowance);
+  const netNow = subtractCents(payment, withheldOnNotice, withheldOnAllowance, sentToRrsp);
   const netFinal = subtractCents(payment, comparison.change.netCharges, payrollTax.amount, sentToRrsp);
-  const allowanceSteps = [allowanceWithholding.federal, allowanceWithholding.quebec].flatMap((part) =>
-    part ? [createRateStep(part.rate, allowanceInCash, part.amount)] : [],
-  );
 
   const paymentLine = createMoneyLine(messages, 'payment', payment);
   const rrspLine = createMoneyLine(payMessages, 'sentToRrsp', sentToRrsp, OPTIONAL_DEDUCTION);
@@ -32,11 +39,12 @@ export function createTaxSections(
       ...withSteps(
         createMoneyStep(messages.deductionsWith, chequeWithPayInLieu.totalDeductions),
         createMoneyStep(messages.deductionsWithout, regularCheque.totalDeductions),
+        ...createFlatTaxSteps(flatTaxes.onPayInLieu),
       ),
     }),
-    createMoneyLine(messages, 'withheldOnAllowance', allowanceWithholding.total, {
+    createMoneyLine(messages, 'withheldOnAllowance', withheldOnAllowance, {
       ...OPTIONAL_DEDUCTION,
-      working: { steps: allowanceSteps, rateGroup: 'payrollWithholding' },
+      working: { steps: createFlatTaxSteps(flatTaxes.onAllowance), rateGroup: 'payrollWithholding' },
     }),
   ];
   const owedLines = [

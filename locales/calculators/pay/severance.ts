@@ -68,6 +68,10 @@ export const messages = defineMessages('severance', {
     en: 'Covers an individual dismissal without cause. Group layoffs can require more notice, and unpaid vacation pay is owed on top.',
     fr: 'Vise une fin d’emploi individuelle sans faute. Un licenciement collectif peut exiger un préavis plus long, et l’indemnité de vacances impayée s’ajoute.',
   },
+  quebecTaxAssumption: {
+    en: 'Quebec withholds tax at a flat rate on the whole payment, and no QPP. Pay in lieu also bears EI, QPIP and federal tax as on a bonus; the rest, federal tax at a flat rate.',
+    fr: 'Le Québec retient l’impôt à taux fixe sur toute la somme, sans cotisation au RRQ. S’y ajoutent, sur l’indemnité de préavis, l’AE, le RQAP et l’impôt fédéral d’une prime; sur le reste, l’impôt fédéral à taux fixe.',
+  },
   taxAssumption: {
     en: 'Pay in lieu is withheld like a bonus on a two-week cheque. The rest is a retiring allowance, withheld at a flat rate with no contributions.',
     fr: 'L’indemnité de préavis est traitée comme une prime sur une paie de deux semaines. Le reste est une allocation de retraite, retenue à taux fixe et sans cotisations.',

@@ -56,5 +56,5 @@ test('CPP does not count toward the instalment threshold', () => {
 });
 
 test('income tax over the threshold brings the instalment warning', () => {
-  expect(calculate('self-employment', QUEBEC_FREELANCER).text).toContain('instalment threshold');
+  expect(calculate('self-employment', QUEBEC_FREELANCER).text).toContain('over it again in 2027');
 });

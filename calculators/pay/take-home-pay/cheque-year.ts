@@ -3,6 +3,7 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { IsoDate } from '@/engine/dates';
 import { type Cents, multiplyCents, subtractCents } from '@/engine/money';
 import {
+  computePaycheque,
   CONTRIBUTION_KINDS,
   type ContributionKind,
   findFinalContributionCheque,
@@ -44,9 +45,10 @@ export function createChequeYear(job: Job, payDates: readonly IsoDate[]): Cheque
 
 export function explainAverage({ first, last, stops }: ChequeYear, averageCheque: Cents): Message {
   const amounts = { first: asMoney(first.netPay), average: asMoney(averageCheque) };
-  if (stops.length > 0)
-    return messages.contributionsStop({ ...amounts, plan: getDeductionLabels(first.input.province).cpp });
-  return first.netPay === last.netPay ? messages.chequesAreEqual(amounts) : messages.ratesChange(amounts);
+  const doRatesChange = computePaycheque(first.input, last.payDate).netPay !== first.netPay;
+  if (stops.length === 0) return doRatesChange ? messages.ratesChange(amounts) : messages.chequesAreEqual(amounts);
+  const params = { ...amounts, plan: getDeductionLabels(first.input.province).cpp };
+  return doRatesChange ? messages.contributionsStopAndRatesChange(params) : messages.contributionsStop(params);
 }
 
 function createStopLine(kind: ContributionKind, { cheques, first, stops }: ChequeYear): Line {

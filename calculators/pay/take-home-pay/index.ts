@@ -90,12 +90,7 @@ export const takeHomePay = defineCalculator({
 
     return {
       headline: createMoneyLine(payMessages, 'netYearly', netPay),
-      summary: messages.summary({
-        share: asPercent(getRatio(netPay, salary), { decimals: 1 }),
-        salary: asShortMoney(salary),
-        inProvince: inProvince[province],
-        monthly: asMoney(divideCents(netPay, PERIOD_COUNTS.month)),
-      }),
+      summary: describeTakeHome(takeHome),
       sideFigures: [
         createMoneyLine(messages, 'averageCheque', averageCheque),
         createMoneyLine(messages, 'firstCheque', year.first.netPay),
@@ -115,6 +110,16 @@ export const takeHomePay = defineCalculator({
     };
   },
 });
+
+function describeTakeHome({ job, netPay }: TakeHome): Message {
+  const params = {
+    salary: asShortMoney(job.salary),
+    inProvince: inProvince[job.province],
+    monthly: asMoney(divideCents(netPay, PERIOD_COUNTS.month)),
+  };
+  if (netPay > job.salary) return messages.creditsSummary(params);
+  return messages.summary({ ...params, share: asPercent(getRatio(netPay, job.salary), { decimals: 1 }) });
+}
 
 function createStubLink({ job }: TakeHome, { input, payDate }: Paycheque, label: Message): Link {
   const { province, periodsPerYear, nonCashBenefits, employerRrsp, unionDues, afterTaxDeductions } = input;

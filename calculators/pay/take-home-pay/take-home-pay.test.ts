@@ -28,9 +28,14 @@ test('contributions on 50,000 never stop', () => {
 test.each([
   { province: 'ON', salary: 100_000, expected: 'only until you reach' },
   { province: 'BC', salary: 50_000, expected: 'rates changed in July' },
+  { province: 'BC', salary: 70_000, expected: 'rates changed in July, and CPP and EI' },
   { province: 'ON', salary: 30_000, expected: 'Every cheque is' },
 ])('the gap from a January cheque on $salary in $province is explained', ({ expected, ...inputs }) => {
   expect(calculate('take-home-pay', inputs).text).toContain(expected);
+});
+
+test('a take-home above the salary is attributed to refundable credits', () => {
+  expect(calculate('take-home-pay', { province: 'ON', salary: 12_000 }).text).toContain('credits more than cover');
 });
 
 test('an employer’s RRSP match bears CPP but not EI', () => {

@@ -39,8 +39,8 @@ export const messages = defineMessages('selfEmployment', {
     fr: 'Dès que vos ventes taxables dépassent %{threshold} en quatre trimestres civils, vous devez vous inscrire et percevoir %{taxes}.',
   },
   instalmentWarning: {
-    en: 'This is over the instalment threshold. If you were also over it in either of the two years before, quarterly instalments are due in %{year}.',
-    fr: 'Vous dépassez le seuil des acomptes provisionnels. Si c’était aussi le cas l’une des deux années précédentes, des acomptes trimestriels sont dus en %{year}.',
+    en: 'This is over the instalment threshold. If you expect to be over it again in %{year}, quarterly instalments are due that year.',
+    fr: 'Vous dépassez le seuil des acomptes provisionnels. Si vous prévoyez le dépasser encore en %{year}, des acomptes trimestriels sont dus dès cette année-là.',
   },
 
   owingSection: { en: 'What you owe', fr: 'Ce que vous devez' },

@@ -9,12 +9,20 @@ export const messages = defineMessages('takeHomePay', {
     en: 'You keep %{share} of %{salary} %{inProvince}, or %{monthly} a month on average.',
     fr: 'Vous gardez %{share} de %{salary} %{inProvince}, soit %{monthly} par mois en moyenne.',
   },
+  creditsSummary: {
+    en: 'Refundable credits more than cover the deductions on %{salary} %{inProvince}, leaving %{monthly} a month on average.',
+    fr: 'Les crédits remboursables dépassent les retenues sur %{salary} %{inProvince}, ce qui laisse %{monthly} par mois en moyenne.',
+  },
   averageCheque: { en: 'Average pay', fr: 'Paie moyenne' },
   firstCheque: { en: 'In January', fr: 'En janvier' },
   lastCheque: { en: 'In December', fr: 'En décembre' },
   contributionsStop: {
     en: 'A January cheque is %{first}, not the %{average} average. %{plan} and EI come off only until you reach each one’s yearly maximum, so early cheques are smaller. The average also counts any refund when you file.',
     fr: 'Une paie de janvier est de %{first}, et non de %{average} comme la moyenne. Le %{plan} et l’AE ne sont retenus que jusqu’à leur maximum annuel : les premières paies sont donc plus petites. La moyenne compte aussi un éventuel remboursement d’impôt.',
+  },
+  contributionsStopAndRatesChange: {
+    en: 'A January cheque is %{first}, not the %{average} average. Withholding rates changed in July, and %{plan} and EI come off only until you reach each one’s yearly maximum. The average also counts what is settled when you file.',
+    fr: 'Une paie de janvier est de %{first}, et non de %{average} comme la moyenne. Les taux de retenue ont changé en juillet, et le %{plan} et l’AE ne sont retenus que jusqu’à leur maximum annuel. La moyenne compte aussi le rajustement à la déclaration.',
   },
   ratesChange: {
     en: 'A January cheque is %{first}, not the %{average} average. Withholding rates changed in July, and the average also counts what is settled when you file.',

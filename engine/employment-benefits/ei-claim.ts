@@ -1,8 +1,8 @@
 import { eiBenefitsTable } from '@/rates/ei-benefits';
 
-import { getCalendarYear, type IsoDate } from '../dates';
+import { countDaysBetween, createIsoDate, getCalendarYear, type IsoDate } from '../dates';
 import { type Cents, getExcess, minCents, multiplyCents, roundToCents, toCents } from '../money';
-import { getMaxInsurableEarnings, WEEKS_PER_YEAR } from '../payroll';
+import { DAYS_PER_WEEK, getMaxInsurableEarnings, WEEKS_PER_YEAR } from '../payroll';
 
 export interface WeeklyBenefit {
   /** Average weekly earnings, up to the insurable maximum. */
@@ -49,6 +49,10 @@ export function computeEiWeeklyBenefit(
     rate,
     amount: roundToDollar(insuredEarnings * rate),
   };
+}
+
+export function countWeeksLeftInYear(startDate: IsoDate): number {
+  return Math.floor(countDaysBetween(startDate, createIsoDate(getCalendarYear(startDate) + 1, 1, 1)) / DAYS_PER_WEEK);
 }
 
 function getWaitingWeeks(startDate: IsoDate): number {

@@ -1,13 +1,13 @@
 import { eiBenefitsTable } from '@/rates/ei-benefits';
 import { qpipBenefitsTable } from '@/rates/qpip-benefits';
 
-import type { IsoDate } from '../dates';
+import { getCalendarYear, type IsoDate } from '../dates';
 import { type Cents, divideCents, minCents, multiplyCents, sumCents, toCents, ZERO_CENTS } from '../money';
 import { QPIP_RATES, WEEKS_PER_YEAR } from '../payroll';
 import { computeEiWeeklyBenefit, type WeeklyBenefit } from './ei-claim';
 
 /** The first parent is the one who gives birth or, in an adoption, takes leave first. */
-type Parent = 'first' | 'second';
+export type Parent = 'first' | 'second';
 type LeaveKind = 'maternity' | 'paternity' | 'parental' | 'adoption' | 'extra';
 
 export interface Family {
@@ -53,6 +53,12 @@ function createPlan(
   return { blocks, weeks: sumWeeks(blocks), total: sumCents(blocks.map(({ total }) => total)) };
 }
 
+export function listWeeklyPayments({ blocks }: LeavePlan): { parent: Parent; amount: Cents }[] {
+  return blocks.flatMap(({ parent, weeks, weekly }) =>
+    Array.from({ length: weeks }, () => ({ parent, amount: weekly.amount })),
+  );
+}
+
 export function planEiLeave(family: Family, option: 'standard' | 'extended', startDate: IsoDate): LeavePlan {
   const { special, rates } = eiBenefitsTable;
   const { oneParentWeeks, sharedWeeks } = option === 'standard' ? special.standardParental : special.extendedParental;
@@ -72,8 +78,15 @@ export function planEiLeave(family: Family, option: 'standard' | 'extended', sta
 
 type QpipOption = 'basic' | 'special';
 
-function computeQpipWeeklyBenefit(annualEarnings: Cents, rate: number): WeeklyBenefit {
-  const { ceiling } = QPIP_RATES.employee;
+function getQpipCeiling(year: number): Cents {
+  const { taxYear, nextYear } = qpipBenefitsTable;
+  if (year === taxYear) return QPIP_RATES.employee.ceiling;
+  if (year === taxYear + 1) return toCents(nextYear.maxInsurable);
+  throw new RangeError(`no table has the QPIP maximum insurable earnings for year ${year}`);
+}
+
+function computeQpipWeeklyBenefit(annualEarnings: Cents, startDate: IsoDate, rate: number): WeeklyBenefit {
+  const ceiling = getQpipCeiling(getCalendarYear(startDate));
   const isEligible = annualEarnings >= toCents(qpipBenefitsTable.plans.minEarnings);
   const insuredEarnings = isEligible ? minCents(annualEarnings, ceiling) : ZERO_CENTS;
   return {
@@ -122,10 +135,10 @@ function allotQpipExclusiveWeeks({ arrival, isSoleParent }: Family, option: Qpip
   ];
 }
 
-export function planQpipLeave(family: Family, option: QpipOption): LeavePlan {
+export function planQpipLeave(family: Family, option: QpipOption, startDate: IsoDate): LeavePlan {
   return createPlan(
     [...allotQpipExclusiveWeeks(family, option), ...allotQpipParentalWeeks(family, option)],
-    (parent, rate) => computeQpipWeeklyBenefit(family.annualEarnings[parent], rate),
+    (parent, rate) => computeQpipWeeklyBenefit(family.annualEarnings[parent], startDate, rate),
   );
 }
 

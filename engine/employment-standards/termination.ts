@@ -4,9 +4,8 @@ import { employmentStandardsTable } from '@/rates/employment-standards';
 
 import { addCalendarDays, addCalendarMonths, type IsoDate, toUtcDate } from '../dates';
 import { MONTHS_PER_YEAR } from '../derivation';
+import { WORKDAYS_PER_WEEK } from '../payroll';
 import { findLastStep, getVersionInForce, type Jurisdiction } from './jurisdiction';
-
-const WORKDAYS_PER_WEEK = 5;
 
 interface Employment {
   jurisdiction: Jurisdiction;

@@ -9,6 +9,8 @@ type PayFrequency = (typeof PAY_FREQUENCIES)[number];
 export const USUAL_PERIODS_PER_YEAR = { weekly: 52, biweekly: 26, semiMonthly: 24, monthly: 12 } as const;
 
 export const WEEKS_PER_YEAR = USUAL_PERIODS_PER_YEAR.weekly;
+export const DAYS_PER_WEEK = 7;
+export const WORKDAYS_PER_WEEK = 5;
 
 const DAYS_BETWEEN_PAY_DATES: Readonly<Record<number, number>> = { 13: 28, 26: 14, 27: 14, 52: 7, 53: 7 };
 const FREQUENCIES_BY_PERIOD_COUNT: Readonly<Record<number, PayFrequency>> = {

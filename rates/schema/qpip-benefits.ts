@@ -24,4 +24,6 @@ export const tableSchema = createTableSchema({
   plans: createGroupSchema({ minEarnings: dollarsSchema, basic: planSchema, special: planSchema }),
   extraWeeks: createGroupSchema({ basic: extraWeeksSchema, special: extraWeeksSchema }),
   sharingBonusRates: createGroupSchema({ basic: rateSchema, special: rateSchema }),
+  /** For benefits that start in the year after `taxYear`. */
+  nextYear: createGroupSchema({ maxInsurable: dollarsSchema }),
 });

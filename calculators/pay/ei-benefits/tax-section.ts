@@ -1,7 +1,8 @@
 import type { Section } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
-import { countDaysBetween, createIsoDate, getCalendarYear } from '@/engine/dates';
+import { getCalendarYear } from '@/engine/dates';
+import { countWeeksLeftInYear } from '@/engine/employment-benefits/ei-claim';
 import { addAmounts, compareReturns } from '@/engine/income-tax';
 import { type Cents, multiplyCents, roundToCents, subtractCents } from '@/engine/money';
 import { PAYROLL_YEAR, WEEKS_PER_YEAR } from '@/engine/payroll';
@@ -11,8 +12,6 @@ import { messages } from '@/locales/calculators/pay/ei-benefits';
 
 import { createProductStep, withSteps } from '../shared/lines';
 import type { EiBenefitValues } from './inputs';
-
-const DAYS_PER_WEEK = 7;
 
 interface Payments {
   weeklyPayment: Cents;
@@ -30,8 +29,7 @@ export function createTaxSection(
   const { claimDate, province, earningsOnClaim } = values;
   const { weeklyPayment, usualWeeklyEarnings } = payments;
   const year = getCalendarYear(claimDate);
-  const weeksLeftInYear = Math.floor(countDaysBetween(claimDate, createIsoDate(year + 1, 1, 1)) / DAYS_PER_WEEK);
-  const weeks = Math.max(0, Math.min(payments.weeks, weeksLeftInYear - payments.waitingWeeks));
+  const weeks = Math.max(0, Math.min(payments.weeks, countWeeksLeftInYear(claimDate) - payments.waitingWeeks));
   const benefits = multiplyCents(weeklyPayment, weeks);
   const otherIncome =
     values.otherIncome ?? roundToCents(usualWeeklyEarnings * (WEEKS_PER_YEAR - weeks) + earningsOnClaim * weeks);

@@ -21,6 +21,12 @@ export const messages = defineMessages('holidayPay', {
   tooManyDays: { en: 'Enter at most %{days} days.', fr: 'Entrez au plus %{days} jours.' },
   normalDayHours: { en: 'Length of a normal workday', fr: 'Durée d’une journée normale' },
   hoursWorked: { en: 'Hours worked on the holiday', fr: 'Heures travaillées le jour férié' },
+  salary: { en: 'Yearly pay without this day', fr: 'Salaire annuel sans cette journée' },
+  salaryHelp: { en: 'Sets the tax on the holiday’s pay.', fr: 'Sert à calculer l’impôt sur cette paie.' },
+  taxAssumption: {
+    en: 'Tax is what this day adds to a %{year} return with %{salary} of pay.',
+    fr: 'L’impôt est celui que cette journée ajoute à une déclaration de %{year} avec un salaire de %{salary}.',
+  },
   total: { en: 'Pay for the holiday', fr: 'Paie du jour férié' },
   dayOffSummary: {
     en: 'That is the legal minimum %{inJurisdiction} for a holiday taken off, before tax.',

@@ -46,6 +46,12 @@ export const messages = defineMessages('parentalLeave', {
   extra: { en: 'Extra weeks', fr: 'Semaines additionnelles' },
   forOtherParent: { en: '%{kind}, other parent', fr: '%{kind}, autre parent' },
   weeksAt: { en: '%{weeks} at %{weekly}', fr: '%{weeks} à %{weekly}' },
+  tax: { en: 'Estimated tax', fr: 'Impôt estimé' },
+  taxInYear: { en: 'On %{benefits} in %{year}', fr: 'Sur %{benefits} en %{year}' },
+  taxAssumption: {
+    en: 'Tax is what the benefits add to each parent’s returns at %{year} rates, without family credits. The weeks follow one another, with full pay before and after.',
+    fr: 'L’impôt est celui que les prestations ajoutent aux déclarations de chaque parent, aux taux de %{year} et sans crédits familiaux. Les semaines se suivent, avec le plein salaire avant et après.',
+  },
   weeklyChart: { en: 'Benefit week by week', fr: 'Prestation semaine par semaine' },
   start: { en: 'Start', fr: 'Début' },
   week: { en: 'Week', fr: 'Semaine' },

@@ -45,3 +45,8 @@ test.each([
 ])('the wages field asks for $expected days with $inputs', ({ inputs, expected }) => {
   expect(calculate('holiday-pay', inputs).text).toContain(`Wages in the ${expected} days before`);
 });
+
+test('the day is taxed on top of a year of the recent wages', () => {
+  // 13 × 8,000 is past the CPP and EI ceilings: 8,000 / 20 × (1 − 30.5%)
+  expect(calculateValues('holiday-pay', { province: 'AB', wages: 8000, daysWorked: 20 }).afterTax).toBe(278);
+});

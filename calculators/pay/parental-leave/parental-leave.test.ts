@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { calculateValues } from '@/test/support/calculate';
+import { calculateReport, calculateValues } from '@/test/support/calculate';
 
 // 1,000 a week.
 const SALARY = 52_000;
@@ -37,7 +37,28 @@ test.each([
   },
   // 70% × 103,000 / 52
   { family: 'a high earner', inputs: { salary: 120_000 }, expected: { firstWeekly: 1386.54 } },
+  // 70% × 106,000 / 52
+  {
+    family: 'a high earner in 2027',
+    inputs: { salary: 120_000, claimDate: '2027-01-10' },
+    expected: { firstWeekly: 1426.92 },
+  },
   { family: 'income under 2,000', inputs: { salary: 1999 }, expected: { basicTotal: 0 } },
 ])('QPIP for $family', ({ inputs, expected }) => {
   expect(calculateValues('parental-leave', { province: 'QC', salary: SALARY, ...inputs })).toMatchObject(expected);
+});
+
+test('benefits are taxed on top of the pay for the rest of the year', () => {
+  // 17 weeks × 5,000 uses up CPP and EI, and 35 × 729 more stays in the 20.5% and 10% brackets: 25,515 × 30.5%
+  const inputs = { province: 'AB', salary: 260_000, arrival: 'adoption', claimDate: '2026-02-01' };
+  expect(calculateValues('parental-leave', inputs).standardTax).toBeCloseTo(7782.08, 1);
+});
+
+test('a leave that spans New Year is taxed in both years', () => {
+  const inputs = { province: 'AB', salary: 104_000, arrival: 'adoption', claimDate: '2026-10-04' };
+  const { working } = calculateReport('parental-leave', inputs).sections[0].lines.find(
+    ({ key }) => key === 'standardTax',
+  )!;
+  // 2026 holds 12 weeks, on top of 80,000 of pay: 30.5% × 12 × 729
+  expect(working!.steps).toMatchObject([{ figure: { value: 266_814 } }, {}]);
 });

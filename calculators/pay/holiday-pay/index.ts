@@ -1,103 +1,31 @@
-import { createRateStep, defineCalculator, defineInputs, type Line, rejectInput } from '@/calculators/model';
+import { createRateStep, defineCalculator, type Line, rejectInput } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { computeHolidayPay, type DayPay, getHolidayPayRule } from '@/engine/employment-standards/holiday-pay';
-import { addCents } from '@/engine/money';
-import { PAYROLL_YEAR } from '@/engine/payroll';
-import { asMoney } from '@/lib/figure';
+import { addCents, type Cents, multiplyCents } from '@/engine/money';
+import {
+  computeExtraPay,
+  createJob,
+  DAYS_PER_WEEK,
+  PAYROLL_YEAR,
+  WEEKS_PER_YEAR,
+  WORKDAYS_PER_WEEK,
+} from '@/engine/payroll';
+import { asMoney, asShortMoney } from '@/lib/figure';
+import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/holiday-pay';
 import { standardsMessages } from '@/locales/calculators/pay/standards';
 import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
-import { employmentStandardsTable, type HolidayPayRule } from '@/rates/employment-standards';
+import type { HolidayPayRule } from '@/rates/employment-standards';
 
-import { createQuotientStep, withSteps } from './shared/lines';
-import { hourlyRateInput } from './shared/pay-inputs';
-import {
-  asHours,
-  createFormerRuleInput,
-  createJurisdictionCondition,
-  createPaidHoursLine,
-  getInJurisdiction,
-  getJurisdiction,
-  getRuleDate,
-  jurisdictionInputs,
-} from './shared/standards';
-
-/** Holds where the rule in force satisfies `predicate`, when `otherTests` hold too. */
-function createRuleCondition(predicate: (rule: HolidayPayRule) => boolean, otherTests: Record<string, boolean> = {}) {
-  return [false, true].flatMap((formerRule) =>
-    createJurisdictionCondition((jurisdiction) => predicate(getHolidayPayRule(jurisdiction, getRuleDate(formerRule))), {
-      formerRule,
-      ...otherTests,
-    }),
-  );
-}
-
-function getLookbackDays(rule: HolidayPayRule, paidByCommission: boolean): number {
-  return (paidByCommission ? rule.commission : undefined)?.lookbackDays ?? rule.lookbackDays;
-}
-
-/** One label for each length of look-back period. */
-function createWagesVariants() {
-  const rules: HolidayPayRule[] = Object.values(employmentStandardsTable.holidayPay).flat();
-  return [true, false].flatMap((paidByCommission) =>
-    [...new Set(rules.map((rule) => getLookbackDays(rule, paidByCommission)))].map((days) => ({
-      when: createRuleCondition((rule) => getLookbackDays(rule, paidByCommission) === days, { paidByCommission }),
-      label: messages.wagesInDays({ days }),
-    })),
-  );
-}
-
-const inputs = defineInputs({
-  ...jurisdictionInputs,
-  formerRule: createFormerRuleInput(employmentStandardsTable.holidayPay),
-  steadyHours: {
-    type: 'switch',
-    label: messages.steadyHours,
-    showWhen: createRuleCondition((rule) => rule.paysNormalDay),
-  },
-  paidByCommission: {
-    type: 'switch',
-    label: messages.paidByCommission,
-    showWhen: createRuleCondition((rule) => 'commission' in rule),
-  },
-  wages: {
-    type: 'money',
-    label: messages.wages,
-    variants: createWagesVariants(),
-    example: 4000,
-    quickValues: [1000, 2000, 3000, 4000, 5000],
-    showWhen: { steadyHours: false },
-  },
-  daysWorked: {
-    type: 'integer',
-    label: messages.daysWorked,
-    example: 15,
-    min: 1,
-    max: 31,
-    step: 1,
-    showWhen: createRuleCondition((rule) => rule.shareOfWages === null, { steadyHours: false }),
-  },
-  overtimePay: {
-    type: 'money',
-    label: messages.overtimePay,
-    showWhen: createRuleCondition((rule) => rule.includesOvertime, { steadyHours: false }),
-  },
-  normalDayHours: {
-    type: 'decimal',
-    label: messages.normalDayHours,
-    unit: 'hours',
-    default: 8,
-    max: 24,
-    showWhen: { steadyHours: true },
-  },
-  hoursWorked: { type: 'decimal', label: messages.hoursWorked, unit: 'hours', max: 24, quickValues: [0, 4, 8, 10, 12] },
-  hourlyRate: { ...hourlyRateInput, showWhen: [{ steadyHours: true }, { hoursWorked: { atLeast: Number.MIN_VALUE } }] },
-});
+import { createQuotientStep, withSteps } from '../shared/lines';
+import { asHours, createPaidHoursLine, getInJurisdiction, getJurisdiction, getRuleDate } from '../shared/standards';
+import { createPayChangeLines } from '../shared/take-home-report';
+import { getLookbackDays, holidayPayInputs, type HolidayPayValues } from './inputs';
 
 export const holidayPay = defineCalculator({
   id: 'holiday-pay',
-  inputs,
+  inputs: holidayPayInputs,
   compute(values) {
     const { hoursWorked, daysWorked } = values;
     const jurisdiction = getJurisdiction(values);
@@ -113,6 +41,10 @@ export const holidayPay = defineCalculator({
       hoursWorkedOnHoliday: hoursWorked,
     });
 
+    const salary = values.salary ?? estimateSalary(rule, values, pay.dayPay);
+    const change = computeExtraPay(createJob({ province: values.province, salary }), pay.total);
+
+    const afterTaxLine = createMoneyLine(payMessages, 'afterTax', change.netChange, { role: 'total' });
     const inJurisdiction = getInJurisdiction(jurisdiction);
     const totalLine = createMoneyLine(messages, 'total', pay.total, { role: 'total' });
     const isReplacedByPremium = pay.holidayPay !== pay.dayPay.amount;
@@ -125,6 +57,7 @@ export const holidayPay = defineCalculator({
         hoursWorked > 0
           ? messages.workedSummary({ hours: asHours(hoursWorked), inJurisdiction, dayOff: asMoney(pay.dayPay.amount) })
           : messages.dayOffSummary({ inJurisdiction }),
+      sideFigures: [afterTaxLine],
       badge: standardsMessages.rulesBadge({ year: PAYROLL_YEAR }),
       notices: listWageInstructions(rule).map((message) => ({ tone: 'info', message })),
       sections: [
@@ -135,6 +68,8 @@ export const holidayPay = defineCalculator({
             createPaidHoursLine('workedPay', messages.workedPay, pay.worked),
             createPaidHoursLine('doubleTimePay', standardsMessages.doubleTime, pay.doubleTime),
             totalLine,
+            ...createPayChangeLines(change),
+            afterTaxLine,
           ],
         },
       ],
@@ -148,10 +83,18 @@ export const holidayPay = defineCalculator({
         ...describeEligibility(rule),
         messages.substituteDayAssumption,
         standardsMessages.minimumsAssumption,
+        messages.taxAssumption({ salary: asShortMoney(salary), year: PAYROLL_YEAR }),
       ],
+      estimatedInputs: { salary: asShortMoney(salary) },
     };
   },
 });
+
+/** A year of normal five-day weeks, or of the look-back period's wages. */
+function estimateSalary(rule: HolidayPayRule, values: HolidayPayValues, dayPay: DayPay): Cents {
+  if (dayPay.method === 'normalDay') return multiplyCents(dayPay.amount, WORKDAYS_PER_WEEK * WEEKS_PER_YEAR);
+  return multiplyCents(dayPay.wages, (DAYS_PER_WEEK * WEEKS_PER_YEAR) / getLookbackDays(rule, values.paidByCommission));
+}
 
 function createDayPayLine(dayPay: DayPay): Line {
   const note = messages[dayPay.method];

@@ -1,28 +1,27 @@
 import {
-  createOptions,
   createRateStep,
   defineCalculator,
-  defineInputs,
   type Line,
   type LineChart,
-  provinceInput,
   rejectInput,
   type Section,
-  type ValuesOf,
 } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getCalendarYear } from '@/engine/dates';
+import { type LeaveYear, listLeaveYears } from '@/engine/employment-benefits/leave-tax';
 import {
   type Family,
   getMaxShareableWeeks,
   type LeaveBlock,
   type LeavePlan,
+  listWeeklyPayments,
   planEiLeave,
   planQpipLeave,
 } from '@/engine/employment-benefits/parental-leave';
-import { toCents } from '@/engine/money';
+import { type Cents, subtractCents, sumCents, toCents } from '@/engine/money';
 import { PAYROLL_YEAR } from '@/engine/payroll';
 import { asDuration, asMoney, asShortMoney } from '@/lib/figure';
+import { payMessages } from '@/locales/calculators/pay/common';
 import { messages as eiMessages } from '@/locales/calculators/pay/ei-benefits';
 import { messages } from '@/locales/calculators/pay/parental-leave';
 import type { Message } from '@/locales/message';
@@ -30,57 +29,19 @@ import { reportMessages } from '@/locales/report';
 import { eiBenefitsTable } from '@/rates/ei-benefits';
 import { qpipBenefitsTable } from '@/rates/qpip-benefits';
 
-import { claimDateInput } from './ei-benefits/inputs';
-import { createProductStep, prefixKeys, withSteps } from './shared/lines';
-import { OUTSIDE_QUEBEC, salaryInput } from './shared/pay-inputs';
+import { createMoneyStep, createProductStep, prefixKeys, withSteps } from '../shared/lines';
+import { parentalLeaveInputs, type ParentalLeaveValues } from './inputs';
 
 interface NamedPlan extends LeavePlan {
   option: 'standard' | 'extended' | 'basic' | 'special';
+  years: LeaveYear[];
+  tax: Cents;
+  afterTax: Cents;
 }
-
-const inputs = defineInputs({
-  salary: {
-    ...salaryInput,
-    label: messages.birthParentSalary,
-    variants: [{ when: { arrival: 'adoption' }, label: messages.firstParentSalary }],
-    example: 60_000,
-  },
-  otherSalary: {
-    type: 'money',
-    label: messages.otherSalary,
-    help: messages.otherSalaryHelp,
-    profile: 'spouseIncome',
-    showWhen: { soleParent: false },
-  },
-  otherWeeks: {
-    type: 'integer',
-    label: messages.otherWeeks,
-    help: messages.otherWeeksHelp,
-    unit: 'weeks',
-    nullable: true,
-    showWhen: { otherSalary: { atLeast: 1 } },
-  },
-  province: provinceInput,
-  arrival: {
-    type: 'choice',
-    label: messages.arrival,
-    options: createOptions(['birth', 'multipleBirth', 'adoption'], messages),
-    default: 'birth',
-  },
-  soleParent: {
-    type: 'switch',
-    label: messages.soleParent,
-    help: messages.soleParentHelp,
-    showWhen: { province: 'QC' },
-  },
-  claimDate: { ...claimDateInput, showWhen: OUTSIDE_QUEBEC },
-});
-
-type Values = ValuesOf<typeof inputs>;
 
 export const parentalLeave = defineCalculator({
   id: 'parental-leave',
-  inputs,
+  inputs: parentalLeaveInputs,
   compute(values) {
     const isQuebec = values.province === 'QC';
     const maxWeeks = getMaxShareableWeeks(isQuebec ? 'qpip' : 'ei');
@@ -99,11 +60,12 @@ export const parentalLeave = defineCalculator({
       sideFigures: [
         ...usual.blocks.slice(0, 1).map(({ weekly }) => createMoneyLine(messages, 'firstWeekly', weekly.amount)),
         { key: `${usual.option}Weeks`, label: eiMessages.weeks, figure: asDuration(usual.weeks, 'weeks') },
+        ...prefixKeys(usual.option, [createMoneyLine(payMessages, 'afterTax', usual.afterTax)]),
       ],
-      badge: eiMessages.badge({ year: isQuebec ? PAYROLL_YEAR : getCalendarYear(values.claimDate) }),
+      badge: eiMessages.badge({ year: getCalendarYear(values.claimDate) }),
       sections: plans.map(createPlanSection),
       links: [{ calculatorId: 'take-home-pay', values: { province: values.province, salary: values.salary } }],
-      assumptions: listAssumptions(isQuebec),
+      assumptions: [...listAssumptions(isQuebec), messages.taxAssumption({ year: PAYROLL_YEAR })],
       buildCharts: () => [createWeeklyChart(plans)],
     };
   },
@@ -117,21 +79,26 @@ function planLeave({
   arrival,
   soleParent,
   claimDate,
-}: Values): [NamedPlan, NamedPlan] {
+}: ParentalLeaveValues): [NamedPlan, NamedPlan] {
   const family: Family = {
     annualEarnings: { first: salary, second: otherSalary },
     arrival,
     isSoleParent: soleParent,
     secondParentWeeks: otherWeeks,
   };
+  const addTax = (option: NamedPlan['option'], plan: LeavePlan): NamedPlan => {
+    const years = listLeaveYears(plan, family, province, claimDate);
+    const tax = sumCents(years.map((year) => year.tax));
+    return { ...plan, option, years, tax, afterTax: subtractCents(plan.total, tax) };
+  };
   return province === 'QC'
     ? [
-        { option: 'basic', ...planQpipLeave(family, 'basic') },
-        { option: 'special', ...planQpipLeave(family, 'special') },
+        addTax('basic', planQpipLeave(family, 'basic', claimDate)),
+        addTax('special', planQpipLeave(family, 'special', claimDate)),
       ]
     : [
-        { option: 'standard', ...planEiLeave(family, 'standard', claimDate) },
-        { option: 'extended', ...planEiLeave(family, 'extended', claimDate) },
+        addTax('standard', planEiLeave(family, 'standard', claimDate)),
+        addTax('extended', planEiLeave(family, 'extended', claimDate)),
       ];
 }
 
@@ -153,10 +120,21 @@ function createBlockLine({ parent, kind, weeks, weekly, total }: LeaveBlock, ind
   };
 }
 
-function createPlanSection({ option, blocks, weeks, total }: NamedPlan): Section {
+function createTaxLine({ years, tax }: NamedPlan): Line {
+  const steps = years.map(({ parent, year, benefits, tax: yearTax }) => {
+    const label = messages.taxInYear({ benefits: asShortMoney(benefits), year });
+    return createMoneyStep(parent === 'first' ? label : messages.forOtherParent({ kind: label }), yearTax);
+  });
+  return createMoneyLine(messages, 'tax', tax, { role: 'subtract', ...(steps.length > 0 ? withSteps(...steps) : {}) });
+}
+
+function createPlanSection(plan: NamedPlan): Section {
+  const { option, blocks, weeks, total, afterTax } = plan;
   const lines: Line[] = [
     ...blocks.map(createBlockLine),
     createMoneyLine(reportMessages, 'total', total, { role: 'total' }),
+    createTaxLine(plan),
+    createMoneyLine(payMessages, 'afterTax', afterTax, { role: 'total' }),
     { key: 'weeks', label: eiMessages.weeksOfBenefits, figure: asDuration(weeks, 'weeks') },
   ];
   return { title: messages[option], lines: prefixKeys(option, lines) };
@@ -164,9 +142,9 @@ function createPlanSection({ option, blocks, weeks, total }: NamedPlan): Section
 
 function createWeeklyChart(plans: readonly NamedPlan[]): LineChart {
   const xValues = Array.from({ length: Math.max(1, ...plans.map(({ weeks }) => weeks)) + 1 }, (_, index) => index + 1);
-  const series = plans.map(({ option, blocks }) => {
-    const payments = blocks.flatMap(({ weeks, weekly }) => Array.from({ length: weeks }, () => weekly.amount));
-    return { label: messages[option], values: xValues.map((week) => payments[week - 1] ?? 0) };
+  const series = plans.map((plan) => {
+    const payments = listWeeklyPayments(plan);
+    return { label: messages[plan.option], values: xValues.map((week) => payments[week - 1]?.amount ?? 0) };
   });
   return {
     type: 'line',

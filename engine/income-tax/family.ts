@@ -3,7 +3,7 @@ import { federalTaxTable } from '@/rates/federal-tax';
 
 import { calculateContributions, type Contributions } from '../contributions';
 import { applyMaximum, createAmount, type Derivation, roundDerivation, type Rounder } from '../derivation';
-import type { Cents } from '../money';
+import { type Cents, ZERO_CENTS } from '../money';
 import type { Child, Household, Taxpayer } from './household';
 import {
   createTaxableIncome,
@@ -26,6 +26,8 @@ export interface Filer {
   taxableIncome: Cents;
   /** GIS, social assistance and workers' compensation: in net income, but not taxed. */
   exemptBenefits: number;
+  /** Line 21400 in full. Provincial credits use all of it, even the part that net income is too low to absorb. */
+  childCareDeduction: Cents;
   eiRepayment: Derivation<Cents>;
   oasRepayment: Derivation<Cents>;
   medicalExpenses: number;
@@ -95,11 +97,11 @@ function startIncome(household: Household, taxpayer: Taxpayer, spouse: Taxpayer 
   postCommonDeductions(net, taxpayer, contributions);
   if (spouse) net.deduct('splitPensionGiven', getPensionSplit(taxpayer));
   net.deduct('unionDues', taxpayer.unionDues);
-  return { taxpayer, contributions, total, net };
+  return { taxpayer, contributions, total, net, childCareDeduction: ZERO_CENTS };
 }
 
 function completeIncome(
-  { taxpayer, contributions, total, net }: ReturnType<typeof startIncome>,
+  { taxpayer, contributions, total, net, childCareDeduction }: ReturnType<typeof startIncome>,
   round: Rounder,
 ): Filer {
   const {
@@ -129,6 +131,7 @@ function completeIncome(
     netIncome: net.total,
     taxableIncome: taxable.total,
     exemptBenefits,
+    childCareDeduction,
     eiRepayment,
     oasRepayment,
     medicalExpenses: taxpayer.medicalExpenses ?? 0,
@@ -141,8 +144,10 @@ export function createFamily(household: Household, round: Rounder): Family {
     startIncome(household, own, other, round),
   );
   if (childCareExpenses) {
-    const { taxpayer, net } = selectAdult(drafts, (draft) => -draft.net.total);
-    net.deduct('childCareDeduction', calculateChildCareDeduction(childCareExpenses, children, getWorkIncome(taxpayer)));
+    const claimant = selectAdult(drafts, (draft) => -draft.net.total);
+    const deduction = calculateChildCareDeduction(childCareExpenses, children, getWorkIncome(claimant.taxpayer));
+    claimant.net.deduct('childCareDeduction', deduction);
+    claimant.childCareDeduction = round(deduction.amount);
   }
   const filers = mapAdults(drafts, (draft) => completeIncome(draft, round));
   return { household, filers, children, netIncome: sumBy(filers, (filer) => filer.netIncome), round };

@@ -23,7 +23,6 @@ import {
 import { getPensionSplit } from './income-lines';
 import type { LineId } from './line-ids';
 import { getEligiblePensionIncome, isSenior } from './rules';
-import { getLineAmount } from './tax-return';
 
 /** An amount that earns a credit at the jurisdiction's credit rate. */
 export interface CreditAmount {
@@ -108,8 +107,10 @@ function listChildAmounts(rates: CreditRates, family: Family, filer: Filer): Cre
     });
   }
   if (childCareAmount) {
-    const deduction = getLineAmount(filer.income.net, 'childCareDeduction');
-    amounts.push({ id: 'childCareAmountCredit', value: createAmount(deduction * childCareAmount.shareOfDeduction) });
+    amounts.push({
+      id: 'childCareAmountCredit',
+      value: createAmount(filer.childCareDeduction * childCareAmount.shareOfDeduction),
+    });
   }
   return amounts;
 }

@@ -14,7 +14,6 @@ import { toCents } from '../money';
 import { countChildrenUnder, type Family, type Filer, sumBy } from './family';
 import { Ledger } from './ledger';
 import { isAdult } from './rules';
-import { getLineAmount } from './tax-return';
 
 /** Ontario's CARE rate drops by a fixed amount for each step of family income, or part of a step. */
 function getCareRate(rule: NonNullable<ProvincialRates['careCredit']>, familyIncome: number): number {
@@ -56,9 +55,8 @@ export function createProvincialRefundable(
   filer: Filer,
 ): Ledger {
   const refundable = new Ledger(family.round);
-  if (careCredit && family.household.childCareExpenses) {
-    const deduction = getLineAmount(filer.income.net, 'childCareDeduction');
-    refundable.add('careCredit', applyRate(getCareRate(careCredit, family.netIncome), deduction));
+  if (careCredit && filer.childCareDeduction > 0) {
+    refundable.add('careCredit', applyRate(getCareRate(careCredit, family.netIncome), filer.childCareDeduction));
   }
   if (costOfLivingCredit) {
     refundable.add('costOfLivingCredit', calculateCostOfLivingCredit(costOfLivingCredit, family, filer));

@@ -56,6 +56,16 @@ describe('Ontario', () => {
     );
     expect(getLineDollars(refundable, 'careCredit')).toBe(4560);
   });
+
+  test('CARE uses the whole child care deduction when other deductions bring net income to zero', () => {
+    // 75% × 8,000
+    const { refundable } = calculateSingleReturn(
+      'ON',
+      { employmentIncome: toCents(15_000), rentalIncome: toCents(-12_000) },
+      { children: [{ age: 3 }], childCareExpenses: toCents(8000) },
+    );
+    expect(getLineDollars(refundable, 'careCredit')).toBe(6000);
+  });
 });
 
 test('British Columbia uses the full-year rate and reduction', () => {

@@ -42,10 +42,6 @@ const HEALTH_FUND_EXCLUSIONS: readonly LineId[] = [
   'gisBenefits',
   'socialBenefits',
   'taxableDividends',
-  'selfEmployedCppDeduction',
-  'selfEmployedQpipDeduction',
-  'carryingCharges',
-  'splitPensionGiven',
 ];
 
 /** The figures as the TP-1 takes them, with employment income from the RL-1. */
@@ -72,13 +68,15 @@ function calculateIncome(filer: Filer, spouse: Filer | undefined, round: Rounder
   return { total, net, taxable: createTaxableIncome(taxpayer, { total, net }, filer.exemptBenefits, round) };
 }
 
-/** Schedule F. Dividends count at their cash value. */
-function calculateHealthFund({ taxpayer }: Filer, { total, net }: IncomeParts): Derivation {
-  const excluded = sumBy(total.lines.concat(net.lines), ({ id, amount }) =>
-    HEALTH_FUND_EXCLUSIONS.includes(id) ? amount : 0,
-  );
-  const cashDividends = (taxpayer.eligibleDividends ?? 0) + (taxpayer.nonEligibleDividends ?? 0);
-  return applyCappedTiers(total.total - excluded + cashDividends, quebecTaxTable.healthFund.tiers);
+/** Schedule F. Dividends count at their cash value, and deductions in full even when net income is zero. */
+function calculateHealthFund(filer: Filer, { total }: IncomeParts, hasSpouse: boolean): Derivation {
+  const { eligibleDividends = 0, nonEligibleDividends = 0, carryingCharges = 0 } = filer.taxpayer;
+  const { selfEmployedCpp, selfEmployedQpip } = filer.contributions.deductions;
+  const excluded = sumBy(total.lines, ({ id, amount }) => (HEALTH_FUND_EXCLUSIONS.includes(id) ? amount : 0));
+  const splitPensionGiven = hasSpouse ? getQuebecPensionSplit(filer) : 0;
+  const deductions = selfEmployedCpp.amount + selfEmployedQpip.amount + carryingCharges + splitPensionGiven;
+  const base = total.total - excluded + eligibleDividends + nonEligibleDividends - deductions;
+  return applyCappedTiers(base, quebecTaxTable.healthFund.tiers);
 }
 
 /** Schedule K. */
@@ -102,11 +100,11 @@ export function createQuebecFamily(family: Family): QuebecFamily {
     income: calculateIncome(filer, spouse, round),
   }));
   const quebecIncome = sumBy(incomes, ({ income }) => income.net.total);
-  const filers = mapAdults(incomes, ({ filer, income }) => ({
+  const filers = mapAdults(incomes, ({ filer, income }, spouse) => ({
     ...filer,
     quebec: {
       income,
-      healthFund: roundDerivation(calculateHealthFund(filer, income), round),
+      healthFund: roundDerivation(calculateHealthFund(filer, income, spouse !== undefined), round),
       drugPremium: roundDerivation(calculateDrugPremium(family, filer, quebecIncome), round),
     },
   }));

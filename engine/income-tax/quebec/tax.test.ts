@@ -139,3 +139,9 @@ test('only unsubsidized child care earns Quebec’s credit', () => {
   );
   expect(getLineDollars(refundable, 'quebecChildCareCredit')).toBe(4200);
 });
+
+test('an RRSP deduction that brings net income to zero does not raise the health services fund', () => {
+  // 1% × (30,000 − 2,000 − 18,500)
+  const person = { interestIncome: toCents(30_000), carryingCharges: toCents(2000), rrspDeduction: toCents(30_000) };
+  expect(calculateSingleReturn('QC', person).healthFund).toBe(toCents(95));
+});

@@ -13,15 +13,7 @@ import {
 } from '../derivation';
 import { toCents } from '../money';
 import { calculateDonationCredit, calculateMedicalAmount } from './credit-formulas';
-import {
-  countDisabledChildren,
-  countOtherChildren,
-  type Family,
-  type Filer,
-  findSpouse,
-  selectAdult,
-  sumBy,
-} from './family';
+import { countDisabledChildren, countOtherChildren, type Family, type Filer, mapAdults, selectAdult } from './family';
 import { Ledger } from './ledger';
 import type { LineId } from './line-ids';
 import { type CreditAmount, listPersonalAmounts } from './personal-amounts';
@@ -29,7 +21,7 @@ import { getMedicalThreshold, isSenior } from './rules';
 import type { TuitionUse } from './tax-return';
 import { allocateTuition, getCurrentTuitionAmount } from './tuition';
 
-interface BasicTax {
+export interface BasicTax {
   ledger: Ledger;
   /** The credit on all amounts but donations, whether or not there was tax to use it. */
   personalCredits: number;
@@ -53,8 +45,14 @@ const TRANSFERABLE_IDS: readonly LineId[] = [
 ];
 
 function sumAmounts(amounts: readonly CreditAmount[], ids?: readonly LineId[]): number {
-  return sumBy(amounts, ({ id, value }) => (!ids || ids.includes(id) ? value.amount : 0));
+  let total = 0;
+  for (const { id, value } of amounts) {
+    if (!ids || ids.includes(id)) total += value.amount;
+  }
+  return total;
 }
+
+type OwnClaims = ReturnType<typeof calculateOwnClaims>;
 
 function calculateOwnClaims(rates: CreditRates, family: Family, filer: Filer) {
   const { taxpayer } = filer;
@@ -71,12 +69,12 @@ function calculateOwnClaims(rates: CreditRates, family: Family, filer: Filer) {
     },
     family.round,
   );
-  return { bracketTax, amounts, amountsNeeded, tuition };
+  return { filer, bracketTax, amounts, amountsNeeded, tuition };
 }
 
 /** Schedule 2: the spouse's transferable amounts, less the income that their other amounts leave uncovered. */
-function calculateSpouseTransfer(rates: CreditRates, family: Family, spouse: Filer): SpouseTransfer {
-  const { amounts, amountsNeeded, tuition } = calculateOwnClaims(rates, family, spouse);
+function calculateSpouseTransfer(rates: CreditRates, spouseClaims: OwnClaims): SpouseTransfer {
+  const { filer: spouse, amounts, amountsNeeded, tuition } = spouseClaims;
   const childAmount = rates.childAmount?.isTransferable ? sumAmounts(amounts, ['childCredit']) : 0;
   const transferable = sumAmounts(amounts, TRANSFERABLE_IDS) + childAmount + tuition.transferable;
   const uncovered = Math.max(0, amountsNeeded - sumAmounts(amounts, ['basicCredit', 'payrollCredits']) - tuition.used);
@@ -110,15 +108,15 @@ function calculateFamilyTaxBenefit(
   return applyPhaseOut(fullAmount, filer.netIncome, { threshold: 0, reductionRate: rule.reductionRate });
 }
 
-export function calculateBasicTax(rates: CreditRates, family: Family, filer: Filer): BasicTax {
+function calculateBasicTax(rates: CreditRates, family: Family, claims: OwnClaims, spouseClaims?: OwnClaims): BasicTax {
+  const { filer, bracketTax, tuition } = claims;
   const { taxpayer, netIncome } = filer;
-  const { bracketTax, amounts, tuition } = calculateOwnClaims(rates, family, filer);
   const medical = calculateMedicalAmount(
     filer.medicalExpenses,
     getMedicalThreshold(rates.medical, netIncome, family.round),
   );
-  const spouse = findSpouse(family, filer);
-  const transfer = spouse && calculateSpouseTransfer(rates, family, spouse);
+  const transfer = spouseClaims && calculateSpouseTransfer(rates, spouseClaims);
+  const amounts = claims.amounts.slice();
   amounts.push(
     { id: 'tuitionCredit', value: createAmount(tuition.used) },
     { id: 'studentLoanCredit', value: createAmount(taxpayer.studentLoanInterest ?? 0) },
@@ -148,4 +146,13 @@ export function calculateBasicTax(rates: CreditRates, family: Family, filer: Fil
     medicalAmount: medical.amount,
     tuition,
   };
+}
+
+/** Calculates each adult's own claims once, since the spouse's transfer needs them too. */
+export function createBasicTaxCalculator(rates: CreditRates, family: Family): (filer: Filer) => BasicTax {
+  const [person, spouse] = mapAdults(family.filers, (filer) => calculateOwnClaims(rates, family, filer));
+  return (filer) =>
+    filer === spouse?.filer
+      ? calculateBasicTax(rates, family, spouse, person)
+      : calculateBasicTax(rates, family, person, spouse);
 }

@@ -1,8 +1,10 @@
+import { federalTaxTable } from '@/rates/federal-tax';
 import { provincialTaxTable } from '@/rates/provincial-tax';
 
 import type { Rounder } from '../derivation';
 import { roundToCents, ZERO_CENTS } from '../money';
 import { type AssessedAdult, calculateFederalBalance, calculateQuebecBalance } from './balance';
+import { createBasicTaxCalculator } from './basic-tax';
 import { type Adults, createFamily, type Family, type Filer, mapAdults } from './family';
 import { assessFederalTax } from './federal-tax';
 import type { Household } from './household';
@@ -16,18 +18,22 @@ function assessAdults(family: Family): Adults<AssessedAdult> {
   const { province } = family.household;
   if (province === 'QC') {
     const quebecFamily = createQuebecFamily(family);
+    const calculateFederalBasicTax = createBasicTaxCalculator(federalTaxTable, quebecFamily);
     return mapAdults(assessQuebecTax(quebecFamily), ({ filer, provincial }) => ({
       filer,
-      federal: assessFederalTax(quebecFamily, filer),
+      federal: assessFederalTax(quebecFamily, filer, calculateFederalBasicTax(filer)),
       provincial,
       quebec: filer.quebec,
     }));
   }
 
   const rates = provincialTaxTable.provinces[province];
+  const calculateFederalBasicTax = createBasicTaxCalculator(federalTaxTable, family);
+  const calculateProvincialBasicTax = createBasicTaxCalculator(rates, family);
   const adults = mapAdults(family.filers, (filer) => {
-    const federal = assessFederalTax(family, filer);
-    return { filer, federal, provincial: assessProvincialTax(rates, family, filer, federal) };
+    const federal = assessFederalTax(family, filer, calculateFederalBasicTax(filer));
+    const provincial = assessProvincialTax(rates, family, filer, calculateProvincialBasicTax(filer), federal);
+    return { filer, federal, provincial };
   });
   postFamilyReductions(rates, family, adults);
   return adults;

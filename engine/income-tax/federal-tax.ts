@@ -2,7 +2,7 @@ import { federalTaxTable } from '@/rates/federal-tax';
 
 import { applyRate, applyRateAbove } from '../derivation';
 import { toCents } from '../money';
-import { calculateBasicTax } from './basic-tax';
+import type { BasicTax } from './basic-tax';
 import { calculateDividendCredit, calculateMedicalSupplement } from './credit-formulas';
 import type { Family, Filer } from './family';
 import { Ledger } from './ledger';
@@ -17,10 +17,9 @@ export interface Assessment {
   tuition: TuitionUse;
 }
 
-export function assessFederalTax(family: Family, filer: Filer): Assessment {
+export function assessFederalTax(family: Family, filer: Filer, basic: BasicTax): Assessment {
   const { donations, topUpCredit, dividendCredit, minimumTax, quebecAbatement, medicalSupplement } = federalTaxTable;
   const { taxpayer } = filer;
-  const basic = calculateBasicTax(federalTaxTable, family, filer);
   const tax = basic.ledger;
 
   const firstTierDonationCredit = donations.firstRate * Math.min(basic.claimedDonations, toCents(donations.firstTier));

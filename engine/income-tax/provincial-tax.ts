@@ -10,7 +10,7 @@ import {
   ZERO_DERIVATION,
 } from '../derivation';
 import { toCents } from '../money';
-import { calculateBasicTax } from './basic-tax';
+import type { BasicTax } from './basic-tax';
 import { calculateDividendCredit } from './credit-formulas';
 import { type Adults, type Family, type Filer, selectAdult } from './family';
 import type { Assessment } from './federal-tax';
@@ -38,10 +38,11 @@ export function assessProvincialTax(
   rates: ProvincialRates,
   family: Family,
   filer: Filer,
+  basic: BasicTax,
   federal: Assessment,
 ): Assessment {
   const { taxReduction, liftCredit, individualReduction, supplementalCredit, healthPremium } = rates;
-  const { ledger: tax, personalCredits, tuition } = calculateBasicTax(rates, family, filer);
+  const { ledger: tax, personalCredits, tuition } = basic;
 
   // Ontario's surtax comes before its dividend credit.
   const basicTax = tax.total;

@@ -34,6 +34,7 @@ export const taxEntries = defineEntries('tax', [
     keywords: [
       'tax return',
       'balance owing',
+      'owe taxes',
       'T4',
       'T1',
       'RL-1',

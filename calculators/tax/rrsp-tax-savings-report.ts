@@ -9,16 +9,17 @@ import { calculateRrspExcessTax } from '@/engine/registered/rrsp';
 import { asDate, asMoney, asShortMoney } from '@/lib/figure';
 import { returnLineNames } from '@/locales/calculators/return-lines';
 import { messages } from '@/locales/calculators/tax/rrsp-tax-savings';
+import { messages as returnMessages } from '@/locales/calculators/tax/tax-return';
 import type { Message } from '@/locales/message';
 import { registeredAccountsTable } from '@/rates/registered-accounts';
 
 import { createAllReturnsSections, createOutcomeLine, getRoleTowards } from './shared/balance-lines';
-import { calculateFamilyBenefits } from './shared/family-benefits';
+import { BENEFIT_KEYS, calculateFamilyBenefits, sumFamilyBenefits } from './shared/family-benefits';
+import type { HouseholdReading } from './shared/read-household';
 
-const BENEFIT_KEYS = ['childBenefit', 'groceriesBenefit', 'familyAllowance'] as const;
 const TARGET_KEYS = ['clearingContribution', 'nextBracketContribution'] as const;
 
-function createBalanceSection({ comparison, taxSaved }: RrspPlan): Section {
+function createBalanceSection({ comparison, taxSaved }: RrspPlan, isWithholdingEstimated: boolean): Section {
   const before = comparison.before.household.balanceOwing;
   const after = comparison.after.household.balanceOwing;
   return {
@@ -36,6 +37,7 @@ function createBalanceSection({ comparison, taxSaved }: RrspPlan): Section {
       }),
       { ...createOutcomeLine(after, undefined, messages.withContribution), role: 'total' },
     ],
+    note: isWithholdingEstimated ? returnMessages.withholdingEstimated : undefined,
   };
 }
 
@@ -70,7 +72,7 @@ function createTargetLines(plan: RrspPlan): Line[] {
   });
 }
 
-export function createPlanSections(plan: RrspPlan): Section[] {
+export function createPlanSections(plan: RrspPlan, { isWithholdingEstimated }: HouseholdReading): Section[] {
   return [
     {
       title: messages.savingTitle,
@@ -81,7 +83,7 @@ export function createPlanSections(plan: RrspPlan): Section[] {
     },
     createBenefitsSection(plan),
     { title: messages.targetsTitle, lines: createTargetLines(plan) },
-    createBalanceSection(plan),
+    createBalanceSection(plan, isWithholdingEstimated.person || isWithholdingEstimated.spouse),
     ...createAllReturnsSections(plan.comparison.after, messages.withContribution),
   ];
 }
@@ -106,7 +108,15 @@ function isClearingContribution({ deduction, excess, clearingContribution }: Rrs
 
 export function createPlanSummary(plan: RrspPlan, contribution: Cents, netCost: Cents): Message {
   if (isClearingContribution(plan)) return createBalanceNotice(plan).message;
-  return messages.summary({ contribution: asShortMoney(contribution), netCost: asMoney(netCost) });
+  const { household, comparison } = plan;
+  const benefitsAdded = subtractCents(
+    sumFamilyBenefits(household, comparison.after.household),
+    sumFamilyBenefits(household, comparison.before.household),
+  );
+  const params = { contribution: asShortMoney(contribution), netCost: asMoney(netCost) };
+  return benefitsAdded > 0
+    ? messages.summaryWithBenefits({ ...params, benefits: asMoney(benefitsAdded, { decimals: 0 }) })
+    : messages.summary(params);
 }
 
 export function listPlanNotices(plan: RrspPlan, today: IsoDate): Notice[] {

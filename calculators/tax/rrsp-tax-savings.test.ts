@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { getProfileValues } from '@/calculators/model/profile';
 import { provinceArbitrary } from '@/test/support/arbitraries';
-import { calculateValues } from '@/test/support/calculate';
+import { calculateReport, calculateValues } from '@/test/support/calculate';
+
+import { rrspInputs } from './rrsp-tax-savings-inputs';
 
 const ontarioSalary = { province: 'ON', employmentIncome: 80_000 };
 
@@ -24,8 +27,26 @@ test('the next bracket is the nearest threshold below taxable income', () => {
 
 test('a contribution raises the child benefit', () => {
   // 3.2% × 5,000, for one child above the second threshold
-  const inputs = { province: 'ON', employmentIncome: 120_000, contribution: 5000, children: [{ age: 3 }] };
+  const inputs = { province: 'ON', employmentIncome: 120_000, contribution: 5000, childrenUnder6: 1 };
   expect(calculateValues('rrsp-tax-savings', inputs).childBenefit).toBe(160);
+});
+
+test('a child who turns 18 in the next year adds no child benefit', () => {
+  // 3.2% × 5,000 for the younger child alone, not 5.7% for two
+  const children = [{ age: 10 }, { age: 17 }];
+  const inputs = { province: 'ON', employmentIncome: 120_000, contribution: 5000, hasChildDetails: true, children };
+  expect(calculateValues('rrsp-tax-savings', inputs).childBenefit).toBe(160);
+});
+
+test('the children start from the profile', () => {
+  const counts = { childrenUnder6: 1, children6To17: 2 };
+  expect(getProfileValues(rrspInputs, counts)).toEqual(counts);
+});
+
+test('the link to the return leaves the ages of counted children blank', () => {
+  const { links } = calculateReport('rrsp-tax-savings', { ...ontarioSalary, childrenUnder6: 1, children6To17: 1 });
+  const { values } = links!.find(({ calculatorId }) => calculatorId === 'tax-return')!;
+  expect(values.children).toMatchObject([{ age: null }, { age: null }]);
 });
 
 test('no contribution clears CPP on self-employment', () => {

@@ -1,45 +1,27 @@
 import { defineCalculator, isRejection, type LineChart, type Link } from '@/calculators/model';
-import { employmentIncomeInput } from '@/calculators/shared/income-inputs';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
-import { addAmounts, calculateReturn } from '@/engine/income-tax';
+import { addAmounts, calculateReturn, type ReturnTotals } from '@/engine/income-tax';
 import { planRrspContribution, type RrspPlan } from '@/engine/income-tax/rrsp-plan';
 import { addCents, getRatio, maxCents, minCents, multiplyCents, subtractCents, toCents } from '@/engine/money';
 import { asDate, asPercent } from '@/lib/figure';
-import { groupNames } from '@/locales/calculators/tax/return-inputs';
 import { messages } from '@/locales/calculators/tax/rrsp-tax-savings';
 import { messages as returnMessages } from '@/locales/calculators/tax/tax-return';
 import { registeredAccountsTable } from '@/rates/registered-accounts';
 
+import { createChildrenFromCounts, rrspInputs } from './rrsp-tax-savings-inputs';
 import { createPlanSections, createPlanSummary, listPlanNotices } from './rrsp-tax-savings-report';
+import { sumFamilyBenefits } from './shared/family-benefits';
 import { readHousehold, type ReturnValues } from './shared/read-household';
-import { returnInputs } from './shared/return-inputs';
 
 const CURVE_STEP_COUNT = 20;
 const MIN_CURVE_END = toCents(20_000);
 
-const { province, ...inputsAfterProvince } = returnInputs;
-
 export const rrspTaxSavings = defineCalculator({
   id: 'rrsp-tax-savings',
-  // The whole return is here, folded away, so that the saving and the balance are those of the user's own return.
-  inputs: {
-    contribution: {
-      type: 'money',
-      label: messages.contribution,
-      example: 5000,
-      quickValues: [1000, 2500, 5000, 10_000, 20_000],
-    },
-    ...inputsAfterProvince,
-    employmentIncome: employmentIncomeInput,
-    taxWithheld: { ...returnInputs.taxWithheld, group: groupNames.slips },
-    quebecTaxWithheld: { ...returnInputs.quebecTaxWithheld, group: groupNames.slips },
-    rrspDeduction: { ...returnInputs.rrspDeduction, label: messages.alreadyContributed },
-    publicDrugPlan: { ...returnInputs.publicDrugPlan, group: groupNames.family },
-    province,
-    rrspRoom: { type: 'money', label: messages.rrspRoom, help: messages.rrspRoomHelp, nullable: true },
-  },
-  compute({ contribution, rrspRoom, ...values }, { today }) {
-    const reading = readHousehold(values);
+  inputs: rrspInputs,
+  compute({ contribution, rrspRoom, hasChildDetails, childrenUnder6, children6To17, ...values }, { today }) {
+    const children = hasChildDetails ? values.children : createChildrenFromCounts(childrenUnder6, children6To17);
+    const reading = readHousehold({ ...values, children });
     if (isRejection(reading)) return reading;
 
     const plan = planRrspContribution(reading.household, contribution, rrspRoom);
@@ -58,12 +40,11 @@ export const rrspTaxSavings = defineCalculator({
         },
       ],
       notices: listPlanNotices(plan, today),
-      sections: createPlanSections(plan),
-      links: createLinks(values, plan),
+      sections: createPlanSections(plan, reading),
+      links: createLinks(values, plan, hasChildDetails),
       assumptions: [
         ...(rrspRoom === null ? [messages.roomAssumption] : []),
         messages.withdrawalAssumption,
-        ...(reading.isWithholdingEstimated ? [returnMessages.withholdingEstimated] : []),
         returnMessages.exclusionsAssumption,
       ],
       estimatedInputs: reading.estimatedInputs,
@@ -72,12 +53,22 @@ export const rrspTaxSavings = defineCalculator({
   },
 });
 
-function createLinks(values: ReturnValues, { deduction, comparison }: RrspPlan): Link[] {
+function createLinks(
+  values: ReturnValues,
+  { household, deduction, comparison }: RrspPlan,
+  hasChildDetails: boolean,
+): Link[] {
   const { province, employmentIncome } = values;
   const { taxableIncome } = comparison.after.person;
+  // Counts give no ages, so the return asks for them.
+  const children = (household.children ?? []).map((child) => ({ ...child, age: hasChildDetails ? child.age : null }));
+  const comparisonValues = { province, employmentIncome, annualContribution: deduction };
   return [
-    { calculatorId: 'tax-return', values: { ...values, rrspDeduction: addCents(values.rrspDeduction, deduction) } },
-    { calculatorId: 'rrsp-vs-tfsa', values: { province, employmentIncome, annualContribution: deduction } },
+    {
+      calculatorId: 'tax-return',
+      values: { ...values, children, rrspDeduction: addCents(values.rrspDeduction, deduction) },
+    },
+    ...(deduction > 0 ? [{ calculatorId: 'rrsp-vs-tfsa', values: comparisonValues }] : []),
     { calculatorId: 'marginal-rate', values: { province, taxableIncome } },
   ];
 }
@@ -89,18 +80,23 @@ function createSavingCurve({ household, comparison, deduction, room }: RrspPlan)
     multiplyCents(curveEnd, index / CURVE_STEP_COUNT),
   );
   const xValues = [...new Set([...steps, deduction])].sort((a, b) => a - b);
-  const values = xValues.map(
-    (rrspDeduction) =>
-      comparison.before.household.netCharges -
-      calculateReturn(addAmounts(household, { rrspDeduction })).household.netCharges,
-  );
+  const before = comparison.before.household;
+  const benefitsBefore = sumFamilyBenefits(household, before);
+  const returns = xValues.map((rrspDeduction) => calculateReturn(addAmounts(household, { rrspDeduction })).household);
+  const getTaxSaved = (after: ReturnTotals) => before.netCharges - after.netCharges;
+  const taxSeries = { label: messages.taxSaved, values: returns.map(getTaxSaved) };
+  const totalSeries = {
+    label: messages.withBenefits,
+    values: returns.map((after) => getTaxSaved(after) + sumFamilyBenefits(household, after) - benefitsBefore),
+  };
+  const addsBenefits = totalSeries.values.some((total, index) => total !== taxSeries.values[index]);
   return {
     type: 'line',
     title: messages.curveTitle,
     xAxis: { unit: 'money', label: messages.contribution },
     yUnit: 'money',
     xValues,
-    series: [{ label: messages.taxSaved, values }],
+    series: addsBenefits ? [taxSeries, totalSeries] : [taxSeries],
     marker: { x: deduction, label: messages.yours },
   };
 }

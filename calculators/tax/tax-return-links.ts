@@ -5,7 +5,6 @@ import { addCents, type Cents, getExcess, maxCents, sumCents, toCents, ZERO_CENT
 import { messages } from '@/locales/calculators/tax/tax-return';
 import { filingTable } from '@/rates/filing';
 
-import { countBenefitChildren } from './shared/family-benefits';
 import type { ReturnValues } from './shared/read-household';
 
 /** Paid by instalments, but outside the test that decides whether instalments are due. */
@@ -44,17 +43,15 @@ function listLateFilingLinks({ province, balance, quebec }: TaxReturn, selfEmplo
   return values.balance > 0 || values.quebecBalance > 0 ? [{ calculatorId: 'late-filing', values }] : [];
 }
 
-function listChildBenefitLinks({ province, hasSpouse, children }: ReturnValues, familyNetIncome: Cents): Link[] {
-  const { childCount, childrenUnder6, children6To17, disabledChildCount } = countBenefitChildren(children);
-  const values = {
-    province,
-    hasSpouse,
-    familyNetIncome,
-    under6: childrenUnder6,
-    age6to17: children6To17,
-    disabledChildren: disabledChildCount,
+function createRrspLink(returnValues: ReturnValues, clearingContribution: Cents | null): Link {
+  const values = { ...returnValues, hasChildDetails: returnValues.children.length > 0 };
+  if (clearingContribution === null) return { calculatorId: 'rrsp-tax-savings', values };
+  return {
+    calculatorId: 'rrsp-tax-savings',
+    // Children from the profile would change the balance that `clearingContribution` clears.
+    values: { ...values, contribution: clearingContribution, childrenUnder6: 0, children6To17: 0 },
+    label: messages.clearWithRrsp,
   };
-  return childCount > 0 ? [{ calculatorId: 'canada-child-benefit', values }] : [];
 }
 
 export function hasSelfEmployment(values: ReturnValues): boolean {
@@ -63,20 +60,13 @@ export function hasSelfEmployment(values: ReturnValues): boolean {
 
 export function createReturnLinks(
   values: ReturnValues,
-  { person, household }: HouseholdReturn,
+  { person }: HouseholdReturn,
   clearingContribution: Cents | null,
 ): Link[] {
   return [
-    clearingContribution === null
-      ? { calculatorId: 'rrsp-tax-savings', values }
-      : {
-          calculatorId: 'rrsp-tax-savings',
-          values: { ...values, contribution: clearingContribution },
-          label: messages.clearWithRrsp,
-        },
+    createRrspLink(values, clearingContribution),
     ...listInstalmentLinks(person),
     ...listLateFilingLinks(person, hasSelfEmployment(values)),
-    ...listChildBenefitLinks(values, household.netIncome),
     { calculatorId: 'marginal-rate', values: { province: values.province, taxableIncome: person.taxableIncome } },
   ];
 }

@@ -22,6 +22,21 @@ test('blank boxes show the amounts assumed', () => {
   });
 });
 
+test('the headline is the year’s tax while box 22 is blank', () => {
+  const { headline } = calculateReport('tax-return', { province: 'ON', employmentIncome: 80_000 });
+  expect(headline).toMatchObject({ key: 'householdTotalTax', figure: { value: 1_412_786 } });
+});
+
+test('in Quebec the headline is not a refund until RL-1 box E is entered too', () => {
+  expect(calculateReport('tax-return', { ...ontarioSlip, province: 'QC' }).headline.key).toBe('householdTotalTax');
+});
+
+test('the child benefit counts a five-year-old at the age reached in the benefit year', () => {
+  // 6,883 − 7% × (50,000 − 38,237)
+  const inputs = { province: 'ON', employmentIncome: 0, otherIncome: 50_000, children: [{ age: 5 }] };
+  expect(calculateValues('tax-return', inputs).childBenefit).toBe(6059.59);
+});
+
 test('EI withheld above the maximum adds to the refund', () => {
   expect(calculateValues('tax-return', { ...ontarioSlip, eiWithheld: 1223.07 }).refund).toBe(972.14);
 });

@@ -6,18 +6,16 @@ import type { Cents } from '@/engine/money';
 import { asDate, asMoney, asShortMoney } from '@/lib/figure';
 import { returnLineNames } from '@/locales/calculators/return-lines';
 import { messages } from '@/locales/calculators/tax/tax-return';
-import type { Message } from '@/locales/message';
 import { shortProvinceNames } from '@/locales/province-phrases';
-import { filingTable } from '@/rates/filing';
 import { registeredAccountsTable } from '@/rates/registered-accounts';
 
-import { createOutcomeLine } from './shared/balance-lines';
 import { createAverageRateLine } from './shared/rate-lines';
-import { readHousehold, type ReturnValues } from './shared/read-household';
+import { readHousehold } from './shared/read-household';
 import { returnInputs } from './shared/return-inputs';
 import { listWorkersBenefitAssumptions } from './shared/return-notes';
-import { createReturnLinks, hasSelfEmployment } from './tax-return-links';
-import { createHouseholdSections } from './tax-return-sections';
+import { createHeadlineAndSummary } from './tax-return-headline';
+import { createReturnLinks } from './tax-return-links';
+import { createFamilyBenefitsSection, createHouseholdSections } from './tax-return-sections';
 import { listMinimumTaxNotices } from './topics/shared/topic-report';
 
 const RRSP_DEADLINE = registeredAccountsTable.rrspDeadline.date;
@@ -34,12 +32,11 @@ export const taxReturn = defineCalculator({
     const returns = spouse ? [person, spouse] : [person];
     const canContribute = today <= RRSP_DEADLINE && (values.age ?? 0) < registeredAccountsTable.rrsp.lastAge;
     const clearingContribution = canContribute ? findClearingContribution(reading.household, result) : null;
-    const summary = reading.isWithholdingEstimated
-      ? messages.estimateSummary
-      : createSummary(values, household.balanceOwing);
+    const { headline, summary } = createHeadlineAndSummary(values, reading, household);
+    const hasChildren = values.children.length > 0;
 
     return {
-      headline: createOutcomeLine(household.balanceOwing),
+      headline,
       summary: values.hasSpouse ? messages.coupleSummary({ summary }) : summary,
       sideFigures: [
         { key: 'householdFederalTax', label: returnLineNames.federalTax, figure: asMoney(household.federalTax) },
@@ -51,12 +48,15 @@ export const taxReturn = defineCalculator({
         createAverageRateLine(household),
       ],
       notices: [...listRrspNotices(clearingContribution), ...returns.flatMap(listMinimumTaxNotices)],
-      sections: createHouseholdSections(result),
+      sections: [
+        ...createHouseholdSections(result, reading),
+        ...(hasChildren ? [createFamilyBenefitsSection(reading.household, household)] : []),
+      ],
       links: createReturnLinks(values, result, clearingContribution),
       assumptions: [
         messages.residencyAssumption,
         messages.contributionsAssumption({ contributions: getContributionLabels(values.province).all }),
-        ...(values.children.length > 0 ? [messages.childrenAssumption] : []),
+        ...(hasChildren ? [messages.childrenAssumption] : []),
         ...listWorkersBenefitAssumptions(returns),
         messages.exclusionsAssumption,
       ],
@@ -64,14 +64,6 @@ export const taxReturn = defineCalculator({
     };
   },
 });
-
-function createSummary(values: ReturnValues, balanceOwing: Cents): Message {
-  if (balanceOwing === 0) return messages.evenSummary;
-  const { payment, filing, selfEmployedFiling } = filingTable.deadlines;
-  return balanceOwing > 0
-    ? messages.owingSummary({ date: asDate(payment) })
-    : messages.refundSummary({ date: asDate(hasSelfEmployment(values) ? selfEmployedFiling : filing) });
-}
 
 function listRrspNotices(clearingContribution: Cents | null): Notice[] {
   if (clearingContribution === null) return [];

@@ -21,6 +21,14 @@ test('the federal line opens onto its brackets', async ({ page }) => {
   await expect(line).toContainText('20.5% × $20,550.00');
 });
 
+test('a parent sees the child benefit that an RRSP contribution adds', async ({ page }) => {
+  await page.goto('/calculator/rrsp-tax-savings');
+  await selectFieldOption(page, 'province', 'ON');
+  await fillFields(page, { contribution: '5000', employmentIncome: '95000', childrenUnder6: '1', children6To17: '1' });
+  // 5.7% × 5,000, for two children above the second threshold
+  await expect(getResultCard(page)).toContainText('adds about $285 to your benefits');
+});
+
 test.describe('in French', () => {
   test.use({ locale: 'fr-CA' });
 

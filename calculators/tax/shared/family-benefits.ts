@@ -1,12 +1,21 @@
 import { computeChildBenefit, computeFamilyAllowance, computeGroceriesBenefit } from '@/engine/family-benefits';
 import type { Child, Household, ReturnTotals } from '@/engine/income-tax';
-import { ZERO_CENTS } from '@/engine/money';
+import { type Cents, sumCents, ZERO_CENTS } from '@/engine/money';
+import { familyBenefitsTable } from '@/rates/family-benefits';
 import { federalTaxTable } from '@/rates/federal-tax';
 
-/** Counts minor children in the age groups that the benefit functions take. */
-export function countBenefitChildren(children: readonly Child[]) {
-  const minors = children.filter(({ age }) => age < federalTaxTable.ages.adult);
-  const childrenUnder6 = minors.filter(({ age }) => age < 6).length;
+/** The age at which a child moves to the lower child benefit amount. */
+export const OLDER_CHILD_AGE = 6;
+export const BENEFIT_KEYS = ['childBenefit', 'groceriesBenefit', 'familyAllowance'] as const;
+
+/** A return sets the benefits paid from July to June. Halfway through that period each child is one year older. */
+function listChildrenUnder(children: readonly Child[], ageLimit: number): Child[] {
+  return children.filter(({ age }) => age + 1 < ageLimit);
+}
+
+function countBenefitChildren(children: readonly Child[]) {
+  const minors = listChildrenUnder(children, federalTaxTable.ages.adult);
+  const childrenUnder6 = listChildrenUnder(children, OLDER_CHILD_AGE).length;
   return {
     childCount: minors.length,
     childrenUnder6,
@@ -18,12 +27,17 @@ export function countBenefitChildren(children: readonly Child[]) {
 /** The yearly benefits that the net incomes in `totals` earn. */
 export function calculateFamilyBenefits({ province, spouse, children = [] }: Household, totals: ReturnTotals) {
   const family = { ...countBenefitChildren(children), hasSpouse: Boolean(spouse), familyNetIncome: totals.netIncome };
+  const groceriesChildren = listChildrenUnder(children, familyBenefitsTable.groceriesBenefit.childUnderAge);
   return {
     childBenefit: computeChildBenefit(family).yearly,
-    groceriesBenefit: computeGroceriesBenefit(family).yearly,
+    groceriesBenefit: computeGroceriesBenefit({ ...family, childCount: groceriesChildren.length }).yearly,
     familyAllowance:
       province === 'QC'
         ? computeFamilyAllowance({ ...family, familyNetIncome: totals.provincialNetIncome }).yearly
         : ZERO_CENTS,
   };
+}
+
+export function sumFamilyBenefits(household: Household, totals: ReturnTotals): Cents {
+  return sumCents(Object.values(calculateFamilyBenefits(household, totals)));
 }

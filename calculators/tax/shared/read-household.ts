@@ -16,11 +16,11 @@ interface AdultEntry {
   getInputKey: (key: string) => string;
 }
 
-interface HouseholdReading {
+export interface HouseholdReading {
   household: Household;
   estimatedInputs: Record<string, Figure>;
-  /** True when an employee's tax withheld was left blank. */
-  isWithholdingEstimated: boolean;
+  /** True for each adult who has employment income and left the tax withheld blank. */
+  isWithholdingEstimated: Record<'person' | 'spouse', boolean>;
 }
 
 function validateAdult({ values, getInputKey }: AdultEntry): Rejection | undefined {
@@ -103,6 +103,6 @@ export function readHousehold(values: ReturnValues): HouseholdReading | Rejectio
       livesAlone,
     },
     estimatedInputs: { ...person.estimatedInputs, ...spouse?.estimatedInputs },
-    isWithholdingEstimated: person.isWithholdingEstimated || spouse?.isWithholdingEstimated === true,
+    isWithholdingEstimated: { person: person.isWithholdingEstimated, spouse: spouse?.isWithholdingEstimated === true },
   };
 }

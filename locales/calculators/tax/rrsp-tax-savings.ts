@@ -8,10 +8,19 @@ export const messages = defineMessages('rrspTaxSavings', {
     fr: 'Facultatif. Il figure sur votre dernier avis de cotisation.',
   },
   alreadyContributed: { en: 'RRSP contributions already made', fr: 'Cotisations au REER déjà versées' },
+  hasChildDetails: { en: 'Enter each child’s age', fr: 'Préciser l’âge de chaque enfant' },
+  hasChildDetailsHelp: {
+    en: 'For child care expenses, a disability or a child who is nearly an adult.',
+    fr: 'Pour les frais de garde, un handicap ou un enfant bientôt majeur.',
+  },
   taxSaved: { en: 'Tax saved', fr: 'Économie d’impôt' },
   summary: {
     en: 'Contributing %{contribution} costs you %{netCost} after tax.',
     fr: 'Cotiser %{contribution} vous coûte %{netCost} après impôt.',
+  },
+  summaryWithBenefits: {
+    en: 'Contributing %{contribution} costs you %{netCost} after tax, and adds about %{benefits} to your benefits.',
+    fr: 'Cotiser %{contribution} vous coûte %{netCost} après impôt et hausse vos prestations d’environ %{benefits}.',
   },
   savingRate: { en: 'Saving rate', fr: 'Économie' },
   netCost: { en: 'Net cost', fr: 'Coût net' },
@@ -65,6 +74,7 @@ export const messages = defineMessages('rrspTaxSavings', {
   familyAllowance: { en: 'Quebec Family Allowance', fr: 'Allocation famille' },
   benefitsAdded: { en: 'Benefits added', fr: 'Hausse des prestations' },
   curveTitle: { en: 'Tax saved by contribution', fr: 'Économie d’impôt selon la cotisation' },
+  withBenefits: { en: 'With benefits added', fr: 'Avec la hausse des prestations' },
   yours: { en: 'Yours', fr: 'La vôtre' },
   roomAssumption: {
     en: 'Assumes you have the room for the whole contribution.',

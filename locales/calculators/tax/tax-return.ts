@@ -11,14 +11,30 @@ export const messages = defineMessages('taxReturn', {
     en: 'Pay it by %{date} to avoid interest.',
     fr: 'À payer au plus tard le %{date} pour éviter les intérêts.',
   },
-  evenSummary: {
-    en: 'The tax withheld covers exactly what you owe.',
-    fr: 'L’impôt retenu couvre exactement ce que vous devez.',
+  nothingWithheldSummary: {
+    en: 'If no tax was withheld, pay this by %{date} to avoid interest.',
+    fr: 'Si aucun impôt n’a été retenu, cette somme est à payer au plus tard le %{date}.',
   },
-  estimateSummary: {
-    en: 'Tax withheld is estimated. Enter the amount on your slips for your real result.',
-    fr: 'L’impôt retenu est estimé. Saisissez celui de vos feuillets pour un résultat réel.',
+  evenSummary: { en: 'Nothing to pay and nothing to get back.', fr: 'Rien à payer, rien à recevoir.' },
+  slips: { en: 'your T4', fr: 'votre T4' },
+  quebecSlips: { en: 'your T4 and RL-1', fr: 'votre T4 et votre relevé 1' },
+  enterWithholdingSummary: {
+    en: 'Enter the tax withheld on %{slips} to see your refund or balance owing.',
+    fr: 'Saisissez l’impôt retenu selon %{slips} pour voir votre remboursement ou votre solde dû.',
   },
+  likelyRefundSummary: {
+    en: 'You may get about %{amount} back. Enter the tax withheld on %{slips} to find out.',
+    fr: 'Vous pourriez recevoir environ %{amount}. Pour le savoir, saisissez l’impôt retenu selon %{slips}.',
+  },
+  likelyOwingSummary: {
+    en: 'You may still owe about %{amount}. Enter the tax withheld on %{slips} to find out.',
+    fr: 'Il pourrait rester environ %{amount} à payer. Pour le savoir, saisissez l’impôt retenu selon %{slips}.',
+  },
+  spouseEstimateSummary: {
+    en: 'Your spouse’s tax withheld is estimated. Enter it for your real result.',
+    fr: 'L’impôt retenu du conjoint est estimé. Saisissez-le pour obtenir le résultat réel.',
+  },
+  benefitsTitle: { en: 'Benefits this return earns', fr: 'Prestations selon cette déclaration' },
   coupleSummary: { en: 'For both of you. %{summary}', fr: 'Pour le couple. %{summary}' },
   withholdingEstimated: {
     en: 'Tax withheld is estimated from employment income. Enter the amount on each slip for your real result.',
@@ -55,7 +71,7 @@ export const messages = defineMessages('taxReturn', {
     fr: 'Sont exclus : le crédit pour impôt étranger, les options d’achat d’actions, les fonds de travailleurs, les adultes à charge et les crédits liés au loyer, à l’impôt foncier, aux taxes de vente, aux rénovations ou à un métier.',
   },
   childrenAssumption: {
-    en: 'Children live with you and have no income. Child benefits are paid separately and are not in this result.',
-    fr: 'Les enfants vivent avec vous et n’ont aucun revenu. Les allocations pour enfants, versées à part, ne sont pas comprises.',
+    en: 'Children live with you and have no income. Child benefits are paid separately and are not in the refund.',
+    fr: 'Les enfants vivent avec vous et n’ont aucun revenu. Les allocations pour enfants, versées à part, ne font pas partie du remboursement.',
   },
 });

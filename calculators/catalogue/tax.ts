@@ -18,6 +18,7 @@ export const taxEntries = defineEntries('tax', [
       'impôt fédéral',
       'impôt du Québec',
       'après impôt',
+      'impôt à payer',
       'taux moyen',
       'salaire',
       'ARC',

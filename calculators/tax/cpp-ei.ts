@@ -54,10 +54,7 @@ export const cppEi = defineCalculator({
 
     return {
       headline: createMoneyLine(messages, 'total', year.total),
-      summary:
-        year.own.cppOnSelfEmployment.amount > 0
-          ? messages.selfEmployedSummary({ plan })
-          : messages.summary({ amount: asMoney(year.employerTotal) }),
+      summary: createSummary(year, plan),
       sideFigures: [
         { key: 'cpp', label: plan, figure: asMoney(year.totals.cpp) },
         createMoneyLine(returnMessages, 'ei', year.totals.ei),
@@ -87,6 +84,11 @@ export const cppEi = defineCalculator({
     };
   },
 });
+
+function createSummary({ own, employerTotal }: ContributionYear, plan: Message): Message {
+  if (own.cppOnSelfEmployment.amount > 0) return messages.selfEmployedSummary({ plan });
+  return employerTotal > 0 ? messages.summary({ amount: asMoney(employerTotal) }) : messages.noPensionSummary({ plan });
+}
 
 function createContributionLine(key: string, label: Message, value: Derivation<Cents>, program: ContributionKey): Line {
   return {

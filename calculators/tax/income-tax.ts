@@ -71,6 +71,10 @@ export const incomeTax = defineCalculator({
 
 function createSummary({ province, taxReturn, afterTaxIncome }: YearResult): Message {
   const amount = asMoney(afterTaxIncome);
+  if (taxReturn.cashIncome < 0) return messages.lossSummary;
+  if (taxReturn.refundableCredits > 0) {
+    return messages.summaryWithCredits({ amount, credits: asMoney(taxReturn.refundableCredits) });
+  }
   if (taxReturn.ei > 0) return messages.summary({ amount, contributions: getContributionLabels(province).all });
   return taxReturn.cpp > 0 ? messages.summaryWithoutEi({ amount }) : messages.summaryWithoutContributions({ amount });
 }

@@ -124,6 +124,7 @@ export function listPlanNotices(plan: RrspPlan, today: IsoDate): Notice[] {
   const { monthlyTax } = calculateRrspExcessTax(plan.excess);
   const warnings = [
     plan.excess > 0 && messages.overRoomNotice({ deduction: asShortMoney(plan.deduction) }),
+    plan.hasIneffectiveDeduction && messages.ineffectiveDeductionNotice,
     monthlyTax > 0 && messages.excessTaxNotice({ amount: asMoney(monthlyTax) }),
     (plan.household.person.age ?? 0) >= rrsp.lastAge && messages.ageNotice({ age: rrsp.lastAge }),
     today > rrspDeadline.date && messages.deadlinePassedNotice({ date: asDate(rrspDeadline.date), year: taxYear }),

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { getProfileValues } from '@/calculators/model/profile';
+import { messages } from '@/locales/calculators/tax/rrsp-tax-savings';
 import { provinceArbitrary } from '@/test/support/arbitraries';
 import { calculateReport, calculateValues } from '@/test/support/calculate';
 
@@ -47,6 +48,15 @@ test('the link to the return leaves the ages of counted children blank', () => {
   const { links } = calculateReport('rrsp-tax-savings', { ...ontarioSalary, childrenUnder6: 1, children6To17: 1 });
   const { values } = links!.find(({ calculatorId }) => calculatorId === 'tax-return')!;
   expect(values.children).toMatchObject([{ age: null }, { age: null }]);
+});
+
+test.each([
+  // The basic amounts cover what is left of 30,000 after a deduction of 25,000, but not after one of 2,000.
+  { contribution: 25_000, hasWarning: true },
+  { contribution: 2000, hasWarning: false },
+])('the warning of a deduction that saves nothing is $hasWarning for $contribution', ({ contribution, hasWarning }) => {
+  const { notices } = calculateReport('rrsp-tax-savings', { province: 'ON', employmentIncome: 30_000, contribution });
+  expect(notices!.some(({ message }) => message === messages.ineffectiveDeductionNotice)).toBe(hasWarning);
 });
 
 test('no contribution clears CPP on self-employment', () => {

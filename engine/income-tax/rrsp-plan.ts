@@ -10,6 +10,8 @@ import { getProvincialRates } from './marginal-rates';
 import type { HouseholdReturn, TaxReturn } from './tax-return';
 
 const MAX_SCAN_STEP_COUNT = 20;
+/** Large enough that rounding to the cent cannot hide a saving. */
+const DEDUCTION_STEP = toCents(10);
 
 /**
  * The smallest whole-dollar deduction that leaves the household owing nothing. Null when nothing is owed, or when
@@ -41,6 +43,13 @@ function findNextBracketContribution({ province, taxableIncome, quebec }: TaxRet
   return amountsInTopBracket.length > 0 ? roundToCents(Math.min(...amountsInTopBracket)) : null;
 }
 
+/** True when the last `DEDUCTION_STEP` of `deduction` saves nothing. */
+function hasIneffectiveDeduction(household: Household, deduction: Cents, after: HouseholdReturn): boolean {
+  if (deduction < DEDUCTION_STEP) return false;
+  const smaller = calculateReturn(addAmounts(household, { rrspDeduction: subtractCents(deduction, DEDUCTION_STEP) }));
+  return smaller.household.netCharges <= after.household.netCharges;
+}
+
 export type RrspPlan = ReturnType<typeof planRrspContribution>;
 
 /** The effect of `contribution` on top of the person's existing deduction. A null `deductionLimit` is not checked. */
@@ -55,6 +64,7 @@ export function planRrspContribution(household: Household, contribution: Cents, 
     excess: subtractCents(contribution, deduction),
     comparison,
     taxSaved: subtractCents(ZERO_CENTS, comparison.change.netCharges),
+    hasIneffectiveDeduction: hasIneffectiveDeduction(household, deduction, comparison.after),
     clearingContribution: findClearingContribution(household, comparison.before),
     nextBracketContribution: findNextBracketContribution(comparison.before.person),
   };

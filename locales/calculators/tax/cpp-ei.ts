@@ -22,6 +22,10 @@ export const messages = defineMessages('cppEi', {
     en: 'For the year. On self-employment you pay both shares of the %{plan}.',
     fr: 'Pour l’année. Sur un travail autonome, vous payez les deux parts du %{plan}.',
   },
+  noPensionSummary: {
+    en: 'For the year. Nothing is due to the %{plan}.',
+    fr: 'Pour l’année. Aucune cotisation n’est due au %{plan}.',
+  },
   yourShare: { en: 'Your share', fr: 'Votre part' },
   secondTier: { en: 'Second tier (%{plan}2)', fr: 'Deuxième cotisation supplémentaire (%{plan}2)' },
   employerShare: { en: 'Employer’s share', fr: 'Part de l’employeur' },

@@ -11,6 +11,14 @@ export const messages = defineMessages('incomeTax', {
     fr: 'Il vous reste %{amount} après impôt et cotisations.',
   },
   summaryWithoutContributions: { en: 'You keep %{amount} after tax.', fr: 'Il vous reste %{amount} après impôt.' },
+  summaryWithCredits: {
+    en: 'You keep %{amount}, including %{credits} of refundable credits.',
+    fr: 'Il vous reste %{amount}, dont %{credits} de crédits remboursables.',
+  },
+  lossSummary: {
+    en: 'Your losses are larger than your income this year.',
+    fr: 'Vos pertes dépassent vos revenus de l’année.',
+  },
   averageRate: { en: 'Average rate', fr: 'Taux moyen' },
   marginalRate: { en: 'Marginal rate', fr: 'Taux marginal' },
   marginalRateNote: {

@@ -49,6 +49,10 @@ export const messages = defineMessages('rrspTaxSavings', {
     en: 'Only %{deduction} fits in your room, so only that much is deducted.',
     fr: 'Vos droits ne permettent de déduire que %{deduction}.',
   },
+  ineffectiveDeductionNotice: {
+    en: 'At this income, the last dollars deducted save no tax. You can keep some or all of the deduction for a later year.',
+    fr: 'À ce revenu, les derniers dollars déduits ne réduisent plus l’impôt. Vous pouvez reporter la déduction, en tout ou en partie, à une année future.',
+  },
   excessTaxNotice: {
     en: 'The over-contribution would be taxed %{amount} a month until you withdraw it or gain room.',
     fr: 'L’excédent serait imposé à raison de %{amount} par mois, jusqu’à son retrait ou à l’ajout de nouveaux droits.',

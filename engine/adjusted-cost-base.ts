@@ -111,10 +111,29 @@ function applyTransaction(costBase: Cents, position: Position, positions: readon
   }
 }
 
+/** Consecutive sales of one date are one disposition; otherwise each fill would count the same repurchased units. */
+function mergeSameDaySales(positions: readonly Position[]): Position[] {
+  const mergedPositions: Position[] = [];
+  for (const position of positions) {
+    const previous = mergedPositions[mergedPositions.length - 1];
+    if (position.kind === 'sell' && previous?.kind === 'sell' && previous.date === position.date) {
+      mergedPositions[mergedPositions.length - 1] = {
+        ...position,
+        units: previous.units + position.units,
+        amount: addCents(previous.amount, position.amount),
+        commission: addCents(previous.commission, position.commission),
+      };
+    } else {
+      mergedPositions.push(position);
+    }
+  }
+  return mergedPositions;
+}
+
 /** `positions` must have no negative `unitsHeld`. */
 export function buildCostBaseLedger(positions: readonly Position[]): CostBaseEntry[] {
   let costBase = ZERO_CENTS;
-  return positions.map((position) => {
+  return mergeSameDaySales(positions).map((position) => {
     const effect = applyTransaction(costBase, position, positions);
     costBase = effect.costBase;
     return { ...position, ...effect };

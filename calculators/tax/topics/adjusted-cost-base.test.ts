@@ -69,3 +69,10 @@ test('selling more than is held is rejected on that row', () => {
   const { errors } = calculate('adjusted-cost-base', { transactions: [createSale('2026-06-01', 101, 50), FIRST_BUY] });
   expect(Object.keys(errors)).toEqual(['transactions.0.units']);
 });
+
+test('a sale filled in two parts denies the same loss as a single fill', () => {
+  const fill = createSale('2026-06-01', 50, 30);
+  // 2,000 × 25 / 100 is denied.
+  const values = calculateLedger(FIRST_BUY, fill, fill, createBuy('2026-06-10', 25, 30));
+  expect(values).toMatchObject({ gain: -1500, costBase: 1250 });
+});

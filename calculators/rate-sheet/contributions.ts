@@ -47,7 +47,6 @@ export function listEmploymentInsuranceCards(province: ProvinceCode): RateCard[]
 }
 
 export function listParentalInsuranceCards(province: ProvinceCode): RateCard[] {
-  if (province !== 'QC') return [];
   const { qpip } = contributionsTable;
   const { employee, employer, selfEmployed } = calculateAtEarnings(province, qpip.maxInsurable);
   const lines = createLines(

@@ -15,8 +15,7 @@ import { listMinimumWageCards, listWithholdingCards } from './payroll';
 import { listPersonalAmountCards } from './personal-amounts';
 import { listSalesTaxCards } from './sales-tax';
 
-export interface RateGroup {
-  id: RateGroupId;
+interface RateGroup {
   cards: readonly (Section | Table)[];
   sources: readonly Provenance['source'][];
   hasProvisionalFigure: boolean;
@@ -41,19 +40,18 @@ const CARD_BUILDERS: Record<RateGroupId, (province: ProvinceCode) => RateCard[]>
   keyDates: listKeyDateCards,
 };
 
-function buildRateGroup(id: RateGroupId, province: ProvinceCode): RateGroup {
+export function buildRateGroup(id: RateGroupId, province: ProvinceCode): RateGroup {
   const cards = CARD_BUILDERS[id](province);
   const provenances = cards.flatMap((card) => card.provenances);
   const sourcesByText = new Map(provenances.map(({ source }) => [source.en, source]));
   return {
-    id,
     cards: cards.map(({ content }) => content),
     sources: [...sourcesByText.values()],
     hasProvisionalFigure: provenances.some(isProvisional),
   };
 }
 
-/** The content of the rates screen: every group that applies in `province`. */
-export function buildRateSheet(province: ProvinceCode): RateGroup[] {
-  return RATE_GROUP_IDS.map((id) => buildRateGroup(id, province)).filter(({ cards }) => cards.length > 0);
+/** The groups of the rates screen that apply in `province`. */
+export function listRateGroupIds(province: ProvinceCode): RateGroupId[] {
+  return RATE_GROUP_IDS.filter((id) => id !== 'parentalInsurance' || province === 'QC');
 }

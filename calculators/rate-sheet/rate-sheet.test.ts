@@ -2,20 +2,20 @@ import { describe, expect, test } from 'vitest';
 
 import { PROVINCE_CODES, type ProvinceCode } from '@/constants/provinces';
 import { createFormatter } from '@/lib/formatter';
-import { RATE_GROUP_IDS, type RateGroupId } from '@/rates/rate-groups';
+import type { RateGroupId } from '@/rates/rate-groups';
 import { findTextDefects } from '@/test/support/report-checks';
 
-import { buildRateSheet } from '.';
+import { buildRateGroup, listRateGroupIds } from '.';
 
 const { formatFigure, formatMessage } = createFormatter('en');
 
-function findGroup(province: ProvinceCode, groupId: RateGroupId) {
-  return buildRateSheet(province).find(({ id }) => id === groupId)!;
+function buildRateSheet(province: ProvinceCode) {
+  return listRateGroupIds(province).map((id) => buildRateGroup(id, province));
 }
 
 /** Each line or table row of a group as English text, with its parts joined by " | ". */
 function listRowTexts(province: ProvinceCode, groupId: RateGroupId): string[] {
-  return findGroup(province, groupId)
+  return buildRateGroup(groupId, province)
     .cards.flatMap((card) =>
       'lines' in card
         ? card.lines.map(({ label, figure, note }) => [
@@ -32,9 +32,8 @@ function listRowTexts(province: ProvinceCode, groupId: RateGroupId): string[] {
 }
 
 describe.each(PROVINCE_CODES)('%s', (province) => {
-  test('has every group that applies', () => {
-    const expectedIds = RATE_GROUP_IDS.filter((id) => id !== 'parentalInsurance' || province === 'QC');
-    expect(buildRateSheet(province).map(({ id }) => id)).toEqual(expectedIds);
+  test('lists parental insurance only in Quebec', () => {
+    expect(listRateGroupIds(province).includes('parentalInsurance')).toBe(province === 'QC');
   });
 
   test('formats in both languages', () => {
@@ -71,5 +70,5 @@ test('only the derived quarter of OAS is marked provisional', () => {
 });
 
 test('a group of checked figures is not provisional', () => {
-  expect(findGroup('ON', 'federalBrackets').hasProvisionalFigure).toBe(false);
+  expect(buildRateGroup('federalBrackets', 'ON').hasProvisionalFigure).toBe(false);
 });

@@ -1,10 +1,12 @@
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { RateGroup } from '@/calculators/rate-sheet';
+import { buildRateGroup } from '@/calculators/rate-sheet';
 import type { ProvinceCode } from '@/constants/provinces';
 import { SPACE } from '@/constants/theme';
 import { rateGroupNames } from '@/locales/rate-groups';
 import { ratesMessages } from '@/locales/screens/rates';
+import type { RateGroupId } from '@/rates/rate-groups';
 
 import { useFormatter } from '../FormatterProvider';
 import { SectionCard } from '../report/SectionCard';
@@ -14,11 +16,17 @@ import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { RATE_GROUP_ICONS } from './rate-group-icons';
 
-export function RateGroupView({ group, province }: { group: RateGroup; province: ProvinceCode }) {
+interface RateGroupViewProps {
+  groupId: RateGroupId;
+  province: ProvinceCode;
+}
+
+export const RateGroupView = memo(function RateGroupView({ groupId, province }: RateGroupViewProps) {
   const { language } = useFormatter();
+  const group = useMemo(() => buildRateGroup(groupId, province), [groupId, province]);
   return (
-    <View testID={`rate-group-${group.id}`} style={styles.group}>
-      <SettingsHeading icon={RATE_GROUP_ICONS[group.id]} title={rateGroupNames[group.id]} />
+    <View testID={`rate-group-${groupId}`} style={styles.group}>
+      <SettingsHeading icon={RATE_GROUP_ICONS[groupId]} title={rateGroupNames[groupId]} />
       {group.cards.map((card, index) =>
         'lines' in card ? (
           <SectionCard key={index} section={card} province={province} />
@@ -37,7 +45,7 @@ export function RateGroupView({ group, province }: { group: RateGroup; province:
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   group: { gap: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.xl },

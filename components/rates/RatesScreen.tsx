@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo, useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { buildRateSheet } from '@/calculators/rate-sheet';
-import { isProvinceCode } from '@/constants/provinces';
+import { listRateGroupIds } from '@/calculators/rate-sheet';
+import { isProvinceCode, type ProvinceCode } from '@/constants/provinces';
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
 import { rateGroupNames } from '@/locales/rate-groups';
 import { reportMessages } from '@/locales/report';
@@ -14,6 +14,7 @@ import { useAppSelector } from '@/state/hooks';
 import { selectSettings } from '@/state/settings';
 
 import { useFormatter } from '../FormatterProvider';
+import { LoadingIndicator } from '../frame/LoadingIndicator';
 import { Screen } from '../frame/Screen';
 import { ScrollBody } from '../frame/ScrollBody';
 import { Disclaimer } from '../report/Disclaimer';
@@ -23,13 +24,23 @@ import { ProvinceSelect } from '../ui/ProvinceSelect';
 import { RATE_GROUP_ICONS } from './rate-group-icons';
 import { RateGroupView } from './RateGroupView';
 
+/** Enough groups to fill the first screen. */
+const LEADING_GROUP_COUNT = 2;
+
 export function RatesScreen() {
   const styles = useStyles();
   const { formatMessage } = useFormatter();
   const params = useLocalSearchParams<{ group?: string; province?: string }>();
   const settings = useAppSelector(selectSettings);
   const province = isProvinceCode(params.province) ? params.province : settings.province;
-  const groups = useMemo(() => buildRateSheet(province), [province]);
+
+  // The combined rates take several hundred returns, so the full sheet renders after the first paint.
+  const deferredProvince = useDeferredValue<ProvinceCode | null>(province, null);
+  const isSheetComplete = deferredProvince !== null;
+  const isSheetCurrent = deferredProvince === province;
+  const sheetProvince = deferredProvince ?? province;
+  const groupIds = listRateGroupIds(sheetProvince);
+  const leadingGroupIds = params.group ? [] : groupIds.slice(0, LEADING_GROUP_COUNT);
 
   const scrollRef = useRef<ScrollView>(null);
   const sheetRef = useRef<View>(null);
@@ -37,6 +48,8 @@ export function RatesScreen() {
   const pendingGroupId = useRef(params.group);
 
   function scrollToGroup(groupId: string) {
+    // The deferred render moves the groups, so the scroll is repeated after its layout.
+    if (!isSheetCurrent) pendingGroupId.current = groupId;
     if (!sheetRef.current) return;
     groupViews.current
       .get(groupId)
@@ -44,7 +57,8 @@ export function RatesScreen() {
   }
 
   function scrollToPendingGroup() {
-    if (pendingGroupId.current) scrollToGroup(pendingGroupId.current);
+    if (!isSheetCurrent || !pendingGroupId.current) return;
+    scrollToGroup(pendingGroupId.current);
     pendingGroupId.current = undefined;
   }
 
@@ -64,7 +78,7 @@ export function RatesScreen() {
           aria-label={formatMessage(ratesMessages.groups)}
           contentContainerStyle={styles.groupLinks}
         >
-          {groups.map(({ id }) => (
+          {groupIds.map((id) => (
             <LinkChip
               key={id}
               icon={RATE_GROUP_ICONS[id]}
@@ -76,13 +90,13 @@ export function RatesScreen() {
       </View>
       <ScrollBody ref={scrollRef}>
         <View ref={sheetRef} onLayout={scrollToPendingGroup}>
-          {groups.map((group) => (
-            <View key={group.id} collapsable={false} ref={(view) => void groupViews.current.set(group.id, view)}>
-              <RateGroupView group={group} province={province} />
+          {(isSheetComplete ? groupIds : leadingGroupIds).map((id) => (
+            <View key={id} collapsable={false} ref={(view) => void groupViews.current.set(id, view)}>
+              <RateGroupView groupId={id} province={sheetProvince} />
             </View>
           ))}
         </View>
-        <Disclaimer />
+        {isSheetComplete ? <Disclaimer /> : <LoadingIndicator />}
       </ScrollBody>
     </Screen>
   );

@@ -94,6 +94,7 @@ function getAddedIncome({ total, taxable }: IncomeParts): Cents {
 }
 
 function getSummary(gain: Cents, { income }: TaxReturn): Message {
+  if (gain === 0) return messages.noGainSummary;
   if (gain < 0) return messages.lossSummary({ loss: asShortMoney(subtractCents(ZERO_CENTS, gain)) });
   if (income.taxable.lines.length > 0)
     return messages.deductionSummary({ amount: asShortMoney(getAddedIncome(income)) });

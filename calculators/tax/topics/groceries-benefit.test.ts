@@ -14,3 +14,9 @@ test('under 50 a quarter is paid in one payment', () => {
   const [payments] = calculateReport('groceries-benefit', { familyNetIncome: 57_000 }).buildTables!();
   expect(payments!.rows.map(({ cells }) => cells[0]!.value)).toEqual([15_060]);
 });
+
+test('shared custody halves only the part paid for the child', () => {
+  // 445 + 234 + 445 / 2
+  const inputs = { familyNetIncome: 25_000, children: 1, sharedCustody: true };
+  expect(calculateValues('groceries-benefit', inputs).yearly).toBe(901.5);
+});

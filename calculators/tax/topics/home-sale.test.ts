@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { calculate, calculateValues } from '@/test/support/calculate';
+import { calculate, calculateReport, calculateValues } from '@/test/support/calculate';
 
 const SALE = {
   province: 'AB',
@@ -41,4 +41,9 @@ test.each([
 
 test('designating more years than were owned is rejected', () => {
   expect(calculate('home-sale', { ...SALE, yearsDesignated: 11 }).errors).toHaveProperty('yearsDesignated');
+});
+
+test('the chart of a long ownership has a point at the years designated', () => {
+  const report = calculateReport('home-sale', { ...SALE, purchaseDate: '1997-06-01', yearsDesignated: 7 });
+  expect(report.buildCharts!()).toMatchObject([{ xValues: expect.arrayContaining([7]) }]);
 });

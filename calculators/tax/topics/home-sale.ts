@@ -11,7 +11,15 @@ import { createWorking } from '@/calculators/shared/derivation-working';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getCalendarYear, type IsoDate } from '@/engine/dates';
 import { countYearsOwned, getExemptShare, isFlippedProperty } from '@/engine/home-sale';
-import { addAmounts, compareReturns, findLine, getLineAmount, type Household } from '@/engine/income-tax';
+import {
+  addAmounts,
+  calculateReturn,
+  compareReturns,
+  findLine,
+  getLineAmount,
+  type Household,
+  type TaxReturn,
+} from '@/engine/income-tax';
 import { type Cents, getExcess, multiplyCents, subtractCents, ZERO_CENTS } from '@/engine/money';
 import { asNumber, asPercent } from '@/lib/figure';
 import { messages as gainMessages } from '@/locales/calculators/tax/capital-gains';
@@ -21,6 +29,7 @@ import type { Message } from '@/locales/message';
 import { dispositionsTable } from '@/rates/dispositions';
 
 import { homeSaleInputs } from './home-sale-inputs';
+import { insertMarkerValue } from './shared/chart-values';
 import { toHousehold } from './shared/household-inputs';
 import { createReturnLink } from './shared/return-link';
 import { createAddedTaxSection, listMinimumTaxNotices } from './shared/topic-report';
@@ -54,7 +63,8 @@ export const homeSale = defineCalculator({
     const isFlipped = isFlippedProperty(purchaseDate, saleDate) && !values.hasLifeEvent;
     const sale = { baseline: toHousehold(values), gain, yearsOwned, yearsDesignated, isFlipped };
     const assessment = assessSale(sale);
-    const { comparison, exemptShare } = assessment;
+    const { household, exemptShare } = assessment;
+    const comparison = compareReturns(sale.baseline, household);
 
     return {
       headline: createMoneyLine(messages, 'tax', comparison.change.netCharges),
@@ -70,13 +80,17 @@ export const homeSale = defineCalculator({
           title: messages.gainOnSale,
           lines: [
             ...createGainLines(values, propertyGain, gain),
-            ...(gain > 0 && !isFlipped ? createExemptionLines(sale, assessment) : []),
+            ...(gain > 0 && !isFlipped ? createExemptionLines(sale, assessment, comparison.after.person) : []),
           ],
         },
         createAddedTaxSection(comparison),
       ],
-      links: [createReturnLink(assessment.household)],
-      assumptions: [messages.designationAssumption, messages.scopeAssumption, topicMessages.benefitsAssumption],
+      links: [createReturnLink(household)],
+      assumptions: [
+        isFlipped ? messages.flippedAssumption : messages.designationAssumption,
+        messages.scopeAssumption,
+        topicMessages.benefitsAssumption,
+      ],
       estimatedInputs: { yearsDesignated: asNumber(yearsOwned) },
       buildCharts: () => (gain > 0 && !isFlipped ? [createDesignationChart(sale)] : []),
     };
@@ -91,12 +105,13 @@ function assessSale({ baseline, gain, yearsOwned, yearsDesignated, isFlipped }: 
     baseline,
     isFlipped ? { selfEmploymentIncome: reportedGain } : { capitalGains: reportedGain },
   );
-  return { exemptShare, exemptGain, reportedGain, household, comparison: compareReturns(baseline, household) };
+  return { exemptShare, exemptGain, reportedGain, household };
 }
 
 function getSummary({ gain, isFlipped }: Sale, exemptShare: number): Message {
   if (gain <= 0) return messages.noGainSummary;
   if (isFlipped) return messages.flippedSummary({ days: principalResidence.flippedIfHeldUnderDays });
+  if (exemptShare === 0) return messages.notExemptSummary;
   return exemptShare === 1
     ? messages.exemptSummary
     : messages.partialSummary({ share: asPercent(exemptShare, { maxDecimals: 2 }) });
@@ -119,9 +134,13 @@ function createGainLines(values: ValuesOf<typeof homeSaleInputs>, propertyGain: 
   ];
 }
 
-function createExemptionLines({ gain, yearsDesignated, yearsOwned }: Sale, assessment: Assessment): Line[] {
-  const { exemptShare, exemptGain, reportedGain, comparison } = assessment;
-  const { total } = comparison.after.person.income;
+function createExemptionLines(
+  { gain, yearsDesignated, yearsOwned }: Sale,
+  assessment: Assessment,
+  taxReturn: TaxReturn,
+): Line[] {
+  const { exemptShare, exemptGain, reportedGain } = assessment;
+  const { total } = taxReturn.income;
   const steps = [
     {
       label: messages.exemptionFormula({ bonusYears: principalResidence.bonusYears, yearsDesignated, yearsOwned }),
@@ -144,11 +163,14 @@ function createExemptionLines({ gain, yearsDesignated, yearsOwned }: Sale, asses
 
 function createDesignationChart(sale: Sale): LineChart {
   const intervalCount = Math.min(sale.yearsOwned, MAX_CHART_INTERVAL_COUNT);
-  const yearCounts = Array.from({ length: intervalCount + 1 }, (_, index) =>
+  const gridYearCounts = Array.from({ length: intervalCount + 1 }, (_, index) =>
     Math.round((sale.yearsOwned * index) / intervalCount),
   );
-  const taxes = yearCounts.map(
-    (yearsDesignated) => assessSale({ ...sale, yearsDesignated }).comparison.change.netCharges,
+  const yearCounts = insertMarkerValue(gridYearCounts, sale.yearsDesignated);
+  const getCharges = (household: Household) => calculateReturn(household).household.netCharges;
+  const baselineCharges = getCharges(sale.baseline);
+  const taxes = yearCounts.map((yearsDesignated) =>
+    subtractCents(getCharges(assessSale({ ...sale, yearsDesignated }).household), baselineCharges),
   );
   return {
     type: 'line',

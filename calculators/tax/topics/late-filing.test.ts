@@ -42,3 +42,8 @@ test('Revenu Québec charges its own penalty, without the federal repeat scale',
   });
   expect(values).toMatchObject({ federalPenalty: 1400, quebecPenalty: 280 });
 });
+
+test('interest on the penalty runs from the filing deadline rather than the payment deadline', () => {
+  // 500 × ((1 + 0.07 / 365)^20 − 1), for June 16 to July 5
+  expect(calculateCharges({ filingDate: '2027-07-05', selfEmployed: true }).federalPenaltyInterest).toBe(1.92);
+});

@@ -9,7 +9,13 @@ import { topicMessages } from '@/locales/calculators/tax/topics';
 
 import { householdInputs, toHousehold } from './shared/household-inputs';
 import { createReturnLink } from './shared/return-link';
-import { createAddedTaxSection, createKeptFigures, getSaving, listKeptCharts } from './shared/topic-report';
+import {
+  createAddedTaxSection,
+  createKeptFigures,
+  createSavingSection,
+  getSaving,
+  listKeptCharts,
+} from './shared/topic-report';
 
 const SHARED_EXPENSE_KEYS = ['mortgageInterest', 'propertyTax', 'insurance', 'utilities', 'maintenance'] as const;
 const EXPENSE_LINE = { role: 'subtract', hideWhenZero: true } as const;
@@ -83,7 +89,7 @@ export const rentalIncome = defineCalculator({
             ...createShareLines(property, statement),
           ],
         },
-        createAddedTaxSection(comparison),
+        isLoss ? createSavingSection(comparison) : createAddedTaxSection(comparison),
       ],
       links: [createReturnLink(household)],
       assumptions: [messages.marketRentAssumption, messages.depreciationAssumption, topicMessages.benefitsAssumption],

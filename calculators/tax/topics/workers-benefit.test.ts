@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { calculateValues } from '@/test/support/calculate';
+import type { LineChart } from '@/calculators/model';
+import { calculateReport, calculateValues } from '@/test/support/calculate';
 
 const WORKER = { province: 'ON', employmentIncome: 20_000 };
 
@@ -32,4 +33,15 @@ test('Quebec has its own maximum', () => {
 
 test('advances come off the amount paid with the return', () => {
   expect(calculateValues('workers-benefit', { ...WORKER, advances: 800 }).paidWithReturn).toBe(865);
+});
+
+test.each(
+  ['ON', 'QC', 'AB', 'NU'].flatMap((province) => [
+    { province },
+    { province, hasSpouse: true, hasChildren: true },
+    { province, hasDisability: true },
+  ]),
+)('the chart runs to the end of the phase-out for %o', (inputs) => {
+  const [chart] = calculateReport('workers-benefit', inputs).buildCharts!() as LineChart[];
+  expect(chart!.series[0]!.values.at(-1)).toBe(0);
 });

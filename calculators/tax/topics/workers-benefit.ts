@@ -34,7 +34,9 @@ import { createBenefitCurve } from './shared/benefit-report';
 import { earnerInputs, situationInputs, spouseInputs, toHousehold } from './shared/household-inputs';
 import { createReturnLink } from './shared/return-link';
 
-const CURVE_MAX_DOLLARS = 70_000;
+/** Each point of the curve costs a full return. */
+const CURVE_INTERVAL_COUNT = 20;
+const CURVE_ROUNDING_DOLLARS = 10_000;
 const { minimumAge, maxStudyWeeks } = federalTaxTable.workersBenefitEligibility;
 const group = messages.studiesAndDisability;
 const studyMonthsInput = { type: 'integer', max: MONTHS_PER_YEAR, step: 1, group } as const;
@@ -56,6 +58,8 @@ const inputs = defineInputs({
   spouseHasDisability: { type: 'switch', label: messages.spouseHasDisability, showWhen: { hasSpouse: true }, group },
 });
 
+type Values = ValuesOf<typeof inputs>;
+
 export const workersBenefit = defineCalculator({
   id: 'workers-benefit',
   inputs,
@@ -64,7 +68,7 @@ export const workersBenefit = defineCalculator({
     const returns = calculateReturn(household);
     const yearly = sumBenefit(returns);
     const rates = getWorkersBenefitRates(values.province);
-    const { max, floor } = rates.basic[getFamilyType(values.hasSpouse ? 2 : 1, values.hasChildren)];
+    const { max, floor } = rates.basic[toFamilyType(values)];
     const yearlyLine: Line = {
       key: 'yearly',
       label: benefitMessages.yearlyBenefit,
@@ -72,6 +76,8 @@ export const workersBenefit = defineCalculator({
       role: 'total',
     };
     const workPremium = getLineAmount(returns.person.refundable, 'workPremium');
+    // The child in `household` has no real age, so it is not carried.
+    const returnLink = createReturnLink({ ...household, children: undefined });
 
     return {
       headline: yearlyLine,
@@ -95,15 +101,18 @@ export const workersBenefit = defineCalculator({
           }),
         },
       ],
-      // The child in `household` has no real age, so it is not carried.
-      links: [createReturnLink({ ...household, children: undefined })],
+      links: [values.hasChildren ? { ...returnLink, label: messages.returnWithoutChildren } : returnLink],
       assumptions: [messages.residenceAssumption, ...(isProvisional(rates) ? [messages.provisionalAssumption] : [])],
-      buildCharts: () => [createIncomeCurve(household, values.employmentIncome)],
+      buildCharts: () => [createIncomeCurve(household, values)],
     };
   },
 });
 
-function toClaimingHousehold(values: ValuesOf<typeof inputs>): Household {
+function toFamilyType({ hasSpouse, hasChildren }: Values) {
+  return getFamilyType(hasSpouse ? 2 : 1, hasChildren);
+}
+
+function toClaimingHousehold(values: Values): Household {
   const { province, person, spouse } = toHousehold(values);
   const { hasDisability, fullTimeStudyMonths } = values;
   return {
@@ -152,11 +161,25 @@ function createAdvanceLines(yearly: Cents, advances: Cents): Line[] {
   ];
 }
 
-function createIncomeCurve(household: Household, ownIncome: Cents): LineChart {
+/** A round income above the one at which the benefit is fully phased out. */
+function getCurveMaxDollars(values: Values): number {
+  const { basic, disability, secondEarnerExemption } = getWorkersBenefitRates(values.province);
+  const rules = values.hasDisability || values.spouseHasDisability ? disability : basic;
+  const { threshold, max, reductionRate } = rules[toFamilyType(values)];
+  const phaseOutEnd = threshold + max / reductionRate + (values.hasSpouse ? secondEarnerExemption : 0);
+  return Math.ceil(phaseOutEnd / CURVE_ROUNDING_DOLLARS) * CURVE_ROUNDING_DOLLARS;
+}
+
+function createIncomeCurve(household: Household, values: Values): LineChart {
   const getYearlyAmount = (employmentIncome: Cents) =>
     sumBenefit(calculateReturn({ ...household, person: { ...household.person, employmentIncome } }));
   return {
-    ...createBenefitCurve(ownIncome, CURVE_MAX_DOLLARS, [{ label: benefitMessages.yearlyBenefit, getYearlyAmount }]),
+    ...createBenefitCurve(
+      values.employmentIncome,
+      getCurveMaxDollars(values),
+      [{ label: benefitMessages.yearlyBenefit, getYearlyAmount }],
+      CURVE_INTERVAL_COUNT,
+    ),
     title: messages.byEmploymentIncome,
     xAxis: { unit: 'money', label: returnLineNames.employmentIncome },
   };

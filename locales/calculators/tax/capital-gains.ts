@@ -31,6 +31,7 @@ export const messages = defineMessages('capitalGains', {
     en: 'After the losses or exemption you claim, %{amount} is added to your taxable income.',
     fr: 'Après les pertes ou l’exonération demandées, votre revenu imposable augmente de %{amount}.',
   },
+  noGainSummary: { en: 'There is no gain to tax.', fr: 'Il n’y a aucun gain à imposer.' },
   lossSummary: {
     en: 'You have a capital loss of %{loss}. It can offset gains of other years, but not other income.',
     fr: 'Vous avez une perte en capital de %{loss}. Elle peut réduire les gains d’autres années, mais pas vos autres revenus.',

@@ -37,6 +37,10 @@ export const messages = defineMessages('homeSale', {
     en: 'The principal residence exemption covers %{share} of your gain.',
     fr: 'L’exemption pour résidence principale couvre %{share} de votre gain.',
   },
+  notExemptSummary: {
+    en: 'With no year as your principal residence, none of the gain is exempt.',
+    fr: 'Sans année comme résidence principale, aucune partie du gain n’est exemptée.',
+  },
   flippedSummary: {
     en: 'You owned the home under %{days} days, so the whole profit is taxed as business income.',
     fr: 'Vous avez été propriétaire moins de %{days} jours : tout le profit est imposé comme un revenu d’entreprise.',
@@ -62,6 +66,10 @@ export const messages = defineMessages('homeSale', {
   designationAssumption: {
     en: 'A family can designate only one home for each year. You lived in Canada the whole time.',
     fr: 'Une famille ne peut désigner qu’une habitation par année. Vous avez résidé au Canada pendant toute la période.',
+  },
+  flippedAssumption: {
+    en: 'The profit is treated as self-employment income, so it counts toward contributions and credits based on work income.',
+    fr: 'Le profit est traité comme un revenu de travail autonome : il entre dans le calcul des cotisations et des crédits liés au travail.',
   },
   scopeAssumption: {
     en: 'Past elections, changes of use, recaptured depreciation and provincial flipping taxes are not covered.',

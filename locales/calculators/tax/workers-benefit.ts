@@ -36,6 +36,7 @@ export const messages = defineMessages('workersBenefit', {
   },
   paidWithReturn: { en: 'Paid with your return', fr: 'Versé avec la déclaration' },
   byEmploymentIncome: { en: 'Benefit by employment income', fr: 'Allocation selon le revenu d’emploi' },
+  returnWithoutChildren: { en: 'Your return (add your children)', fr: 'Déclaration (ajoutez vos enfants)' },
   residenceAssumption: { en: 'You lived in Canada all year.', fr: 'Vous avez résidé au Canada toute l’année.' },
   provisionalAssumption: {
     en: 'The amounts are provisional: they are indexed from earlier forms and may be a few dollars off.',

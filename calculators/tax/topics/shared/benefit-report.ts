@@ -8,8 +8,10 @@ import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
 import { familyBenefitsTable } from '@/rates/family-benefits';
 
+import { insertMarkerValue } from './chart-values';
+
 const { from, to, incomeYear } = familyBenefitsTable.paymentPeriod;
-const CURVE_INTERVAL_COUNT = 40;
+const DEFAULT_INTERVAL_COUNT = 40;
 
 export const benefitInputs = defineInputs({
   familyNetIncome: {
@@ -76,13 +78,13 @@ export function createBenefitCurve(
   familyNetIncome: Cents,
   maxDollars: number,
   benefits: readonly { label: Message; getYearlyAmount: (income: Cents) => Cents }[],
+  intervalCount = DEFAULT_INTERVAL_COUNT,
 ): LineChart {
   const maxIncome = Math.max(toCents(maxDollars), familyNetIncome);
-  const gridIncomes = Array.from({ length: CURVE_INTERVAL_COUNT + 1 }, (_, index) =>
-    roundToCents((maxIncome * index) / CURVE_INTERVAL_COUNT),
+  const gridIncomes = Array.from({ length: intervalCount + 1 }, (_, index) =>
+    roundToCents((maxIncome * index) / intervalCount),
   );
-  // The readout snaps to the nearest point, so the family's own income must be one.
-  const incomes = [...new Set([...gridIncomes, familyNetIncome])].sort((a, b) => a - b);
+  const incomes = insertMarkerValue(gridIncomes, familyNetIncome);
   return {
     type: 'line',
     title: benefitMessages.byFamilyIncome,

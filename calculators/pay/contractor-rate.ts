@@ -1,4 +1,5 @@
 import { defineCalculator, provinceInput, rejectInput, resolveAmount, type Table } from '@/calculators/model';
+import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createChargeLines } from '@/calculators/shared/return-charges';
 import { calculateReturn } from '@/engine/income-tax';
@@ -10,7 +11,7 @@ import { messages } from '@/locales/calculators/pay/contractor-rate';
 import { messages as businessMessages } from '@/locales/calculators/pay/self-employment';
 
 import { getDrugPlanMonths, selfEmploymentInputs } from './self-employment/inputs';
-import { createQuotientStep, OPTIONAL_DEDUCTION, prefixKeys, withSteps } from './shared/lines';
+import { createQuotientStep, OPTIONAL_DEDUCTION, withSteps } from './shared/lines';
 import { hoursPerWeekInput, jobInputs, salaryInput } from './shared/pay-inputs';
 import { asHours } from './shared/standards';
 import { createTakeHomeLines } from './shared/take-home-report';

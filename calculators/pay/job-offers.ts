@@ -6,6 +6,7 @@ import {
   type Section,
   type Table,
 } from '@/calculators/model';
+import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createChargeLines } from '@/calculators/shared/return-charges';
 import type { ProvinceCode } from '@/constants/provinces';
@@ -18,7 +19,7 @@ import type { Message } from '@/locales/message';
 import { provinceNames } from '@/locales/provinces';
 import { reportMessages } from '@/locales/report';
 
-import { createPayrollTaxLine, OPTIONAL_DEDUCTION, prefixKeys } from './shared/lines';
+import { createPayrollTaxLine, OPTIONAL_DEDUCTION } from './shared/lines';
 import { hoursPerWeekInput, jobInputs, salaryInput } from './shared/pay-inputs';
 import { PERIOD_COUNTS } from './shared/take-home-report';
 

@@ -6,6 +6,7 @@ import {
   rejectInput,
   type Section,
 } from '@/calculators/model';
+import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getCalendarYear } from '@/engine/dates';
 import { type LeaveYear, listLeaveYears } from '@/engine/employment-benefits/leave-tax';
@@ -29,7 +30,7 @@ import { reportMessages } from '@/locales/report';
 import { eiBenefitsTable } from '@/rates/ei-benefits';
 import { qpipBenefitsTable } from '@/rates/qpip-benefits';
 
-import { createMoneyStep, createProductStep, prefixKeys, withSteps } from '../shared/lines';
+import { createMoneyStep, createProductStep, withSteps } from '../shared/lines';
 import { parentalLeaveInputs, type ParentalLeaveValues } from './inputs';
 
 interface NamedPlan extends LeavePlan {

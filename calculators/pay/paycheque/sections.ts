@@ -1,4 +1,5 @@
 import type { Line, Section } from '@/calculators/model';
+import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addCents } from '@/engine/money';
 import {
@@ -15,7 +16,7 @@ import { inputMessages } from '@/locales/calculators/pay/paycheque-inputs';
 import { reportMessages } from '@/locales/report';
 
 import { getDeductionLabels } from '../shared/deduction-labels';
-import { createPayrollTaxLine, createProductStep, OPTIONAL_DEDUCTION, prefixKeys } from '../shared/lines';
+import { createPayrollTaxLine, createProductStep, OPTIONAL_DEDUCTION } from '../shared/lines';
 import type { PaychequeValues } from './inputs';
 import { createCappedRateSteps, createContributionWorking, createTaxWorking } from './workings';
 

@@ -1,4 +1,5 @@
 import { defineCalculator, type DonutChart, type Link, type Section, type TimelineChart } from '@/calculators/model';
+import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createChargeLines } from '@/calculators/shared/return-charges';
 import { createPartWorking } from '@/calculators/shared/return-lines';
@@ -25,7 +26,7 @@ import { taxAuthorityNames } from '@/locales/calculators/tax/tax-authorities';
 import type { Message } from '@/locales/message';
 import { filingTable } from '@/rates/filing';
 
-import { createMoneyStep, OPTIONAL_DEDUCTION, prefixKeys, withSteps } from '../shared/lines';
+import { createMoneyStep, OPTIONAL_DEDUCTION, withSteps } from '../shared/lines';
 import { getDrugPlanMonths, selfEmploymentInputs, type SelfEmploymentValues } from './inputs';
 import { createInvoiceSection, createRegistrationNotices } from './invoice';
 

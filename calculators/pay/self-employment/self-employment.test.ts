@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { runCalculator } from '@/calculators/model/run-calculator';
-import { findCalculator } from '@/calculators/registry';
-import { calculate, calculateReport, calculateValues, TEST_TODAY } from '@/test/support/calculate';
+import { calculate, calculateReport, calculateValues } from '@/test/support/calculate';
+import { followLink } from '@/test/support/follow-link';
 
 const QUEBEC_FREELANCER = { province: 'QC', revenue: 70_000, expenses: 10_000 };
 
@@ -27,14 +26,8 @@ test('the amount to set aside is split between the two governments', () => {
 });
 
 test('the linked tax return arrives at the same balance', () => {
-  const { links, headline } = calculateReport('self-employment', QUEBEC_FREELANCER);
-  const { values } = links!.find(({ calculatorId }) => calculatorId === 'tax-return')!;
-  const { report } = runCalculator(findCalculator('tax-return')!, values, {
-    today: TEST_TODAY,
-    province: 'ON',
-    numberFormat: 'en',
-  });
-  expect(report!.headline.figure.value).toBe(headline.figure.value);
+  const report = calculateReport('self-employment', QUEBEC_FREELANCER);
+  expect(followLink(report, 'tax-return').headline.figure.value).toBe(report.headline.figure.value);
 });
 
 test('beside a salary, only the tax that the profit adds is set aside', () => {

@@ -1,6 +1,5 @@
 import { createRateStep, type Line, type Working, type WorkingStep } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
-import { joinKey } from '@/calculators/shared/return-lines';
 import type { Cents } from '@/engine/money';
 import type { TerritorialPayrollTax } from '@/engine/payroll';
 import { asMoney, type Figure } from '@/lib/figure';
@@ -26,10 +25,6 @@ export function createQuotientStep(dividend: Cents, divisor: Figure | number, qu
 /** Line options for a working that links to no rate group. */
 export function withSteps(...steps: WorkingStep[]): { working: Working } {
   return { working: { steps } };
-}
-
-export function prefixKeys(prefix: string, lines: readonly Line[]): Line[] {
-  return lines.map((line) => ({ ...line, key: joinKey(prefix, line.key) }));
 }
 
 export function createPayrollTaxLine({ rate, base, amount }: TerritorialPayrollTax): Line {

@@ -73,6 +73,10 @@ test('a Toronto first-time buyer goes from payment to stress test to cash at clo
   // 50,000 + 2 × 11,475 − 4,000 − 4,475 + 115.89 + 8% × 29,400 + 3,250 of service fees
   await expect(getHeadline(page)).toHaveText('$70,192.89');
   expect(new URL(page.url()).search).toMatch(/^\?transfer=[\w-]{8}$/);
+
+  await followLink(page, 'Mortgage payment');
+  await expect(getResultCard(page)).toContainText('For a mortgage of $729,400 over 30 years');
+  await expect(getResultCard(page)).toContainText('6.2%');
 });
 
 test('a schedule of 1,560 payments mounts only the rows near the screen', async ({ page }) => {

@@ -38,7 +38,7 @@ export function addSalesTax(subtotal: Cents, rates: readonly SalesTaxRate[]): Ta
   return { subtotal, taxes, totalTax, total: addCents(subtotal, totalTax) };
 }
 
-/** Inverts `addSalesTax`. Some totals come from no price; their subtotal absorbs the odd cent. */
+/** Inverts `addSalesTax`. Some totals come from no price; their last tax absorbs the odd cent. */
 export function removeSalesTax(total: Cents, rates: readonly SalesTaxRate[]): TaxedPurchase {
   const estimate = divideCents(total, 1 + getCombinedRate(rates));
   const oneCent = toCents(0.01);
@@ -47,8 +47,12 @@ export function removeSalesTax(total: Cents, rates: readonly SalesTaxRate[]): Ta
     .find((purchase) => purchase.total === total);
   if (exactPurchase) return exactPurchase;
 
-  const { taxes, totalTax } = addSalesTax(estimate, rates);
-  return { subtotal: subtractCents(total, totalTax), taxes, totalTax, total };
+  const nearestPurchase = addSalesTax(estimate, rates);
+  const residual = subtractCents(total, nearestPurchase.total);
+  const taxes = nearestPurchase.taxes.map((tax, index) =>
+    index === rates.length - 1 ? { ...tax, amount: addCents(tax.amount, residual) } : tax,
+  );
+  return { subtotal: estimate, taxes, totalTax: subtractCents(total, estimate), total };
 }
 
 export function roundForCash(amount: Cents): Cents {

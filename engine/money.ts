@@ -28,6 +28,7 @@ function checkRange(cents: number): Cents {
 
 /** Rounds fractional cents half away from zero. */
 export function roundToCents(fractionalCents: number): Cents {
+  if (Number.isInteger(fractionalCents)) return checkRange(fractionalCents);
   const magnitude = Math.floor(Math.abs(fractionalCents) + 0.5 + getRoundingTolerance(fractionalCents));
   return checkRange(fractionalCents < 0 ? -magnitude : magnitude);
 }

@@ -34,7 +34,7 @@ const ONE_DOLLAR = toCents(1);
 const LINEARITY_TOLERANCE_CENTS = 0.01;
 const RATE_PRECISION = 1e8;
 
-const skipRounding: Rounder = (fractionalCents) => fractionalCents as Cents;
+export const skipRounding: Rounder = (fractionalCents) => fractionalCents as Cents;
 const bandsByProvince = new Map<ProvinceCode, readonly CombinedRateBand[]>();
 
 /** The groups that all 13 tables have. */

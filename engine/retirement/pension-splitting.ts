@@ -1,7 +1,6 @@
 import { federalTaxTable } from '@/rates/federal-tax';
 import { provincialTaxTable } from '@/rates/provincial-tax';
 
-import type { Rounder } from '../derivation';
 import {
   calculateOasRepayment,
   calculateReturn,
@@ -10,6 +9,7 @@ import {
   type Household,
   type HouseholdReturn,
   type ReturnComparison,
+  skipRounding,
   type Taxpayer,
   type TaxReturn,
 } from '../income-tax';
@@ -30,7 +30,6 @@ const RESOLUTION = toCents(10);
 
 /** A nominal cost per dollar moved, so that the smallest of several equally good transfers wins. */
 const TIE_BREAK_RATE = 0.0001;
-const skipRounding: Rounder = (fractionalCents) => fractionalCents as Cents;
 
 /** A positive `transfer` moves pension income from `person` to `spouse`, and a negative one the other way. */
 export function applyPensionSplit(couple: Couple, transfer: Cents): Couple {

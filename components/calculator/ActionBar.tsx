@@ -41,6 +41,6 @@ export const ActionBar = memo(function ActionBar({ hasReport, hasSchedule, onAct
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  button: { flexGrow: 1, gap: SPACE.xs, paddingHorizontal: SPACE.xs },
+  button: { flexGrow: 1, gap: SPACE.xs, paddingHorizontal: SPACE.sm },
   pairedButton: { minWidth: '40%' },
 });

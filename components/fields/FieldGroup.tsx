@@ -12,15 +12,15 @@ import { Touchable } from '../ui/Touchable';
 interface FieldGroupProps {
   title: Message;
   summary: string;
-  hasError: boolean;
+  hasBlockingField: boolean;
   children: ReactNode;
 }
 
-/** A collapsible group of fields. It opens by itself when one of them has an error. */
-export function FieldGroup({ title, summary, hasError, children }: FieldGroupProps) {
+/** A collapsible group of fields. It opens by itself when one of them blocks the result. */
+export function FieldGroup({ title, summary, hasBlockingField, children }: FieldGroupProps) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  if (hasError && !isOpen) setIsOpen(true);
+  if (hasBlockingField && !isOpen) setIsOpen(true);
   const toggleOpen = useCallback(() => setIsOpen((wasOpen) => !wasOpen), []);
 
   return (

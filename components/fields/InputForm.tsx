@@ -12,7 +12,7 @@ import { reportMessages } from '@/locales/report';
 
 import { useFormatter } from '../FormatterProvider';
 import { useStableCallback } from '../use-stable-callback';
-import { type FieldState, hasFieldError, listFieldStates } from './field-states';
+import { type FieldState, isBlockingResult, listFieldStates } from './field-states';
 import { FieldGrid } from './FieldGrid';
 import { FieldGroup } from './FieldGroup';
 import { ListField } from './ListField';
@@ -85,7 +85,7 @@ export function InputForm({ inputs, draft, calculation, context, onEdit }: Input
               key={group.title.key}
               title={group.title}
               summary={summarizeFields(group.fields, calculation.values, formatter)}
-              hasError={group.fields.some(hasFieldError)}
+              hasBlockingField={group.fields.some(isBlockingResult)}
             >
               <FieldGrid fields={group.fields} renderField={renderField} />
             </FieldGroup>

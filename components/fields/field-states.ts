@@ -36,7 +36,7 @@ export function getNestedErrors(errors: InputErrors, prefix: string | number): I
   return Object.fromEntries(nested.map(([key, error]) => [key.slice(start.length), error]));
 }
 
-export function hasFieldError({ error, isAwaitingEntry, cellErrors = {} }: FieldState): boolean {
+export function isBlockingResult({ error, isAwaitingEntry, cellErrors = {} }: FieldState): boolean {
   return isAwaitingEntry || error !== undefined || Object.keys(cellErrors).length > 0;
 }
 

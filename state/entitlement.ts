@@ -29,14 +29,14 @@ export function getRewardMsLeft(rewardedUntil: string | null): number {
 
 /** Adds one reward period, from the end of the current one if it is still running. */
 export function grantReward() {
-  return entitlementCollection.update(SINGLETON_ID, (current = NO_ENTITLEMENT) => {
+  return entitlementCollection.updateRecord(SINGLETON_ID, (current = NO_ENTITLEMENT) => {
     const startTime = Math.max(Date.now(), current.rewardedUntil ? Date.parse(current.rewardedUntil) : 0);
     return { ...current, rewardedUntil: new Date(startTime + REWARD_HOURS * HOUR_MS).toISOString() };
   });
 }
 
 export function recordVerification(changes: { removeAds?: boolean } = {}) {
-  return entitlementCollection.update(SINGLETON_ID, (current = NO_ENTITLEMENT) => ({
+  return entitlementCollection.updateRecord(SINGLETON_ID, (current = NO_ENTITLEMENT) => ({
     ...current,
     ...changes,
     lastVerifiedAt: getTimestamp(),

@@ -18,6 +18,6 @@ export const selectFavourites = createSelector(
 
 export function setFavourite(calculatorId: string, isFavourite: boolean) {
   return isFavourite
-    ? favouritesCollection.save({ [calculatorId]: { calculatorId, addedAt: getTimestamp() } })
-    : favouritesCollection.remove([calculatorId]);
+    ? favouritesCollection.saveRecords({ [calculatorId]: { calculatorId, addedAt: getTimestamp() } })
+    : favouritesCollection.removeRecords([calculatorId]);
 }

@@ -11,8 +11,8 @@ import { clearTransfers } from './transfers';
 
 interface Collection {
   name: string;
-  load: () => AppThunk;
-  erase: () => AppThunk;
+  loadRecords: () => AppThunk;
+  eraseRecords: () => AppThunk;
 }
 
 // Scenarios load when a screen needs them, so that their number does not slow the launch.
@@ -30,7 +30,7 @@ const ERASABLE_COLLECTIONS = ALL_COLLECTIONS.filter((collection) => collection !
 
 function loadCollections(collections: readonly Collection[]): AppThunk {
   return async (dispatch) => {
-    await Promise.all(collections.map((collection) => dispatch(collection.load())));
+    await Promise.all(collections.map((collection) => dispatch(collection.loadRecords())));
   };
 }
 
@@ -48,6 +48,6 @@ export function reloadChangedKeys(storageKeys: readonly string[]): AppThunk {
 export function eraseUserData(): AppThunk {
   return async (dispatch) => {
     dispatch(clearTransfers());
-    await Promise.all(ERASABLE_COLLECTIONS.map((collection) => dispatch(collection.erase())));
+    await Promise.all(ERASABLE_COLLECTIONS.map((collection) => dispatch(collection.eraseRecords())));
   };
 }

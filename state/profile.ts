@@ -22,7 +22,7 @@ export const selectProfile = (state: RootState): Profile => state.profile.record
 
 /** A change to undefined removes that figure. */
 export function updateProfile(changes: Profile) {
-  return profileCollection.update(SINGLETON_ID, (current) =>
+  return profileCollection.updateRecord(SINGLETON_ID, (current) =>
     Object.fromEntries(Object.entries({ ...current, ...changes }).filter(([, value]) => value !== undefined)),
   );
 }

@@ -20,8 +20,9 @@ export const selectRecents = createSelector(
 
 export function recordRecentUse(calculatorId: string): AppThunk {
   return async (dispatch, getState) => {
-    await dispatch(recentsCollection.save({ [calculatorId]: { calculatorId, usedAt: getTimestamp() } }));
+    await dispatch(recentsCollection.saveRecords({ [calculatorId]: { calculatorId, usedAt: getTimestamp() } }));
     const evicted = selectRecents(getState()).slice(MAX_RECENT_COUNT);
-    if (evicted.length > 0) await dispatch(recentsCollection.remove(evicted.map((recent) => recent.calculatorId)));
+    if (evicted.length > 0)
+      await dispatch(recentsCollection.removeRecords(evicted.map((recent) => recent.calculatorId)));
   };
 }

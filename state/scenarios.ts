@@ -41,7 +41,7 @@ type ScenarioContent = Pick<Scenario, 'id' | 'calculatorId' | 'name' | 'inputs'>
 
 /** Stores a scenario unchanged. */
 export function putScenario(scenario: Scenario) {
-  return scenariosCollection.save({ [scenario.id]: scenario });
+  return scenariosCollection.saveRecords({ [scenario.id]: scenario });
 }
 
 /** Stores a scenario with the current time and rate version. */

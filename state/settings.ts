@@ -39,5 +39,5 @@ export const selectProvince = (state: RootState) => selectSettings(state).provin
 export const selectIsProvinceChosen = (state: RootState) => selectChosenSettings(state)?.province !== undefined;
 
 export function updateSettings(changes: Partial<Settings>) {
-  return settingsCollection.update(SINGLETON_ID, (current) => ({ ...current, ...changes }));
+  return settingsCollection.updateRecord(SINGLETON_ID, (current) => ({ ...current, ...changes }));
 }

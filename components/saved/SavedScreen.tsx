@@ -39,7 +39,7 @@ function SavedContent() {
 
   const deleteScenario = useStableCallback(async (scenario: Scenario) => {
     setSelection(null);
-    if (!(await persist(scenariosCollection.remove([scenario.id])))) return;
+    if (!(await persist(scenariosCollection.removeRecords([scenario.id])))) return;
     showSuccessToast(savedMessages.deletedToast({ name: scenario.name }), {
       label: frameMessages.undo,
       onPress: () => persist(putScenario(scenario)),

@@ -14,7 +14,7 @@ export function ScenarioLoader({ children }: { children: ReactNode }) {
   const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    if (!isLoaded && !hasFailed) dispatch(scenariosCollection.load()).catch(() => setHasFailed(true));
+    if (!isLoaded && !hasFailed) dispatch(scenariosCollection.loadRecords()).catch(() => setHasFailed(true));
   }, [dispatch, isLoaded, hasFailed]);
 
   if (isLoaded) return children;

@@ -9,7 +9,7 @@ import type { Backup } from './backup-file';
 
 export function createBackup(): AppThunk<Backup> {
   return async (dispatch, getState) => {
-    await Promise.all([dispatch(loadLaunchData()), dispatch(scenariosCollection.load())]);
+    await Promise.all([dispatch(loadLaunchData()), dispatch(scenariosCollection.loadRecords())]);
     const state = getState();
     return {
       settings: selectChosenSettings(state) ?? {},
@@ -54,13 +54,15 @@ export function restoreBackup(backup: Backup, createId: () => string): AppThunk<
     const favourites = [...backup.favourites, ...device.favourites];
 
     await dispatch(
-      scenariosCollection.save(Object.fromEntries(newScenarios.map((scenario) => [scenario.id, scenario]))),
+      scenariosCollection.saveRecords(Object.fromEntries(newScenarios.map((scenario) => [scenario.id, scenario]))),
     );
     await dispatch(
-      favouritesCollection.save(Object.fromEntries(favourites.map((favourite) => [favourite.calculatorId, favourite]))),
+      favouritesCollection.saveRecords(
+        Object.fromEntries(favourites.map((favourite) => [favourite.calculatorId, favourite])),
+      ),
     );
-    await dispatch(profileCollection.update(SINGLETON_ID, (current) => ({ ...backup.profile, ...current })));
-    await dispatch(settingsCollection.update(SINGLETON_ID, (current) => ({ ...backup.settings, ...current })));
+    await dispatch(profileCollection.updateRecord(SINGLETON_ID, (current) => ({ ...backup.profile, ...current })));
+    await dispatch(settingsCollection.updateRecord(SINGLETON_ID, (current) => ({ ...backup.settings, ...current })));
     return newScenarios.length;
   };
 }

@@ -28,7 +28,7 @@ export const selectFetchedExchangeRates = createSelector(
 );
 
 export function saveFetchedExchangeRates({ asOf, rates }: ExchangeRateSet) {
-  return exchangeRatesCollection.save({
+  return exchangeRatesCollection.saveRecords({
     [SINGLETON_ID]: Object.entries(rates).map(([currency, ratePerCad]) => ({
       base: 'CAD',
       currency,

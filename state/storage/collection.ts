@@ -54,9 +54,9 @@ export function createCollection<Name extends string, Data>(name: Name, schema: 
   return {
     name,
     reducer: slice.reducer,
-    load: () => createThunk(loadIntoState),
+    loadRecords: () => createThunk(loadIntoState),
 
-    save: (records: Record<string, Data>) =>
+    saveRecords: (records: Record<string, Data>) =>
       createThunk(async (dispatch, getState) => {
         if (!getState()[name].isLoaded) await loadIntoState(dispatch);
         await writeRecords(recordType, records);
@@ -64,7 +64,7 @@ export function createCollection<Name extends string, Data>(name: Name, schema: 
       }),
 
     /** Reads, changes and writes one record, so that fields changed by another tab survive. */
-    update: (id: string, applyChange: (current: Data | undefined) => Data) =>
+    updateRecord: (id: string, applyChange: (current: Data | undefined) => Data) =>
       createThunk(async (dispatch) => {
         const stored = await readRecords(recordType);
         const updated = { [id]: applyChange(stored.records[id]) };
@@ -72,14 +72,14 @@ export function createCollection<Name extends string, Data>(name: Name, schema: 
         dispatch(mergeState({ ...stored, records: { ...stored.records, ...updated }, isLoaded: true }));
       }),
 
-    remove: (ids: readonly string[]) =>
+    removeRecords: (ids: readonly string[]) =>
       createThunk(async (dispatch, getState) => {
         await removeRecords(name, ids);
         const remaining = Object.entries(getState()[name].records).filter(([id]) => !ids.includes(id));
         dispatch(mergeState({ records: Object.fromEntries(remaining) }));
       }),
 
-    erase: () =>
+    eraseRecords: () =>
       createThunk(async (dispatch) => {
         await eraseRecords(name);
         dispatch(mergeState({ ...initialState, isLoaded: true }));

@@ -25,7 +25,7 @@ const SETTINGS_KEY = 'tuque:settings:current';
 
 async function launchStore() {
   const store = createAppStore();
-  for (const collection of COLLECTIONS) await store.dispatch(collection.load());
+  for (const collection of COLLECTIONS) await store.dispatch(collection.loadRecords());
   return store;
 }
 
@@ -102,7 +102,7 @@ describe('with 1,000 scenarios', () => {
     const store = await launchStore();
     const scenarios = Array.from({ length: 1000 }, (_, index) => createScenario({ id: `scenario-${index}` }));
     await store.dispatch(
-      scenariosCollection.save(Object.fromEntries(scenarios.map((scenario) => [scenario.id, scenario]))),
+      scenariosCollection.saveRecords(Object.fromEntries(scenarios.map((scenario) => [scenario.id, scenario]))),
     );
     return store;
   }

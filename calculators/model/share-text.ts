@@ -5,7 +5,7 @@ import { reportMessages } from '@/locales/report';
 
 import { describeInputs } from './describe-inputs';
 import type { Inputs, InputValues } from './inputs';
-import type { Report } from './report';
+import type { Line, Report } from './report';
 import { getBadge, getSignedFigure, getVisibleSections } from './report-content';
 
 interface SharedCalculation {
@@ -18,6 +18,8 @@ interface SharedCalculation {
 export function buildShareText({ title, inputs, values, report }: SharedCalculation, formatter: Formatter): string {
   const { formatMessage } = formatter;
   const formatRow = (label: Message, value: Figure) => formatMessage(reportMessages.labelledValue({ label, value }));
+  const formatLine = (line: Line) =>
+    formatRow(line.label, getSignedFigure(line)) + (line.note ? ` (${formatMessage(line.note)})` : '');
   const badge = getBadge(report);
 
   const paragraphs = [
@@ -31,10 +33,7 @@ export function buildShareText({ title, inputs, values, report }: SharedCalculat
       formatMessage(reportMessages.inputsHeading),
       ...describeInputs(inputs, values).map(({ label, figure }) => formatRow(label, figure)),
     ],
-    ...getVisibleSections(report).map((section) => [
-      formatMessage(section.title),
-      ...section.lines.map((line) => formatRow(line.label, getSignedFigure(line))),
-    ]),
+    ...getVisibleSections(report).map((section) => [formatMessage(section.title), ...section.lines.map(formatLine)]),
     [formatMessage(reportMessages.disclaimer)],
   ];
   return paragraphs.map((lines) => lines.join('\n')).join('\n\n');

@@ -103,3 +103,11 @@ test('widening the window to two columns keeps the focus', async ({ page }) => {
   await expect.poll(async () => (await getResultCard(page).boundingBox())?.x).toBeGreaterThan(500);
   await expect(getTextBox(page, 'amount')).toBeFocused();
 });
+
+test('Share includes the note of a breakdown line', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/calculator/mortgage-payment');
+  await pressButton(page, 'Share');
+  await expect(page.getByRole('alert')).toContainText('Result copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('$100,000.00 (20% of');
+});

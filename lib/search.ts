@@ -57,28 +57,33 @@ function isOneEditApart(first: string, second: string): boolean {
   );
 }
 
-function scoreWord(queryWord: string, word: string, allowsTypo: boolean): number {
-  if (word === queryWord) return MATCH_SCORES.exact;
-  if (word.startsWith(queryWord)) return MATCH_SCORES.prefix;
-  return allowsTypo && isOneEditApart(queryWord, word) ? MATCH_SCORES.typo : 0;
+/** The words of `vocabulary` that match one query word, with their scores. */
+function findMatchingWords(queryWord: string, vocabulary: readonly string[]): Map<string, number> {
+  const completions = vocabulary.filter((word) => word.startsWith(queryWord));
+  // Only a word that is found nowhere counts as mistyped, so "RESP" does not also find "RRSP".
+  if (completions.length === 0 && queryWord.length >= MIN_TYPO_LENGTH) {
+    return new Map(
+      vocabulary.filter((word) => isOneEditApart(queryWord, word)).map((word) => [word, MATCH_SCORES.typo]),
+    );
+  }
+  return new Map(completions.map((word) => [word, word === queryWord ? MATCH_SCORES.exact : MATCH_SCORES.prefix]));
 }
 
-/** A phrase that the query covers more fully scores higher. */
+/** `wordScores` has one map per query word. A phrase that the query covers more fully scores higher. */
 function matchPhrases(
   phrases: readonly Phrase[],
-  queryWords: readonly string[],
-  typoWords: ReadonlySet<string>,
+  wordScores: readonly ReadonlyMap<string, number>[],
 ): { matchedWordCount: number; score: number } {
-  const bestScores = queryWords.map(() => 0);
+  const bestScores = wordScores.map(() => 0);
   let coverageBonus = 0;
   for (const { words, weight } of phrases) {
     let phraseScore = 0;
-    queryWords.forEach((queryWord, index) => {
-      const score = Math.max(...words.map((word) => scoreWord(queryWord, word, typoWords.has(queryWord))), 0);
+    wordScores.forEach((scores, index) => {
+      const score = words.reduce((best, word) => Math.max(best, scores.get(word) ?? 0), 0);
       bestScores[index] = Math.max(bestScores[index] ?? 0, score * weight.word);
       phraseScore += score * weight.phrase;
     });
-    coverageBonus = Math.max(coverageBonus, phraseScore / Math.max(words.length, queryWords.length, 1));
+    coverageBonus = Math.max(coverageBonus, phraseScore / Math.max(words.length, wordScores.length, 1));
   }
   return {
     matchedWordCount: bestScores.filter((score) => score > 0).length,
@@ -104,14 +109,9 @@ export function createSearch<Item>(
   const qualifierWords = new Set(qualifiers.flatMap(splitIntoWords));
 
   function findItems(queryWords: readonly string[], minMatchedWordCount: number): Item[] {
-    // Only a word that is found nowhere counts as mistyped, so "RESP" does not also find "RRSP".
-    const typoWords = new Set(
-      queryWords.filter(
-        (queryWord) => queryWord.length >= MIN_TYPO_LENGTH && !vocabulary.some((word) => word.startsWith(queryWord)),
-      ),
-    );
+    const wordScores = queryWords.map((queryWord) => findMatchingWords(queryWord, vocabulary));
     return index
-      .map(({ item, phrases }) => ({ item, ...matchPhrases(phrases, queryWords, typoWords) }))
+      .map(({ item, phrases }) => ({ item, ...matchPhrases(phrases, wordScores) }))
       .filter(({ matchedWordCount }) => matchedWordCount >= Math.max(minMatchedWordCount, 1))
       .sort((a, b) => b.matchedWordCount - a.matchedWordCount || b.score - a.score)
       .map(({ item }) => item);

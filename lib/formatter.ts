@@ -23,20 +23,25 @@ export interface Formatter {
 
 /** Turns messages and figures into text. The number format is independent of the language. */
 export function createFormatter(language: Language, numberFormat: NumberFormat = language): Formatter {
-  const staticTextCache = new Map<string, string>();
+  const translationCache = new Map<string, string | object>();
 
-  function formatMessage({ key, params }: Message): string {
-    if (params) {
-      const options: Record<string, string | number> = { locale: language };
-      for (const [name, param] of Object.entries(params)) {
-        // i18n-js selects the plural form from a numeric `count`.
-        options[name] = name === 'count' && typeof param === 'number' ? param : formatParam(param);
-      }
-      return i18n.t(key, options);
+  /** The template, or its plural forms. A lookup costs more than the rest of formatting, so each is done once. */
+  function getTranslation(key: string): string | object {
+    const translation = translationCache.get(key) ?? i18n.t<object>(key, { locale: language });
+    translationCache.set(key, translation);
+    return translation;
+  }
+
+  function formatMessage({ key, params = {} }: Message): string {
+    const translation = getTranslation(key);
+    if (typeof translation === 'string' && !translation.includes('%{')) return translation;
+
+    const options: Record<string, string | number> = { locale: language };
+    for (const [name, param] of Object.entries(params)) {
+      // i18n-js selects the plural form from a numeric `count`.
+      options[name] = name === 'count' && typeof param === 'number' ? param : formatParam(param);
     }
-    const text = staticTextCache.get(key) ?? i18n.t<string>(key, { locale: language });
-    staticTextCache.set(key, text);
-    return text;
+    return typeof translation === 'string' ? i18n.interpolate(i18n, translation, options) : i18n.t(key, options);
   }
 
   function formatParam(param: MessageParam): string {

@@ -1,18 +1,15 @@
 // Figures pass between screens through memory. A URL carries only the id of a transfer.
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { InputValues } from '@/calculators/model/inputs';
+import type { CarriedFigures } from '@/calculators/model/opening-draft';
 
 import type { RootState } from './store';
 
 const MAX_TRANSFER_COUNT = 50;
 
-export interface Transfer {
+export interface Transfer extends CarriedFigures {
   id: string;
   calculatorId: string;
-  values: InputValues;
-  /** False when the values are only the examples of the calculator that sent them. */
-  hasUserFigures: boolean;
 }
 
 export const transfersSlice = createSlice({

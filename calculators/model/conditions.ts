@@ -13,9 +13,10 @@ function matchesTest(test: ValueTest, value: InputValue | undefined): boolean {
 
 export function isConditionMet(condition: Condition | undefined, getValue: ValueLookup): boolean {
   if (!condition) return true;
-  return [condition]
-    .flat()
-    .some((tests) => Object.entries(tests).every(([key, test]) => matchesTest(test, getValue(key))));
+  const alternatives: readonly Readonly<Record<string, ValueTest>>[] = Array.isArray(condition)
+    ? condition
+    : [condition];
+  return alternatives.some((tests) => Object.entries(tests).every(([key, test]) => matchesTest(test, getValue(key))));
 }
 
 export function getVisibleOptions(input: ChoiceInput, getValue: ValueLookup): ChoiceOption[] {

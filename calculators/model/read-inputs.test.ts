@@ -5,7 +5,7 @@ import { reportMessages } from '@/locales/report';
 import { compareFigures } from './comparison';
 import { defineInputs } from './inputs';
 import { convertToMode } from './number-units';
-import { createOpeningDraft } from './opening-draft';
+import { collectEnteredFigures, createOpeningDraft } from './opening-draft';
 import { getProfileValues } from './profile';
 import { readInputs } from './read-inputs';
 
@@ -85,6 +85,17 @@ describe('opening from a link', () => {
   test('asks for a missing personal figure instead of using its example', () => {
     const draft = createOpeningDraft(INPUTS, {}, { values: { dues: 100 }, hasUserFigures: true });
     expect(Object.keys(readDraft(draft).errors)).toEqual(['income']);
+  });
+
+  test('reuses a figure that was entered earlier in the chain of links', () => {
+    const earlierFigures = collectEnteredFigures(INPUTS, { income: 7_000_000 }, { income: 7_000_000 });
+    expect(createOpeningDraft(INPUTS, {}, { values: {}, hasUserFigures: true, earlierFigures }).income).toBe(7_000_000);
+  });
+
+  test('does not reuse an earlier figure whose input has another label', () => {
+    const otherInputs = { income: { ...INPUTS.income, label: reportMessages.year } };
+    const earlierFigures = collectEnteredFigures(otherInputs, { income: 7_000_000 }, { income: 7_000_000 });
+    expect(createOpeningDraft(INPUTS, {}, { values: {}, hasUserFigures: true, earlierFigures }).income).toBeNull();
   });
 
   test('takes a missing personal figure from the profile', () => {

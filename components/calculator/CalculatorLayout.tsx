@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { LabelledFigure } from '@/calculators/model';
 import { CONTENT_WIDTH, RADIUS, SPACE, TWO_COLUMN_MIN_WIDTH } from '@/constants/theme';
 
 import { ScrollBody } from '../frame/ScrollBody';
-import { HeadlineStrip } from '../report/HeadlineStrip';
+import { HeadlineStrip } from './HeadlineStrip';
 
 /** The scroll offset at which the result card's headline starts to leave the screen. */
 const HEADLINE_OFFSET = 72;
@@ -13,14 +12,13 @@ const FORM_WIDTH = 512;
 const RESULT_WIDTH = CONTENT_WIDTH.wide - FORM_WIDTH;
 
 interface CalculatorLayoutProps {
-  headline: LabelledFigure | undefined;
   resultCard: ReactNode;
   form: ReactNode;
   details: ReactNode;
 }
 
 /** The body of a `horizontal` Screen: one column on a phone, or a form and a result that scroll separately. */
-export function CalculatorLayout({ headline, resultCard, form, details }: CalculatorLayoutProps) {
+export function CalculatorLayout({ resultCard, form, details }: CalculatorLayoutProps) {
   const { width, fontScale } = useWindowDimensions();
   const hasTwoColumns = width / fontScale >= TWO_COLUMN_MIN_WIDTH;
 
@@ -30,7 +28,7 @@ export function CalculatorLayout({ headline, resultCard, form, details }: Calcul
       <Column
         style={hasTwoColumns ? styles.formColumn : styles.singleColumn}
         contentContainerStyle={hasTwoColumns && styles.formContent}
-        renderStrip={() => !hasTwoColumns && <HeadlineStrip headline={headline} />}
+        renderStrip={() => !hasTwoColumns && <HeadlineStrip />}
       >
         {!hasTwoColumns && resultCard}
         {form}
@@ -40,7 +38,7 @@ export function CalculatorLayout({ headline, resultCard, form, details }: Calcul
         <Column
           style={styles.resultColumn}
           contentContainerStyle={styles.resultContent}
-          renderStrip={(left) => <HeadlineStrip headline={headline} style={[styles.resultStrip, { left }]} />}
+          renderStrip={(left) => <HeadlineStrip style={[styles.resultStrip, { left }]} />}
         >
           {resultCard}
           {details}
@@ -74,9 +72,9 @@ function Column({ renderStrip, ...scrollProps }: ColumnProps) {
 const styles = StyleSheet.create({
   singleColumn: { flex: 1 },
   formColumn: { flexGrow: 1, flexShrink: 1, flexBasis: FORM_WIDTH },
-  formContent: { maxWidth: FORM_WIDTH, alignSelf: 'flex-end', paddingRight: SPACE.sm },
+  formContent: { maxWidth: FORM_WIDTH, marginRight: 0, paddingRight: SPACE.sm },
   resultColumn: { flexGrow: 1, flexShrink: 1, flexBasis: RESULT_WIDTH },
-  resultContent: { maxWidth: RESULT_WIDTH, alignSelf: 'flex-start', paddingLeft: SPACE.sm },
+  resultContent: { maxWidth: RESULT_WIDTH, marginLeft: 0, paddingLeft: SPACE.sm },
   resultStrip: {
     marginLeft: SPACE.sm,
     marginRight: SPACE.lg,

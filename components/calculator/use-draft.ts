@@ -1,8 +1,8 @@
 import { useCallback, useState } from 'react';
 
 import type { Draft } from '@/calculators/model/draft';
-import type { Inputs } from '@/calculators/model/inputs';
-import { createOpeningDraft } from '@/calculators/model/opening-draft';
+import type { Inputs, InputValues } from '@/calculators/model/inputs';
+import { createOpeningDraft, getCarriedValues } from '@/calculators/model/opening-draft';
 import { getProfileValues, type Profile } from '@/calculators/model/profile';
 import { calculatorMessages } from '@/locales/screens/calculator';
 import { frameMessages } from '@/locales/screens/frame';
@@ -25,6 +25,8 @@ interface DraftState {
   profileKeys: readonly string[];
   /** False while every figure on screen is an example. */
   hasUserFigures: boolean;
+  /** What the user entered in the calculators that led here. */
+  earlierFigures?: InputValues;
   /** The scenario that Save offers to update. */
   scenarioId?: string;
 }
@@ -34,10 +36,12 @@ const SELECTION_TYPES = ['choice', 'province', 'switch'];
 function createDraftState(inputs: Inputs, profile: Profile, { scenario, transfer }: DraftSource): DraftState {
   if (scenario) return { draft: scenario.inputs, profileKeys: [], hasUserFigures: true, scenarioId: scenario.id };
   const profileValues = getProfileValues(inputs, profile);
-  const profileKeys = Object.keys(profileValues).filter((key) => transfer?.values[key] === undefined);
+  const carriedValues = transfer ? getCarriedValues(inputs, transfer) : {};
+  const profileKeys = Object.keys(profileValues).filter((key) => carriedValues[key] === undefined);
   return {
     draft: createOpeningDraft(inputs, profileValues, transfer),
     profileKeys,
+    earlierFigures: transfer?.earlierFigures,
     hasUserFigures: profileKeys.length > 0 || transfer?.hasUserFigures === true,
   };
 }
@@ -45,6 +49,7 @@ function createDraftState(inputs: Inputs, profile: Profile, { scenario, transfer
 export function useDraft(inputs: Inputs, source: DraftSource) {
   const profile = useAppSelector(selectProfile);
   const [state, setState] = useState(() => createDraftState(inputs, profile, source));
+  const scenario = useAppSelector((root) => root.scenarios.records[state.scenarioId ?? '']);
 
   const editDraft = useCallback(
     (changes: Draft) => {
@@ -68,5 +73,5 @@ export function useDraft(inputs: Inputs, source: DraftSource) {
     setState((current) => ({ ...current, scenarioId }));
   }
 
-  return { ...state, editDraft, resetDraft, setScenarioId };
+  return { ...state, scenario, editDraft, resetDraft, setScenarioId };
 }

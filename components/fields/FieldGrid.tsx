@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { dequal } from 'dequal/lite';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
@@ -11,8 +12,9 @@ const MIN_PAIRING_WIDTH = 350;
 /** A longer label could wrap in half a card, which would misalign the two boxes. */
 const MAX_PAIRED_LABEL_LENGTH = 18;
 
-interface FieldGridProps {
+export interface FieldGridProps {
   fields: readonly FieldState[];
+  /** Keep its identity stable, or every field re-renders. */
   renderField: (field: FieldState) => ReactNode;
 }
 
@@ -37,13 +39,24 @@ export function FieldGrid({ fields, renderField }: FieldGridProps) {
   return (
     <View style={styles.grid}>
       {fields.map((field) => (
-        <View key={field.key} style={pairedKeys.has(field.key) ? styles.halfCell : styles.fullCell}>
-          {renderField(field)}
-        </View>
+        <FieldCell key={field.key} field={field} isPaired={pairedKeys.has(field.key)} renderField={renderField} />
       ))}
     </View>
   );
 }
+
+interface FieldCellProps extends Pick<FieldGridProps, 'renderField'> {
+  field: FieldState;
+  isPaired: boolean;
+}
+
+const FieldCell = memo(function FieldCell({ field, isPaired, renderField }: FieldCellProps) {
+  return (
+    <View testID={`field-${field.key}`} style={isPaired ? styles.halfCell : styles.fullCell}>
+      {renderField(field)}
+    </View>
+  );
+}, dequal);
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE.lg },

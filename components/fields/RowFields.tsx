@@ -12,7 +12,7 @@ import { useFormatter } from '../FormatterProvider';
 import { createStyleHook, useTheme } from '../theme/theme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
-import { listFieldStates } from './field-states';
+import { type FieldState, listFieldStates } from './field-states';
 import { FieldGrid } from './FieldGrid';
 import { ScalarField } from './ScalarField';
 
@@ -33,7 +33,15 @@ export const RowFields = memo(function RowFields(props: RowFieldsProps) {
   const { mutedText } = useTheme();
   const styles = useStyles();
   const { formatMessage } = useFormatter();
-  const onEdit = useCallback((changes: Draft) => onEditRow(rowIndex, changes), [onEditRow, rowIndex]);
+  const renderField = useCallback(
+    (field: FieldState) => (
+      <ScalarField
+        field={{ ...field, isInitial: field.isInitial || isExample }}
+        onEdit={(changes) => onEditRow(rowIndex, changes)}
+      />
+    ),
+    [isExample, onEditRow, rowIndex],
+  );
   const title = fieldMessages.rowTitle({ label: input.rowLabel, number: rowIndex + 1 });
   const { values } = readInputs(input.columns, row, context);
   const fields = listFieldStates(input.columns, row, { values, errors, report: null }, context);
@@ -51,12 +59,7 @@ export const RowFields = memo(function RowFields(props: RowFieldsProps) {
           />
         )}
       </View>
-      <FieldGrid
-        fields={fields}
-        renderField={(field) => (
-          <ScalarField field={{ ...field, isInitial: field.isInitial || isExample }} onEdit={onEdit} />
-        )}
-      />
+      <FieldGrid fields={fields} renderField={renderField} />
     </View>
   );
 }, dequal);

@@ -1,6 +1,4 @@
-import { dequal } from 'dequal/lite';
-import { memo, useCallback } from 'react';
-import { View } from 'react-native';
+import { useCallback } from 'react';
 
 import type { Draft, DraftEntry } from '@/calculators/model/draft';
 import { isProvinceCode } from '@/constants/provinces';
@@ -23,17 +21,17 @@ interface ScalarFieldProps {
   onEdit: (changes: Draft) => void;
 }
 
-export const ScalarField = memo(function ScalarField({ field, onEdit }: ScalarFieldProps) {
+export function ScalarField({ field, onEdit }: ScalarFieldProps) {
   const { key, correction } = field;
   return (
-    <View testID={`field-${key}`}>
+    <>
       <FieldControl field={field} onEdit={onEdit} />
       {correction && (
         <TextButton icon="arrow-forward" label={correction.label} onPress={() => onEdit({ [key]: correction.value })} />
       )}
-    </View>
+    </>
   );
-}, dequal);
+}
 
 function FieldControl({ field, onEdit }: ScalarFieldProps) {
   const { key, input, label, help, error, entry, isInitial, estimate, options, relatedValue } = field;

@@ -15,6 +15,8 @@ export interface FieldState {
   label: Message;
   help: Message | undefined;
   entry: DraftEntry;
+  /** What `entry` was read as. */
+  value: InputValue;
   isInitial: boolean;
   /** True for a required field that opened blank and is still untouched. It is asked for, not shown as an error. */
   isAwaitingEntry: boolean;
@@ -72,6 +74,7 @@ export function listFieldStates(
         input,
         ...getInputWording(input, getValue),
         entry: input.type === 'choice' ? getSelectedOption(input, entry, values[key]) : entry,
+        value: values[key] ?? null,
         isInitial: draftEntry === undefined,
         isAwaitingEntry,
         error: isAwaitingEntry ? undefined : errors[key],

@@ -1,23 +1,18 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import type { LabelledFigure } from '@/calculators/model';
 import { CONTENT_WIDTH, MIN_TOUCH_SIZE, ON_GRADIENT, SPACE } from '@/constants/theme';
 import { calculatorMessages } from '@/locales/screens/calculator';
 
 import { createStyleHook } from '../theme/theme';
 import { AppText } from '../ui/AppText';
+import { useCalculation } from './CalculationProvider';
 
 /** The strip overlays the form, so it stays slim under large text. The card shows the same figure at full scale. */
 const MAX_FONT_SCALE = 1.3;
 
 /** Keeps the headline in view once the result card has scrolled away. Screen readers get it from the card. */
-export function HeadlineStrip({
-  headline,
-  style,
-}: {
-  headline: LabelledFigure | undefined;
-  style?: StyleProp<ViewStyle>;
-}) {
+export function HeadlineStrip({ style }: { style?: StyleProp<ViewStyle> }) {
+  const headline = useCalculation().calculation.report?.headline;
   const styles = useStyles();
   return (
     <View aria-hidden testID="headline-strip" style={[styles.strip, style]}>

@@ -7,11 +7,12 @@ export const CONTROL_HEIGHT = 48;
 export const CONTENT_WIDTH = { narrow: 720, wide: 1120 } as const;
 export const TWO_COLUMN_MIN_WIDTH = 900;
 
+/** Each family is named after its font file, which scripts/finish-web-export.ts relies on. */
 export const FONT_FAMILY = {
-  regular: 'SpaceGrotesk-Regular',
-  medium: 'SpaceGrotesk-Medium',
-  semibold: 'SpaceGrotesk-SemiBold',
-  bold: 'SpaceGrotesk-Bold',
+  regular: 'SpaceGrotesk_400Regular',
+  medium: 'SpaceGrotesk_500Medium',
+  semibold: 'SpaceGrotesk_600SemiBold',
+  bold: 'SpaceGrotesk_700Bold',
 } as const;
 
 const LIGHT_PALETTE = {

@@ -4,7 +4,7 @@ export const LANGUAGES = ['en', 'fr'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 
-export const i18n = new I18n();
+export const i18n = new I18n({ en: {}, fr: {} });
 
 // French uses the singular below 2: "0 an", "1,5 an".
 i18n.pluralization.register('fr', (_i18n, count) => [Math.abs(count) < 2 ? 'one' : 'other']);

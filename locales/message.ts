@@ -54,6 +54,8 @@ export function defineMessages<const Translations extends Record<string, Transla
     messages[name] = typeof en === 'string' && !en.includes('%{') ? { key } : (params) => ({ key, params });
   }
 
-  i18n.store({ en: { [namespace]: english }, fr: { [namespace]: french } });
+  // Assigned directly: the deep merge of i18n.store() is slow, and the catalogue registers 120 namespaces at launch.
+  i18n.translations.en[namespace] = english;
+  i18n.translations.fr[namespace] = french;
   return messages as { [Name in keyof Translations]: MessageFor<Translations[Name]['en']> };
 }

@@ -12,10 +12,17 @@ const FONT_SOURCES = {
   [FONT_FAMILY.medium]: SpaceGrotesk_500Medium,
   [FONT_FAMILY.semibold]: SpaceGrotesk_600SemiBold,
   [FONT_FAMILY.bold]: SpaceGrotesk_700Bold,
+  // Loaded here once, rather than by each icon, which would render twice.
+  Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
 };
 
-/** True once text can be rendered. A browser restyles text when its font arrives, so it need not wait. */
+/** A web export declares the fonts in its HTML, which needs no observer and no second layout. */
+function isDeclaredInPage(): boolean {
+  return Platform.OS === 'web' && document.getElementById('font-faces') !== null;
+}
+
+/** True once text can be rendered. */
 export function useAppFonts(): boolean {
-  const [isLoaded, error] = useFonts(FONT_SOURCES);
-  return Platform.OS === 'web' || isLoaded || error !== null;
+  const [isLoaded, error] = useFonts(isDeclaredInPage() ? {} : FONT_SOURCES);
+  return isLoaded || error !== null;
 }

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -10,16 +11,29 @@ import { AppText } from './AppText';
 import { TONE_ICONS } from './Callout';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
-import type { ToastContent } from './toast';
+import { type ToastContent, useLatestToast } from './toast';
 import { useAnnouncement } from './use-announcement';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 8000;
 
 // A hidden toast renders nothing, so that its action leaves the focus order.
 const TOAST_CONFIG: ToastConfig = {
   notice: ({ props, isVisible }) => isVisible && <ToastCard {...(props as ToastContent)} />,
 };
 
+/** Mounts the toast library at the first toast, which keeps it and Animated out of the launch. */
 export function ToastHost() {
+  const toast = useLatestToast();
+  return toast && <ToastPresenter toast={toast} />;
+}
+
+function ToastPresenter({ toast }: { toast: ToastContent }) {
   const insets = useSafeAreaInsets();
+  useEffect(() => {
+    const needsReadingTime = toast.action !== undefined || toast.tone !== 'success';
+    Toast.show({ props: toast, visibilityTime: needsReadingTime ? LONG_DURATION_MS : SHORT_DURATION_MS });
+  }, [toast]);
   return <Toast type="notice" config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + SPACE.xl} />;
 }
 

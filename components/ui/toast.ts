@@ -1,22 +1,27 @@
-import Toast from 'react-native-toast-message';
+import { useSyncExternalStore } from 'react';
 
 import type { Notice } from '@/calculators/model';
 import type { Message } from '@/locales/message';
-
-const SHORT_DURATION_MS = 3500;
-const LONG_DURATION_MS = 8000;
 
 export interface ToastContent extends Notice {
   action?: { label: Message; onPress: () => void };
 }
 
+let latestToast: ToastContent | null = null;
+const listeners = new Set<() => void>();
+
+function subscribeToToasts(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function useLatestToast(): ToastContent | null {
+  return useSyncExternalStore(subscribeToToasts, () => latestToast);
+}
+
 export function showToast(content: ToastContent): void {
-  const needsReadingTime = content.action !== undefined || content.tone !== 'success';
-  Toast.show({
-    type: 'notice',
-    props: content,
-    visibilityTime: needsReadingTime ? LONG_DURATION_MS : SHORT_DURATION_MS,
-  });
+  latestToast = content;
+  listeners.forEach((listener) => listener());
 }
 
 export function showSuccessToast(message: Message, action?: ToastContent['action']): void {

@@ -1,10 +1,16 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { calculatorMessages } from '@/locales/screens/calculator';
 
+import { useFormatter } from '../FormatterProvider';
 import { Button } from '../ui/Button';
+import { estimateTextWidth } from '../ui/text-width';
+
+const LABEL_FONT_SIZE = 14;
+/** A button's width without its label: icon, gaps, padding and border. */
+const BUTTON_BASE_WIDTH = 44;
 
 const ACTION_ICONS = {
   save: 'bookmark-outline',
@@ -23,6 +29,12 @@ interface ActionBarProps {
 
 export const ActionBar = memo(function ActionBar({ hasReport, hasSchedule, onAction }: ActionBarProps) {
   const actions: CalculatorAction[] = hasSchedule ? ['save', 'share', 'reset', 'schedule'] : ['save', 'share', 'reset'];
+  const { formatMessage } = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const labels = actions.map((action) => formatMessage(calculatorMessages[action]));
+  const rowWidth = estimateTextWidth(labels.join(''), LABEL_FONT_SIZE * fontScale) + actions.length * BUTTON_BASE_WIDTH;
+  const isStacked = rowWidth > width - 2 * SPACE.lg;
+
   return (
     <View style={styles.bar}>
       {actions.map((action) => (
@@ -32,7 +44,8 @@ export const ActionBar = memo(function ActionBar({ hasReport, hasSchedule, onAct
           label={calculatorMessages[action]}
           disabled={!hasReport && action !== 'reset'}
           onPress={() => onAction(action)}
-          style={[styles.button, hasSchedule && styles.pairedButton]}
+          stacked={isStacked}
+          style={styles.button}
         />
       ))}
     </View>
@@ -41,6 +54,5 @@ export const ActionBar = memo(function ActionBar({ hasReport, hasSchedule, onAct
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  button: { flexGrow: 1, gap: SPACE.xs, paddingHorizontal: SPACE.sm },
-  pairedButton: { minWidth: '40%' },
+  button: { flexGrow: 1, paddingHorizontal: 2 },
 });

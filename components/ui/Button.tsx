@@ -17,10 +17,12 @@ interface ButtonProps {
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
+  /** Puts the icon above a smaller label, for a row that would not fit otherwise. */
+  stacked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, icon, variant = 'secondary', disabled, busy, style }: ButtonProps) {
+export function Button({ label, onPress, icon, variant = 'secondary', disabled, busy, stacked, style }: ButtonProps) {
   const theme = useTheme();
   const styles = useStyles();
   const color = { primary: theme.onAccent, secondary: theme.accent, destructive: theme.danger }[variant];
@@ -29,10 +31,14 @@ export function Button({ label, onPress, icon, variant = 'secondary', disabled, 
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
-      style={[styles.button, variant === 'primary' && styles.primary, style]}
+      style={[styles.button, variant === 'primary' && styles.primary, stacked && styles.stacked, style]}
     >
       {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="smallStrong" content={label} style={[styles.label, { color }]} />
+      <AppText
+        variant="smallStrong"
+        content={label}
+        style={[styles.label, stacked && styles.stackedLabel, { color }]}
+      />
     </Touchable>
   );
 }
@@ -52,5 +58,7 @@ const useStyles = createStyleHook((theme) => ({
     backgroundColor: theme.card,
   },
   primary: { borderColor: theme.accent, backgroundColor: theme.accent, paddingHorizontal: SPACE.xl },
+  stacked: { flexDirection: 'column', gap: 2 },
+  stackedLabel: { fontSize: 12, lineHeight: 16 },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -7,13 +7,13 @@ import {
   applyRate,
   applyRateAbove,
   type Derivation,
-  MONTHS_PER_YEAR,
   roundDerivation,
   type Rounder,
   sumDerivations,
   ZERO_DERIVATION,
 } from './derivation';
 import { addCents, type Cents, getRatio, roundToCents, toCents, toDollars } from './money';
+import { MONTHS_PER_YEAR } from './periods';
 
 export interface Earner {
   /** On December 31. Omitted for an adult of working age. */

@@ -2,6 +2,7 @@
 // Results and operands are in unrounded cents. Rule objects come from rate tables and are in dollars.
 import { type Bracket, type BracketSlice, splitIntoBrackets, sumBracketSlices } from './brackets';
 import { type Cents, toCents } from './money';
+import { MONTHS_PER_YEAR } from './periods';
 
 type TermId =
   | 'maximum'
@@ -39,7 +40,6 @@ export interface Derivation<Amount extends number = number> {
 /** `roundToCents`, or the identity when a marginal rate is measured. */
 export type Rounder = (fractionalCents: number) => Cents;
 
-export const MONTHS_PER_YEAR = 12;
 export const ZERO_DERIVATION: Derivation<Cents> = { amount: toCents(0), operands: [] };
 
 export function createTerm(id: TermId, amount: number): Derivation {

@@ -1,6 +1,5 @@
 import { familyBenefitsTable } from '@/rates/family-benefits';
 
-import { MONTHS_PER_YEAR } from './derivation';
 import {
   addCents,
   type Cents,
@@ -13,6 +12,7 @@ import {
   toCents,
   ZERO_CENTS,
 } from './money';
+import { MONTHS_PER_YEAR } from './periods';
 
 /** `amount` is `fixedAmount + rate × excessIncome`, limited to `limit`. */
 export interface IncomeTest {

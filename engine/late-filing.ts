@@ -2,9 +2,8 @@ import { filingTable } from '@/rates/filing';
 
 import { addCalendarDays, addCalendarMonths, countDaysBetween, type IsoDate } from './dates';
 import { addCents, type Cents, multiplyCents, ZERO_CENTS } from './money';
+import { DAYS_PER_YEAR } from './periods';
 import { findLargestInteger } from './solver';
-
-const DAYS_PER_YEAR = 365;
 
 export type PenaltyScale = typeof filingTable.lateFilingPenalty.first;
 

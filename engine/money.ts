@@ -41,6 +41,24 @@ export function ceilToCents(fractionalCents: number): Cents {
   return checkRange(Math.ceil(checkRange(fractionalCents) - getRoundingTolerance(fractionalCents)));
 }
 
+export function floorToDollars(fractionalCents: number): Cents {
+  return toCents(Math.floor(toDollars(fractionalCents)));
+}
+
+export function ceilToDollars(fractionalCents: number): Cents {
+  return toCents(Math.ceil(toDollars(ceilToCents(fractionalCents))));
+}
+
+/** Rounds to cents, and replaces a negative amount with zero. */
+export function floorAtZero(fractionalCents: number): Cents {
+  return fractionalCents > 0 ? roundToCents(fractionalCents) : ZERO_CENTS;
+}
+
+/** The absolute value, rounded to cents. */
+export function getMagnitude(fractionalCents: number): Cents {
+  return roundToCents(Math.abs(fractionalCents));
+}
+
 export function toCents(dollars: number): Cents {
   return roundToCents(dollars * 100);
 }
@@ -53,12 +71,20 @@ export function sumCents(amounts: readonly Cents[]): Cents {
   return checkRange(amounts.reduce<number>((total, amount) => total + amount, 0));
 }
 
+export function sumAmounts(items: readonly { amount: Cents }[]): Cents {
+  return sumCents(items.map(({ amount }) => amount));
+}
+
 export function addCents(...amounts: Cents[]): Cents {
   return sumCents(amounts);
 }
 
 export function subtractCents(minuend: Cents, ...subtrahends: Cents[]): Cents {
   return checkRange(minuend - sumCents(subtrahends));
+}
+
+export function negateCents(amount: Cents): Cents {
+  return checkRange(-amount);
 }
 
 export function multiplyCents(amount: Cents, factor: number): Cents {

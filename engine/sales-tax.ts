@@ -1,7 +1,8 @@
 import type { ProvinceCode } from '@/constants/provinces';
 import { salesTaxTable } from '@/rates/sales-tax';
 
-import { addCents, type Cents, divideCents, multiplyCents, subtractCents, sumCents, toCents } from './money';
+import { addCents, type Cents, divideCents, multiplyCents, subtractCents, sumAmounts, toCents } from './money';
+import { sumBy } from './numbers';
 
 const SALES_TAX_KINDS = ['gst', 'hst', 'pst', 'qst'] as const;
 
@@ -28,13 +29,13 @@ export function getSalesTaxRates(province: ProvinceCode): SalesTaxRate[] {
 }
 
 export function getCombinedRate(rates: readonly SalesTaxRate[]): number {
-  return rates.reduce((total, { rate }) => total + rate, 0);
+  return sumBy(rates, ({ rate }) => rate);
 }
 
 /** Each tax applies to the price before any tax, and is rounded on its own. */
 export function addSalesTax(subtotal: Cents, rates: readonly SalesTaxRate[]): TaxedPurchase {
   const taxes = rates.map((tax) => ({ ...tax, amount: multiplyCents(subtotal, tax.rate) }));
-  const totalTax = sumCents(taxes.map(({ amount }) => amount));
+  const totalTax = sumAmounts(taxes);
   return { subtotal, taxes, totalTax, total: addCents(subtotal, totalTax) };
 }
 

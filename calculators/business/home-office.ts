@@ -1,9 +1,10 @@
 import { createOptions, defineCalculator, provinceInput, rejectInput, type Report } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
-import { calculateHomeOfficeClaim, HOURS_PER_WEEK } from '@/engine/business/home-office';
+import { calculateHomeOfficeClaim } from '@/engine/business/home-office';
 import { compareReturns, type ReturnComparison, type Taxpayer } from '@/engine/income-tax';
 import { multiplyCents, subtractCents, sumCents } from '@/engine/money';
+import { HOURS_PER_WEEK } from '@/engine/periods';
 import { asPercent, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/business/home-office';
 import { reportMessages } from '@/locales/report';

@@ -6,17 +6,18 @@ import {
   resolveAmount,
   type Section,
 } from '@/calculators/model';
-import { DEFAULT_PAY_DATE, frequencyInput } from '@/calculators/pay/shared/pay-inputs';
 import { createWorking } from '@/calculators/shared/derivation-working';
 import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
+import { DEFAULT_PAY_DATE, payFrequencyInput } from '@/calculators/shared/pay-frequency';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { CHARGE_RATE_GROUPS, getChargeLabel } from '@/calculators/shared/return-charges';
 import type { ProvinceCode } from '@/constants/provinces';
 import { calculateEmployerCost, type EmployerCost } from '@/engine/business/employer-cost';
-import { sumAmounts } from '@/engine/business/rated-amount';
 import { calculateRemittances, type Remittance } from '@/engine/business/remittance';
-import { addCents, divideCents, multiplyCents } from '@/engine/money';
-import { computePaycheque, PAYROLL_YEAR_END, PAYROLL_YEAR_START, USUAL_PERIODS_PER_YEAR } from '@/engine/payroll';
+import { addCents, divideCents, multiplyCents, sumAmounts } from '@/engine/money';
+import { computePaycheque, PAYROLL_YEAR_END, PAYROLL_YEAR_START } from '@/engine/payroll';
+import { PERIODS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asPercent } from '@/lib/figure';
 import { messages } from '@/locales/calculators/business/payroll';
 import { reportMessages } from '@/locales/report';
@@ -33,7 +34,7 @@ export const payroll = defineCalculator({
       min: 1,
       quickValues: [40_000, 60_000, 80_000, 100_000],
     },
-    frequency: frequencyInput,
+    frequency: payFrequencyInput,
     province: provinceInput,
     otherPayroll: {
       type: 'money',
@@ -72,7 +73,7 @@ export const payroll = defineCalculator({
     isPrimarySector: {
       type: 'switch',
       label: messages.isPrimarySector,
-      showWhen: { province: 'QC' },
+      showWhen: IN_QUEBEC,
       group: reportMessages.moreOptions,
     },
   },
@@ -82,7 +83,7 @@ export const payroll = defineCalculator({
     const compensationCost = resolveAmount(workersCompensation, salary);
     const benefitsCost = resolveAmount(benefits, salary);
     const extraCost = addCents(cost.total, compensationCost, benefitsCost);
-    const periodsPerYear = USUAL_PERIODS_PER_YEAR[frequency];
+    const periodsPerYear = PERIODS_PER_YEAR[frequency];
     const wages = divideCents(salary, periodsPerYear);
     const cheque = computePaycheque({ province, periodsPerYear, isEiExempt, wages }, payDate);
     const remittances = calculateRemittances(cheque, cost.payrollTax.rate);

@@ -2,7 +2,7 @@ import { createOptions, defineCalculator, provinceInput, type Section } from '@/
 import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { compareRemittanceMethods, type MethodComparison } from '@/engine/business/quick-method';
-import { roundToCents, subtractCents, sumCents, toCents } from '@/engine/money';
+import { getMagnitude, subtractCents, sumCents, toCents } from '@/engine/money';
 import { asMoney, asRate, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/business/quick-method';
 import { quickMethodTable } from '@/rates/quick-method';
@@ -48,7 +48,7 @@ export const quickMethod = defineCalculator({
     const quickRemittance = sumCents(comparisons.map((comparison) => comparison.quickRemittance));
     const regularRemittance = sumCents(comparisons.map((comparison) => comparison.regularRemittance));
     const savings = subtractCents(regularRemittance, quickRemittance);
-    const difference = asMoney(roundToCents(Math.abs(savings)));
+    const difference = asMoney(getMagnitude(savings));
     const exceedsSalesLimit = comparisons.some((comparison) => comparison.exceedsSalesLimit);
 
     return {

@@ -1,6 +1,7 @@
 import { defineCalculator, rejectInput, type TimelineChart } from '@/calculators/model';
 import { countDaysBetween, getCalendarYear, type IsoDate } from '@/engine/dates';
 import { addCalendarYears, getCalendarSpan } from '@/engine/everyday/calendar-span';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asDate, asDuration } from '@/lib/figure';
 import { messages } from '@/locales/calculators/everyday/age';
 import { dateMessages } from '@/locales/calculators/everyday/dates';
@@ -23,7 +24,7 @@ export const age = defineCalculator({
     if (birthDate > date) return rejectInput('birthDate', messages.bornLater({ date: asDate(date) }));
 
     const span = getCalendarSpan(birthDate, date);
-    const years = Math.floor(span.months / 12);
+    const years = Math.floor(span.months / MONTHS_PER_YEAR);
     const dayCount = countDaysBetween(birthDate, date);
     const nextBirthday = addCalendarYears(birthDate, years + 1);
     const exactAge = asCalendarSpan(span);

@@ -4,6 +4,7 @@ import { addCalendarDays, addCalendarMonths, getCalendarYear, type IsoDate } fro
 import type { Jurisdiction } from '@/engine/employment-standards/jurisdiction';
 import { addBusinessDays, countDays, getTraversedRange } from '@/engine/everyday/business-days';
 import { addCalendarYears } from '@/engine/everyday/calendar-span';
+import { DAYS_PER_WEEK } from '@/engine/periods';
 import { asDate } from '@/lib/figure';
 import { dateMessages } from '@/locales/calculators/everyday/dates';
 
@@ -22,7 +23,7 @@ type AddUnits = (date: IsoDate, count: number, jurisdiction: Jurisdiction | null
 const ADD_FUNCTIONS: Record<(typeof UNITS)[number], AddUnits> = {
   days: addCalendarDays,
   businessDays: addBusinessDays,
-  weeks: (date, count) => addCalendarDays(date, 7 * count),
+  weeks: (date, count) => addCalendarDays(date, DAYS_PER_WEEK * count),
   months: addCalendarMonths,
   years: addCalendarYears,
 };

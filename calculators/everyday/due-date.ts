@@ -1,6 +1,7 @@
 import { createOptions, defineCalculator, type Report, type TimelineChart } from '@/calculators/model';
 import { countDaysBetween, type IsoDate } from '@/engine/dates';
 import { computePregnancyDates, type Pregnancy } from '@/engine/everyday/pregnancy';
+import { DAYS_PER_WEEK } from '@/engine/periods';
 import { asDate, asNumber } from '@/lib/figure';
 import { dateMessages } from '@/locales/calculators/everyday/dates';
 import { messages } from '@/locales/calculators/everyday/due-date';
@@ -101,7 +102,7 @@ function describeProgress(pregnancy: Pregnancy, today: IsoDate): Pick<Report, 's
   return {
     summary: messages.progressSummary({ progress: asWeeksAndDays(elapsedDays) }),
     sideFigures: [
-      { key: 'completedWeeks', label: dateMessages.weeks, figure: asNumber(Math.floor(elapsedDays / 7)) },
+      { key: 'completedWeeks', label: dateMessages.weeks, figure: asNumber(Math.floor(elapsedDays / DAYS_PER_WEEK)) },
       { key: 'trimester', label: messages.trimester, figure: asNumber(trimester) },
       daysToGo < 0
         ? { key: 'daysOverdue', label: messages.overdue, figure: asDays(-daysToGo) }

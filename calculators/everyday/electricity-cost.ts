@@ -2,6 +2,7 @@ import { type BarChart, defineCalculator, provinceInput } from '@/calculators/mo
 import { PROVINCE_CODES, type ProvinceCode } from '@/constants/provinces';
 import { computeApplianceEnergy, getAverageElectricityPrice } from '@/engine/everyday/energy';
 import { divideCents, roundToCents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asDate, asDuration, asMoney, asNumber } from '@/lib/figure';
 import { messages } from '@/locales/calculators/everyday/electricity-cost';
 import { everydayMessages } from '@/locales/calculators/everyday/shared';
@@ -64,8 +65,12 @@ export const electricityCost = defineCalculator({
       [dailyKwh, '×', electricity.figure],
     );
     const monthlyLine = createWorkedLine(
-      { key: 'monthlyCost', label: everydayMessages.perMonth, figure: asMoney(divideCents(yearlyCost, 12)) },
-      [asMoney(yearlyCost), '÷', asNumber(12)],
+      {
+        key: 'monthlyCost',
+        label: everydayMessages.perMonth,
+        figure: asMoney(divideCents(yearlyCost, MONTHS_PER_YEAR)),
+      },
+      [asMoney(yearlyCost), '÷', asNumber(MONTHS_PER_YEAR)],
     );
     const yearlyLine = createWorkedLine(
       { key: 'yearlyCost', label: everydayMessages.perYear, figure: asMoney(yearlyCost) },

@@ -4,6 +4,8 @@ import { computeDrivingEnergy } from '@/engine/everyday/energy';
 import { type FederalIncentive, getFederalIncentive, getQuebecIncentive } from '@/engine/everyday/ev-incentives';
 import { calculateLuxuryTax, calculateVehicleSalesTax, type VehicleSale } from '@/engine/loans/vehicle-tax';
 import { addCents, type Cents, multiplyCents, subtractCents, toCents } from '@/engine/money';
+import { listIntegers } from '@/engine/numbers';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asDate, asDuration, asMoney, asShortMoney, asText, asYearsAndMonths, type Figure } from '@/lib/figure';
 import { energyMessages } from '@/locales/calculators/everyday/energy';
 import { messages } from '@/locales/calculators/everyday/ev-savings';
@@ -186,11 +188,11 @@ function createOptionalLine(
 function getPaybackFigure(extraCost: Cents, yearlySavings: Cents): Figure {
   if (extraCost <= 0 && yearlySavings >= 0) return asText('immediate', messages.immediate);
   if (yearlySavings <= 0) return asText('never', messages.never);
-  return asYearsAndMonths(Math.ceil((12 * extraCost) / yearlySavings));
+  return asYearsAndMonths(Math.ceil((MONTHS_PER_YEAR * extraCost) / yearlySavings));
 }
 
 function createCostChart(purchase: CostComparison, running: CostComparison, yearCount: number): LineChart {
-  const years = Array.from({ length: yearCount + 1 }, (_, year) => year);
+  const years = listIntegers(0, yearCount);
   const listTotals = (vehicle: 'electric' | 'gasoline') =>
     years.map((year) => purchase[vehicle] + running[vehicle] * year);
   return {

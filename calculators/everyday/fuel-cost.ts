@@ -1,6 +1,8 @@
 import { type BarChart, createOptions, defineCalculator, type Line, type Link } from '@/calculators/model';
+import { insertMarkerValue } from '@/calculators/shared/chart-values';
 import { computeDrivingEnergy, type DrivingEnergy } from '@/engine/everyday/energy';
 import { addCents, type Cents, divideCents, multiplyCents } from '@/engine/money';
+import { MONTHS_PER_YEAR, WEEKS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asNumber } from '@/lib/figure';
 import { energyMessages } from '@/locales/calculators/everyday/energy';
 import { messages } from '@/locales/calculators/everyday/fuel-cost';
@@ -39,7 +41,7 @@ export const fuelCost = defineCalculator({
       label: messages.weeksPerYear,
       default: 48,
       min: 1,
-      max: 52,
+      max: WEEKS_PER_YEAR,
       step: 1,
       showWhen: { mode: 'commute' },
     },
@@ -82,7 +84,7 @@ export const fuelCost = defineCalculator({
     };
     const litres = { key: 'litres', label: messages.fuel, figure: asMeasure(energy.quantity, 'litre', 1) };
     const emissionLine = createEmissionLine(messages.emissions, energy.quantity, fuel);
-    const monthlyLine = createAverageLine('monthlyCost', everydayMessages.perMonth, total, 12);
+    const monthlyLine = createAverageLine('monthlyCost', everydayMessages.perMonth, total, MONTHS_PER_YEAR);
     const share = { ...createShareFigure(total, people), ...(isCommute && { label: messages.yearlyShare }) };
     const summarize = isCommute ? messages.commuteSummary : messages.tripSummary;
 
@@ -145,7 +147,7 @@ function createAverageLine(key: string, label: Message, total: Cents, periodCoun
 }
 
 function createConsumptionChart({ distance, consumptionPer100Km, centsPerUnit }: DrivingEnergy): BarChart {
-  const ratings = [...new Set([...consumptionInput.quickValues, consumptionPer100Km])].sort((a, b) => a - b);
+  const ratings = insertMarkerValue<number>(consumptionInput.quickValues, consumptionPer100Km);
   return {
     type: 'bars',
     title: messages.otherVehicles,

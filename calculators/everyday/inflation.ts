@@ -7,6 +7,7 @@ import {
 } from '@/calculators/model';
 import { adjustForInflation, FIRST_INDEX_YEAR, LATEST_INDEX_YEAR, projectInflation } from '@/engine/everyday/inflation';
 import type { Cents } from '@/engine/money';
+import { listIntegers } from '@/engine/numbers';
 import {
   asCalendarYear,
   asDate,
@@ -123,7 +124,7 @@ function createHistoryReport(amount: Cents, fromYear: number, toYear: number): R
 
 function createHistoryChart(amount: Cents, fromYear: number, toYear: number): LineChart {
   const firstYear = Math.min(fromYear, toYear);
-  const years = Array.from({ length: Math.abs(toYear - fromYear) + 1 }, (_, index) => firstYear + index);
+  const years = listIntegers(firstYear, firstYear + Math.abs(toYear - fromYear));
   return {
     type: 'line',
     title: messages.chartTitle,
@@ -175,7 +176,7 @@ function createProjectionReport(amount: Cents, rate: number, yearCount: number):
 }
 
 function createProjectionChart(amount: Cents, rate: number, yearCount: number): LineChart {
-  const years = Array.from({ length: yearCount + 1 }, (_, year) => year);
+  const years = listIntegers(0, yearCount);
   const projections = years.map((year) => projectInflation(amount, rate, year));
   return {
     type: 'line',

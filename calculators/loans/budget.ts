@@ -1,6 +1,7 @@
 import { defineCalculator, type Table } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addCents, type Cents, getExcess, getRatio, multiplyCents, subtractCents, sumCents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asPercent, asRate, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/loans/budget';
 
@@ -50,7 +51,9 @@ export const budget = defineCalculator({
       summary:
         leftOver < 0
           ? messages.deficitSummary({ amount: asShortMoney(getExcess(outflows, monthlyIncome)) })
-          : messages.surplusSummary({ amount: asShortMoney(multiplyCents(addCents(leftOver, savings), 12)) }),
+          : messages.surplusSummary({
+              amount: asShortMoney(multiplyCents(addCents(leftOver, savings), MONTHS_PER_YEAR)),
+            }),
       sideFigures: GUIDELINE.map(({ category }) => ({
         key: `${category}Share`,
         label: messages[category],

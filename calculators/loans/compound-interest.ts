@@ -8,7 +8,7 @@ import {
 } from '@/calculators/shared/growth-report';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getEffectiveAnnualRate, projectGrowth } from '@/engine/growth';
-import { PAYMENTS_PER_YEAR } from '@/engine/loans/term-loan';
+import { PERIODS_PER_YEAR } from '@/engine/periods';
 import { asDuration, asMoney, asPercent } from '@/lib/figure';
 import { growthMessages } from '@/locales/calculators/growth';
 import { messages } from '@/locales/calculators/loans/compound-interest';
@@ -19,7 +19,6 @@ import { reportMessages } from '@/locales/report';
 import { amountInvestedInput, yearsInput } from './shared/investing-inputs';
 import { interestRateInput } from './shared/loan-inputs';
 
-const PERIODS_PER_YEAR = { ...PAYMENTS_PER_YEAR, yearly: 1, semiAnnually: 2, quarterly: 4, daily: 365 };
 const frequencyNames = { ...loanMessages, ...messages };
 
 export const compoundInterest = defineCalculator({

@@ -2,6 +2,7 @@ import { defineCalculator, type Notice, provinceInput, type Table } from '@/calc
 import { calculatePayoff } from '@/engine/amortization';
 import { calculateTermLoan } from '@/engine/loans/term-loan';
 import { type Cents, maxCents, multiplyCents, toCents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asRate, asShortMoney, asYearsAndMonths } from '@/lib/figure';
 import { messages } from '@/locales/calculators/loans/credit-card-payoff';
 import { loanMessages } from '@/locales/calculators/loans/shared';
@@ -36,7 +37,10 @@ export const creditCardPayoff = defineCalculator({
   compute({ balance, rate, payment, province }) {
     const getPayment = (openingBalance: Cents) =>
       payment.mode === 'amount' ? payment.value : maxCents(PAYMENT_FLOOR, multiplyCents(openingBalance, payment.value));
-    const payoff = calculatePayoff({ principal: balance, periodicRate: rate / 12, payment: getPayment }, 12);
+    const payoff = calculatePayoff(
+      { principal: balance, periodicRate: rate / MONTHS_PER_YEAR, payment: getPayment },
+      MONTHS_PER_YEAR,
+    );
     if (payoff.outcome !== 'paidOff') return rejectPayment(payoff);
 
     const firstPayment = getPayment(balance);

@@ -13,7 +13,7 @@ import {
   type PayoffStrategy,
   planDebtPayoff,
 } from '@/engine/loans/debt-payoff';
-import { roundToCents } from '@/engine/money';
+import { getMagnitude } from '@/engine/money';
 import { asMoney, asYearsAndMonths } from '@/lib/figure';
 import { messages } from '@/locales/calculators/loans/debt-payoff';
 import { loanMessages } from '@/locales/calculators/loans/shared';
@@ -98,7 +98,7 @@ function describeSavings({ avalanche, snowball }: Plans): Message {
   const payment = asMoney(avalanche.payment);
   const difference = snowball.totalInterest - avalanche.totalInterest;
   if (difference === 0) return messages.sameCost({ payment });
-  const savings = asMoney(roundToCents(Math.abs(difference)));
+  const savings = asMoney(getMagnitude(difference));
   return difference > 0 ? messages.avalancheSaves({ payment, savings }) : messages.snowballSaves({ payment, savings });
 }
 

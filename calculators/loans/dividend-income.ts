@@ -3,6 +3,7 @@ import { createGrowthLines, createTodaysDollarsLine, inflationInput } from '@/ca
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { projectGrowth } from '@/engine/growth';
 import { divideCents, multiplyCents, sumCents, ZERO_CENTS } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asDuration, asMoney } from '@/lib/figure';
 import { growthMessages } from '@/locales/calculators/growth';
 import { messages } from '@/locales/calculators/loans/dividend-income';
@@ -44,7 +45,7 @@ export const dividendIncome = defineCalculator({
       headline: createMoneyLine(messages, 'firstYearDividends', firstYearDividends),
       summary: messages.summary({ total: asMoney(sumCents(dividends)), years: asDuration(years, 'years') }),
       sideFigures: [
-        createMoneyLine(loanMessages, 'perMonth', divideCents(firstYearDividends, 12)),
+        createMoneyLine(loanMessages, 'perMonth', divideCents(firstYearDividends, MONTHS_PER_YEAR)),
         {
           key: 'lastYearDividends',
           label: investingMessages.numberedYear({ year: years }),

@@ -4,6 +4,7 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addAmounts, compareReturns, createOrdinaryHousehold, type Household } from '@/engine/income-tax';
 import { calculateGicInterestByYear } from '@/engine/loans/gic';
 import { addCents, type Cents, subtractCents, sumCents } from '@/engine/money';
+import { PERIODS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asYearsAndMonths } from '@/lib/figure';
 import { messages } from '@/locales/calculators/loans/gic';
 import { investingMessages } from '@/locales/calculators/loans/investing';
@@ -12,7 +13,7 @@ import { federalTaxTable } from '@/rates/federal-tax';
 import { amountInvestedInput } from './shared/investing-inputs';
 import { interestRateInput, termInput } from './shared/loan-inputs';
 
-const COMPOUNDINGS_PER_YEAR = { yearly: 1, semiAnnually: 2, monthly: 12, paidOut: null };
+const COMPOUNDINGS_PER_YEAR = { ...PERIODS_PER_YEAR, paidOut: null };
 
 export const gic = defineCalculator({
   id: 'gic',

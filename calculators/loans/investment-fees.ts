@@ -2,7 +2,8 @@ import { defineCalculator } from '@/calculators/model';
 import { createGrowthChart, createTodaysDollarsLine, inflationInput } from '@/calculators/shared/growth-report';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { projectGrowth } from '@/engine/growth';
-import { roundToCents, subtractCents } from '@/engine/money';
+import { getMagnitude, subtractCents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asDuration, asMoney, asRate } from '@/lib/figure';
 import { growthMessages } from '@/locales/calculators/growth';
 import { investingMessages } from '@/locales/calculators/loans/investing';
@@ -35,8 +36,8 @@ export const investmentFees = defineCalculator({
         openingBalance: amount,
         // A fee is a share of the whole balance, the year's growth included.
         annualRate: (1 + annualReturn) * (1 - feeRate) - 1,
-        periodsPerYear: 12,
-        periodCount: years * 12,
+        periodsPerYear: MONTHS_PER_YEAR,
+        periodCount: years * MONTHS_PER_YEAR,
         cashFlow: { deposit: monthlyDeposit },
       }),
     });
@@ -47,7 +48,7 @@ export const investmentFees = defineCalculator({
     const headline = createMoneyLine(messages, 'feeCost', feeCost, { role: 'total', note: messages.feeCostNote });
     const summaryParams = {
       fee: asRate(otherFee),
-      difference: asMoney(roundToCents(Math.abs(withOtherFee.closingBalance - withFee.closingBalance))),
+      difference: asMoney(getMagnitude(withOtherFee.closingBalance - withFee.closingBalance)),
       years: asDuration(years, 'years'),
     };
 

@@ -4,6 +4,7 @@ import { calculatePayoff, type Ledger } from '@/engine/amortization';
 import { calculateMonthlyInterest } from '@/engine/loans/debt-payoff';
 import { calculateTermLoan } from '@/engine/loans/term-loan';
 import type { Cents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asRate } from '@/lib/figure';
 import { messages } from '@/locales/calculators/loans/line-of-credit';
 import { loanMessages, paymentLabels } from '@/locales/calculators/loans/shared';
@@ -45,7 +46,10 @@ export const lineOfCredit = defineCalculator({
       const loan = calculateTermLoan({ principal: balance, annualRate, termMonths });
       return createReport(createPaymentFigure(loan.payment), loan, balance, annualRate);
     }
-    const payoff = calculatePayoff({ principal: balance, periodicRate: annualRate / 12, payment }, 12);
+    const payoff = calculatePayoff(
+      { principal: balance, periodicRate: annualRate / MONTHS_PER_YEAR, payment },
+      MONTHS_PER_YEAR,
+    );
     if (payoff.outcome !== 'paidOff') return rejectPayment(payoff);
     return createReport(createPayoffTimeFigure(payoff), payoff, balance, annualRate);
   },

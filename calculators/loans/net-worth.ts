@@ -1,6 +1,6 @@
 import { defineCalculator, MAX_DOLLARS } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
-import { roundToCents, subtractCents, sumCents } from '@/engine/money';
+import { getMagnitude, subtractCents, sumAmounts } from '@/engine/money';
 import { asMoney, asPercent } from '@/lib/figure';
 import { messages } from '@/locales/calculators/loans/net-worth';
 
@@ -25,9 +25,9 @@ export const netWorth = defineCalculator({
   },
   compute(values) {
     const assets = ASSET_KEYS.map((key) => ({ key, amount: values[key] }));
-    const liabilities = LIABILITY_KEYS.map((key) => ({ key, amount: roundToCents(Math.abs(values[key])) }));
-    const totalAssets = sumCents(assets.map(({ amount }) => amount));
-    const totalLiabilities = sumCents(liabilities.map(({ amount }) => amount));
+    const liabilities = LIABILITY_KEYS.map((key) => ({ key, amount: getMagnitude(values[key]) }));
+    const totalAssets = sumAmounts(assets);
+    const totalLiabilities = sumAmounts(liabilities);
     const groups = [
       {
         title: messages.owned,

@@ -1,7 +1,7 @@
 import { createOptions, defineCalculator, getCellKey, rejectInput } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { calculateMoneyWeightedReturn, countYearsBetween, type DatedFlow } from '@/engine/loans/rate-of-return';
-import { addCents, type Cents, subtractCents, sumCents } from '@/engine/money';
+import { addCents, type Cents, subtractCents, sumAmounts } from '@/engine/money';
 import { asDuration, asPercent } from '@/lib/figure';
 import { growthMessages } from '@/locales/calculators/growth';
 import { messages } from '@/locales/calculators/loans/rate-of-return';
@@ -75,5 +75,5 @@ export const rateOfReturn = defineCalculator({
 });
 
 function sumFlows(flows: readonly DatedFlow[], kind: DatedFlow['kind']): Cents {
-  return sumCents(flows.filter((flow) => flow.kind === kind).map((flow) => flow.amount));
+  return sumAmounts(flows.filter((flow) => flow.kind === kind));
 }

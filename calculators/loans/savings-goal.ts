@@ -2,7 +2,8 @@ import { defineCalculator } from '@/calculators/model';
 import { annualReturnInput, createGrowthLines, createGrowthTable } from '@/calculators/shared/growth-report';
 import { projectGrowth, toFutureDollars } from '@/engine/growth';
 import { findRequiredDeposit } from '@/engine/loans/savings-goal';
-import { countPeriods, PAYMENTS_PER_YEAR } from '@/engine/loans/term-loan';
+import { countPeriods } from '@/engine/loans/term-loan';
+import { MONTHS_PER_YEAR, PERIODS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asShortMoney, asYearsAndMonths } from '@/lib/figure';
 import { growthMessages } from '@/locales/calculators/growth';
 import { investingMessages } from '@/locales/calculators/loans/investing';
@@ -23,11 +24,11 @@ export const savingsGoal = defineCalculator({
     inflation: { type: 'percent', label: growthMessages.inflation, help: messages.inflationHelp },
   },
   compute({ goal, saved, months, frequency, annualReturn, inflation }) {
-    const futureGoal = toFutureDollars(goal, inflation, months / 12);
+    const futureGoal = toFutureDollars(goal, inflation, months / MONTHS_PER_YEAR);
     const plan = {
       openingBalance: saved,
       annualRate: annualReturn,
-      periodsPerYear: PAYMENTS_PER_YEAR[frequency],
+      periodsPerYear: PERIODS_PER_YEAR[frequency],
       periodCount: countPeriods(months, frequency),
     };
     const deposit = findRequiredDeposit(plan, futureGoal);

@@ -4,6 +4,7 @@ import { calculateReturn } from '@/engine/income-tax';
 import { type Cents, divideCents, getRatio, subtractCents, sumCents } from '@/engine/money';
 import type { Assessment } from '@/engine/mortgage/qualification';
 import type { PaymentPlan } from '@/engine/mortgage/repayment';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asPercent, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/mortgage/affordability';
 import { paymentLabels } from '@/locales/calculators/mortgage/repayment';
@@ -31,13 +32,16 @@ function createTakeHomeLine({ province, income, coBorrowerIncome }: Earners): { 
       net: calculateReturn({ province, person: { employmentIncome: salary } }).person.afterTaxIncome,
     }));
   const annualNet = sumCents(earners.map(({ net }) => net));
-  const takeHomePay = divideCents(annualNet, 12);
+  const takeHomePay = divideCents(annualNet, MONTHS_PER_YEAR);
   const steps = [
     ...earners.map(({ salary, net }) => ({
       label: messages.netOfSalary({ salary: asShortMoney(salary) }),
       figure: asMoney(net),
     })),
-    { label: reportMessages.quotient({ left: asMoney(annualNet), right: 12 }), figure: asMoney(takeHomePay) },
+    {
+      label: reportMessages.quotient({ left: asMoney(annualNet), right: MONTHS_PER_YEAR }),
+      figure: asMoney(takeHomePay),
+    },
   ];
   return {
     takeHomePay,

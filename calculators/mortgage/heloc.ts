@@ -2,6 +2,7 @@ import { createRateStep, defineCalculator, type Line, rejectInput } from '@/calc
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { type Cents, minCents, multiplyCents, subtractCents } from '@/engine/money';
 import { calculateHelocLimit, type HelocLimit } from '@/engine/mortgage/equity';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asDate, asMoney, asRate, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/mortgage/heloc';
 import { purchaseMessages } from '@/locales/calculators/mortgage/purchase';
@@ -91,10 +92,10 @@ function createCapLines(
 }
 
 function createInterestLine(drawn: Cents, rate: number): Line {
-  const figure = asMoney(multiplyCents(drawn, rate / 12));
+  const figure = asMoney(multiplyCents(drawn, rate / MONTHS_PER_YEAR));
   const label = reportMessages.quotient({
     left: reportMessages.product({ left: asRate(rate), right: asMoney(drawn) }),
-    right: 12,
+    right: MONTHS_PER_YEAR,
   });
   return { key: 'interestPayment', label: messages.interestPayment, figure, working: { steps: [{ label, figure }] } };
 }

@@ -25,6 +25,7 @@ import {
   PAYMENT_FREQUENCIES,
   type Repayment,
 } from '@/engine/mortgage/repayment';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asDate, asDuration, asMoney, asNumber, asPercent, asShortMoney, asText, asYearsAndMonths } from '@/lib/figure';
 import { roundToDecimals } from '@/lib/format-number';
 import { messages } from '@/locales/calculators/mortgage/mortgage-payment';
@@ -228,7 +229,7 @@ function createFrequencyTable(terms: MortgageTerms): Table {
       cells: [
         asMoney(repayment.payment),
         asMoney(repayment.totalInterest, { decimals: 0 }),
-        asNumber(countMonthsToPayoff(repayment) / 12, { maxDecimals: 1 }),
+        asNumber(countMonthsToPayoff(repayment) / MONTHS_PER_YEAR, { maxDecimals: 1 }),
       ],
       highlighted: frequency === terms.frequency,
     };

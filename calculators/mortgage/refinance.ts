@@ -2,6 +2,7 @@ import { defineCalculator, type Line, type LineChart, rejectInput } from '@/calc
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addCents } from '@/engine/money';
 import { compareRefinance, type RefinanceComparison } from '@/engine/mortgage/refinance';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asDuration, asMoney, asRate } from '@/lib/figure';
 import { messages } from '@/locales/calculators/mortgage/refinance';
 import { repaymentMessages } from '@/locales/calculators/mortgage/repayment';
@@ -22,7 +23,8 @@ export const refinance = defineCalculator({
   },
   compute(values) {
     const { balance, rate, newRate, monthsLeft, amortizationYears, penalty, fees } = values;
-    if (monthsLeft > Math.round(amortizationYears * 12)) return rejectInput('monthsLeft', messages.termTooLong);
+    if (monthsLeft > Math.round(amortizationYears * MONTHS_PER_YEAR))
+      return rejectInput('monthsLeft', messages.termTooLong);
 
     const comparison = compareRefinance(
       { principal: balance, rate, amortizationYears },

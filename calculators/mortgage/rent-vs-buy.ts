@@ -8,10 +8,11 @@ import {
 } from '@/calculators/model';
 import { annualReturnInput, inflationInput } from '@/calculators/shared/growth-report';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
-import { addCents, type Cents, divideCents, roundToCents } from '@/engine/money';
+import { addCents, type Cents, divideCents, getMagnitude } from '@/engine/money';
 import { calculateClosing } from '@/engine/mortgage/closing';
 import { compareTenures, type TenureComparison } from '@/engine/mortgage/rent-vs-buy';
 import { amortizeMortgage } from '@/engine/mortgage/repayment';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asDate, asDuration, asMoney, asNumber } from '@/lib/figure';
 import { growthMessages } from '@/locales/calculators/growth';
 import { purchaseMessages } from '@/locales/calculators/mortgage/purchase';
@@ -97,12 +98,12 @@ export const rentVsBuy = defineCalculator({
       cashNeeded,
       mortgage: amortizeMortgage({ ...values, principal: financing.principal, compounding: getCompounding(values) }),
       monthlyRent: values.rent,
-      monthlyOwnerCosts: addCents(divideCents(annualOwnerCosts, 12), values.condoFees),
+      monthlyOwnerCosts: addCents(divideCents(annualOwnerCosts, MONTHS_PER_YEAR), values.condoFees),
       yearCount: values.years,
     });
     const { lastYear, breakEvenYear } = comparison;
     const years = asDuration(values.years, 'years');
-    const advantage = asMoney(roundToCents(Math.abs(lastYear.ownerNetWorth - lastYear.renterNetWorth)), {
+    const advantage = asMoney(getMagnitude(lastYear.ownerNetWorth - lastYear.renterNetWorth), {
       decimals: 0,
     });
     const headlineKey = breakEvenYear === null ? 'rentingAhead' : 'buyingAhead';

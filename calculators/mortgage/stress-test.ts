@@ -10,7 +10,7 @@ import {
 } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { IsoDate } from '@/engine/dates';
-import { roundToCents } from '@/engine/money';
+import { getMagnitude } from '@/engine/money';
 import { assessPurchase } from '@/engine/mortgage/affordability';
 import { calculateRefinanceLimit } from '@/engine/mortgage/equity';
 import { calculateFinancing, calculatePremiumTax } from '@/engine/mortgage/financing';
@@ -141,7 +141,7 @@ function getVerdict({ purpose }: Values, { passes }: Assessment): Verdict {
 function createSummary(verdict: Verdict, assessment: Assessment): Message {
   if (verdict === 'exempt') return messages.exemptSummary;
   const ratio = messages[assessment.binding.name];
-  const amount = asMoney(roundToCents(Math.abs(assessment.binding.headroom)));
+  const amount = asMoney(getMagnitude(assessment.binding.headroom));
   if (verdict === 'pass') return messages.passSummary({ amount, ratio });
   return messages.failSummary({ amount, ratio, income: asShortMoney(calculateRequiredIncome(assessment)) });
 }

@@ -7,6 +7,7 @@ import {
   type Section,
 } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
+import { payFrequencyInput } from '@/calculators/shared/pay-frequency';
 import { joinKey } from '@/calculators/shared/return-lines';
 import { addCents, type Cents, multiplyCents, subtractCents } from '@/engine/money';
 import {
@@ -29,7 +30,6 @@ import { getDeductionLabels } from './shared/deduction-labels';
 import { createMoneyStep, createRefundLine, OPTIONAL_DEDUCTION, withSteps } from './shared/lines';
 import {
   firstPayDateInput,
-  frequencyInput,
   jobInputs,
   pickJobValues,
   rejectNegativePay,
@@ -54,7 +54,7 @@ export const bonus = defineCalculator({
       min: PAYROLL_YEAR_START,
       max: PAYROLL_YEAR_END,
     },
-    frequency: { ...frequencyInput, group: messages.scheduleGroup },
+    frequency: { ...payFrequencyInput, group: messages.scheduleGroup },
     firstPayDate: { ...firstPayDateInput, group: messages.scheduleGroup },
     ...jobInputs,
   },

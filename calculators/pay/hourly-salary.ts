@@ -11,7 +11,8 @@ import {
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getMinimumWage } from '@/engine/employment-standards/minimum-wage';
 import { type Cents, divideCents, multiplyCents } from '@/engine/money';
-import { computeTakeHome, createJob, PAYROLL_YEAR_END, WEEKS_PER_YEAR } from '@/engine/payroll';
+import { computeTakeHome, createJob, PAYROLL_YEAR_END } from '@/engine/payroll';
+import { HOURS_PER_DAY, WEEKS_PER_YEAR } from '@/engine/periods';
 import { asDate, asDuration, asMoney, asNumber } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/hourly-salary';
@@ -30,7 +31,6 @@ const RESULT_KEYS = {
   month: 'monthly',
   year: 'yearly',
 };
-const HOURS_PER_DAY = 24;
 
 type Period = (typeof PERIODS)[number];
 

@@ -1,7 +1,8 @@
 import { createOptions, defineCalculator, provinceInput, rejectInput } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { divideCents, getRatio, multiplyCents } from '@/engine/money';
-import { computeTakeHome, findGrossForNet, WEEKS_PER_YEAR } from '@/engine/payroll';
+import { computeTakeHome, findGrossForNet } from '@/engine/payroll';
+import { WEEKS_PER_YEAR } from '@/engine/periods';
 import { asPercent, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/net-to-gross';

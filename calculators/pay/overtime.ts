@@ -8,7 +8,8 @@ import {
 } from '@/engine/employment-standards/overtime';
 import { roundHours } from '@/engine/employment-standards/paid-hours';
 import { multiplyCents, subtractCents } from '@/engine/money';
-import { computeExtraPay, createJob, PAYROLL_YEAR, PAYROLL_YEAR_END, WEEKS_PER_YEAR } from '@/engine/payroll';
+import { computeExtraPay, createJob, PAYROLL_YEAR, PAYROLL_YEAR_END } from '@/engine/payroll';
+import { HOURS_PER_WEEK, WEEKS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asNumber, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/overtime';
@@ -60,7 +61,7 @@ export const overtime = defineCalculator({
       unit: 'hours',
       label: messages.contractWeeklyHours,
       help: messages.contractHelp,
-      max: 168,
+      max: HOURS_PER_WEEK,
     },
     contractMultiplier: {
       ...optionInput,

@@ -1,15 +1,17 @@
 import { createRateStep, defineCalculator, provinceInput, resolveAmount } from '@/calculators/model';
 import { inflationInput } from '@/calculators/shared/growth-report';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
+import { payFrequencyInput } from '@/calculators/shared/pay-frequency';
 import { toTodaysDollars } from '@/engine/growth';
 import { addCents, divideCents, getRatio, multiplyCents, subtractCents } from '@/engine/money';
-import { computePayChange, computeTakeHome, USUAL_PERIODS_PER_YEAR } from '@/engine/payroll';
+import { computePayChange, computeTakeHome } from '@/engine/payroll';
+import { PERIODS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asPercent, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/raise';
 
 import { createMoneyStep, createQuotientStep, withSteps } from './shared/lines';
-import { frequencyInput, jobInputs, pickJobValues, rejectNegativePay, salaryInput, toJob } from './shared/pay-inputs';
+import { jobInputs, pickJobValues, rejectNegativePay, salaryInput, toJob } from './shared/pay-inputs';
 import { createPayChangeLines, listJobAssumptions } from './shared/take-home-report';
 
 export const raise = defineCalculator({
@@ -24,7 +26,7 @@ export const raise = defineCalculator({
       quickPercents: [2, 3, 4, 5, 10],
     },
     province: provinceInput,
-    frequency: frequencyInput,
+    frequency: payFrequencyInput,
     inflation: inflationInput,
     ...jobInputs,
   },
@@ -35,7 +37,7 @@ export const raise = defineCalculator({
     const newSalary = addCents(salary, resolveAmount(values.raise, salary));
     const change = computePayChange(before.job, toJob(values, newSalary));
     const { grossChange, netChange } = change;
-    const periodsPerYear = USUAL_PERIODS_PER_YEAR[frequency];
+    const periodsPerYear = PERIODS_PER_YEAR[frequency];
     const perCheque = divideCents(netChange, periodsPerYear);
     // Deflating the salary before taxing it treats brackets and ceilings as rising with prices.
     const real = computeTakeHome(toJob(values, toTodaysDollars(newSalary, inflation, 1)));

@@ -1,5 +1,6 @@
 import { defineCalculator, type Line, provinceInput } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
+import { DEFAULT_PAY_DATE, payFrequencyInput } from '@/calculators/shared/pay-frequency';
 import { createChargeLines } from '@/calculators/shared/return-charges';
 import type { ProvinceCode } from '@/constants/provinces';
 import type { TaxReturn } from '@/engine/income-tax';
@@ -7,9 +8,10 @@ import {
   ceilToCents,
   type Cents,
   divideCents,
-  maxCents,
-  roundToCents,
+  floorAtZero,
+  getMagnitude,
   subtractCents,
+  sumAmounts,
   sumCents,
   ZERO_CENTS,
 } from '@/engine/money';
@@ -23,7 +25,7 @@ import { reportMessages } from '@/locales/report';
 
 import { getDeductionLabels } from './shared/deduction-labels';
 import { createMoneyStep, createQuotientStep, withSteps } from './shared/lines';
-import { DEFAULT_PAY_DATE, frequencyInput, salaryInput } from './shared/pay-inputs';
+import { salaryInput } from './shared/pay-inputs';
 
 interface ExtraTax {
   key: 'extraOnTd1' | 'extraOnQuebecForm';
@@ -42,7 +44,7 @@ export const secondJob = defineCalculator({
       quickValues: [5000, 10_000, 15_000, 25_000, 40_000],
     },
     province: provinceInput,
-    frequency: { ...frequencyInput, label: messages.frequency },
+    frequency: { ...payFrequencyInput, label: messages.frequency },
     claimsBasicTwice: {
       type: 'switch',
       label: messages.claimsBasicTwice,
@@ -69,7 +71,7 @@ export const secondJob = defineCalculator({
     const { balanceOwing, netCharges } = taxReturn;
     const payCount = paysLeft ?? payDates.length;
     const extraTaxes = listExtraTaxes(taxReturn, payCount);
-    const extraPerPay = sumCents(extraTaxes.map(({ amount }) => amount));
+    const extraPerPay = sumAmounts(extraTaxes);
     const totalDue = { key: 'totalDue', label: messages.totalDue, figure: asMoney(netCharges) };
     const totalWithheld = { label: messages.totalWithheld, figure: asMoney(subtractCents(netCharges, balanceOwing)) };
 
@@ -81,11 +83,7 @@ export const secondJob = defineCalculator({
       ...(claimsBasicTwice ? {} : { federalClaim: 0, provincialClaim: 0 }),
     };
     return {
-      headline: createMoneyLine(
-        messages,
-        balanceOwing < 0 ? 'refund' : 'balanceOwing',
-        roundToCents(Math.abs(balanceOwing)),
-      ),
+      headline: createMoneyLine(messages, balanceOwing < 0 ? 'refund' : 'balanceOwing', getMagnitude(balanceOwing)),
       summary: balanceOwing > 0 ? messages.owingSummary({ extra: asMoney(extraPerPay) }) : messages.coveredSummary,
       sideFigures: [createMoneyLine(messages, 'extraPerPay', extraPerPay), totalDue],
       sections: [
@@ -127,7 +125,7 @@ export const secondJob = defineCalculator({
 /** A Quebec resident settles with each government separately, through its own form. */
 function listExtraTaxes({ balance, quebec }: TaxReturn, payCount: number): ExtraTax[] {
   const spreadBalance = (key: ExtraTax['key'], total: Cents): ExtraTax => {
-    const shortfall = maxCents(ZERO_CENTS, total);
+    const shortfall = floorAtZero(total);
     return { key, shortfall, amount: ceilToCents(shortfall / payCount) };
   };
   return [

@@ -4,6 +4,7 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
 import { addAmounts, compareReturns, type Household } from '@/engine/income-tax';
 import { divideCents, toCents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { getFirstHbpRepaymentYear, type HbpRepayment, listHbpRepayments } from '@/engine/registered/home-buyers-plan';
 import { asCalendarYear, asDuration, asMoney, asShortMoney } from '@/lib/figure';
 import { growthMessages } from '@/locales/calculators/growth';
@@ -59,7 +60,7 @@ export const homeBuyersPlan = defineCalculator({
       headline: minimumLine,
       summary: messages.summary({ year: firstYear }),
       sideFigures: [
-        createMoneyLine(messages, 'monthly', divideCents(first.minimum, 12)),
+        createMoneyLine(messages, 'monthly', divideCents(first.minimum, MONTHS_PER_YEAR)),
         { key: 'firstYear', label: messages.firstYear, figure: asCalendarYear(firstYear) },
         { key: 'lastYear', label: messages.lastYear, figure: asCalendarYear(firstYear + repayments.length - 1) },
       ],

@@ -7,6 +7,7 @@ import {
   createTodaysDollarsLine,
   inflationInput,
 } from '@/calculators/shared/growth-report';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { toCents } from '@/engine/money';
 import {
   getExcludedContributions,
@@ -75,10 +76,10 @@ export const resp = defineCalculator({
       type: 'money',
       label: messages.qesiReceived,
       max: qesi.lifetimeMax,
-      showWhen: { province: 'QC' },
+      showWhen: IN_QUEBEC,
       group,
     },
-    qesiUnusedRoom: { ...createUnusedRoomInput('qesi'), showWhen: { province: 'QC' } },
+    qesiUnusedRoom: { ...createUnusedRoomInput('qesi'), showWhen: IN_QUEBEC },
   },
   compute(values) {
     const savingsPlan = createSavingsPlan(values);

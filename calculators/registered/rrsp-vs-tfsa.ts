@@ -3,7 +3,7 @@ import { annualReturnInput } from '@/calculators/shared/growth-report';
 import { employmentIncomeInput } from '@/calculators/shared/income-inputs';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { projectGrowth } from '@/engine/growth';
-import { type Cents, getExcess, getRatio, roundToCents, subtractCents, ZERO_CENTS } from '@/engine/money';
+import { type Cents, getExcess, getMagnitude, getRatio, subtractCents, ZERO_CENTS } from '@/engine/money';
 import { calculateDeductionSaving } from '@/engine/registered/deduction-saving';
 import { calculateRrspValue } from '@/engine/registered/rrsp';
 import { asDuration, asMoney, asPercent, asShortMoney } from '@/lib/figure';
@@ -54,7 +54,7 @@ export const rrspVsTfsa = defineCalculator({
       headline: {
         key: 'advantage',
         label: getAdvantageLabel(difference),
-        figure: asMoney(roundToCents(Math.abs(difference))),
+        figure: asMoney(getMagnitude(difference)),
       },
       summary: messages.summary({ rate: breakEvenRate }),
       sideFigures: [

@@ -4,7 +4,7 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createWithheldLine } from '@/calculators/shared/plan-withholding-lines';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
 import { addAmounts, compareReturns } from '@/engine/income-tax';
-import { getRatio, subtractCents, ZERO_CENTS } from '@/engine/money';
+import { getRatio, negateCents, subtractCents } from '@/engine/money';
 import { computeLumpSumWithholding } from '@/engine/payroll/lump-sum';
 import { asMoney, asPercent, asShortMoney } from '@/lib/figure';
 import { withholdingMessages } from '@/locales/calculators/plan-withholding';
@@ -57,7 +57,7 @@ export const rrspWithdrawal = defineCalculator({
       summary:
         balanceOwing > 0
           ? messages.owingSummary({ cash, amount: asShortMoney(balanceOwing) })
-          : messages.refundSummary({ cash, amount: asShortMoney(subtractCents(ZERO_CENTS, balanceOwing)) }),
+          : messages.refundSummary({ cash, amount: asShortMoney(negateCents(balanceOwing)) }),
       sideFigures: [
         withheldLine,
         { key: 'taxRate', label: messages.taxRate, figure: asPercent(getRatio(taxOwed, amount)) },

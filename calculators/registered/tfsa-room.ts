@@ -1,6 +1,6 @@
 import { createRateStep, defineCalculator, type Line, type Table } from '@/calculators/model';
 import { getCalendarYear } from '@/engine/dates';
-import { maxCents, sumCents, ZERO_CENTS } from '@/engine/money';
+import { floorAtZero, sumCents } from '@/engine/money';
 import { calculateTfsaRoom, LATEST_TFSA_LIMIT, type TfsaRoom } from '@/engine/registered/tfsa';
 import { asCalendarYear, asMoney, asShortMoney } from '@/lib/figure';
 import { registeredMessages } from '@/locales/calculators/registered/shared';
@@ -77,7 +77,7 @@ export const tfsaRoom = defineCalculator({
           ],
         },
       ],
-      links: [{ calculatorId: 'tfsa-growth', values: { room: maxCents(result.room, ZERO_CENTS) } }],
+      links: [{ calculatorId: 'tfsa-growth', values: { room: floorAtZero(result.room) } }],
       assumptions: [messages.residenceAssumption],
       buildTables: () => (result.limits.length > 0 ? [createLimitsTable(result)] : []),
     };

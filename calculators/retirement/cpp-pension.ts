@@ -9,6 +9,7 @@ import {
   type Report,
 } from '@/calculators/model';
 import { multiplyCents, toCents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { estimatePension, type PensionEstimate } from '@/engine/retirement/pension-estimate';
 import {
   adjustForStartAge,
@@ -104,7 +105,7 @@ export const cppPension = defineCalculator({
       source === 'career' ? estimatePension(career, age) : createStatedEntitlement(plan, monthlyAt65);
     const getPension = (age: number) => adjustForStartAge(getEntitlement(age), age);
     const pension = getPension(startAge);
-    const yearly = multiplyCents(pension.monthly, 12);
+    const yearly = multiplyCents(pension.monthly, MONTHS_PER_YEAR);
     const entitlementLines =
       source === 'career'
         ? createEstimateLines(estimatePension(career, startAge))

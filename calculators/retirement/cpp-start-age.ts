@@ -1,5 +1,7 @@
 import { defineCalculator, type LineChart, provinceInput, rejectInput, type Table } from '@/calculators/model';
 import { type Cents, subtractCents } from '@/engine/money';
+import { listIntegers } from '@/engine/numbers';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import {
   adjustForStartAge,
   calculateCumulativeValue,
@@ -43,7 +45,7 @@ export const cppStartAge = defineCalculator({
 
     const createOption = (startAge: number): StartOption => {
       const pension = adjustForStartAge(createStatedEntitlement(plan, monthlyAt65), startAge);
-      return { ...pension, lifetimeValue: calculateCumulativeValue(pension, lifespan * 12, realReturn) };
+      return { ...pension, lifetimeValue: calculateCumulativeValue(pension, lifespan * MONTHS_PER_YEAR, realReturn) };
     };
     const earlier = createOption(earlierAge);
     const later = createOption(laterAge);
@@ -103,7 +105,7 @@ function getStartLabel({ startAge }: TimedPension): Message {
 }
 
 function createCumulativeChart(pensions: readonly TimedPension[], lifespan: number, realRate: number): LineChart {
-  const ages = Array.from({ length: lifespan - earliestAge + 1 }, (_, index) => earliestAge + index);
+  const ages = listIntegers(earliestAge, lifespan);
   return {
     type: 'line',
     title: messages.totalReceived,
@@ -112,7 +114,7 @@ function createCumulativeChart(pensions: readonly TimedPension[], lifespan: numb
     xValues: ages,
     series: pensions.map((pension) => ({
       label: getStartLabel(pension),
-      values: ages.map((age) => calculateCumulativeValue(pension, age * 12, realRate)),
+      values: ages.map((age) => calculateCumulativeValue(pension, age * MONTHS_PER_YEAR, realRate)),
     })),
   };
 }

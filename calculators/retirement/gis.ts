@@ -1,5 +1,6 @@
 import { createOptions, defineCalculator, type LabelledFigure, type Line, type Section } from '@/calculators/model';
 import { addCents, type Cents, multiplyCents, subtractCents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { calculateGis, findGisIncomeLimit, type GisBenefit, type GisClaim } from '@/engine/retirement/gis';
 import { calculateGisIncome, type GisIncome } from '@/engine/retirement/gis-income';
 import { calculateOasPension, FULL_OAS_CLAIM, getBenefitQuarter } from '@/engine/retirement/oas';
@@ -74,7 +75,11 @@ export const gis = defineCalculator({
       headline: monthlyLine,
       summary: createSummary(claim, benefit.monthly),
       sideFigures: [
-        { key: 'yearly', label: retirementMessages.perYear, figure: asMoney(multiplyCents(benefit.monthly, 12)) },
+        {
+          key: 'yearly',
+          label: retirementMessages.perYear,
+          figure: asMoney(multiplyCents(benefit.monthly, MONTHS_PER_YEAR)),
+        },
         ...(isPensioner
           ? [{ key: 'withOas', label: messages.withOas, figure: asMoney(addCents(benefit.monthly, oas)) }]
           : []),

@@ -10,6 +10,7 @@ import { createWorking } from '@/calculators/shared/derivation-working';
 import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addCents, divideCents, minCents, sumCents, ZERO_CENTS } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { getFullAnnualOas } from '@/engine/retirement/oas';
 import { calculateOasClawback, OAS_CLAWBACK_THRESHOLD, type OasClawback } from '@/engine/retirement/oas-clawback';
 import {
@@ -90,7 +91,7 @@ export const oasClawback = defineCalculator({
       headline: createMoneyLine(householdMessages, 'clawback', clawback),
       summary: hasSpouse ? createCoupleSummary([person, spouse], split) : createSummary(person),
       sideFigures: [
-        createMoneyLine(retirementMessages, 'perMonth', divideCents(clawback, 12)),
+        createMoneyLine(retirementMessages, 'perMonth', divideCents(clawback, MONTHS_PER_YEAR)),
         createMoneyLine(messages, 'oasKept', addCents(person.oasKept, spouse.oasKept)),
       ],
       sections: hasSpouse

@@ -1,5 +1,6 @@
 import { type BarChart, createRateStep, defineCalculator, type Line, type Link } from '@/calculators/model';
 import { multiplyCents, subtractCents, toCents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import {
   type BenefitQuarter,
   calculateAnnualOas,
@@ -54,7 +55,11 @@ export const oasPension = defineCalculator({
       headline: monthlyLine,
       summary: createSummary(claim, pension),
       sideFigures: [
-        { key: 'yearly', label: retirementMessages.perYear, figure: asMoney(multiplyCents(pension.monthly, 12)) },
+        {
+          key: 'yearly',
+          label: retirementMessages.perYear,
+          figure: asMoney(multiplyCents(pension.monthly, MONTHS_PER_YEAR)),
+        },
       ],
       badge: getQuarterLabel(quarter),
       notices: [
@@ -125,9 +130,9 @@ function createLinks(quarter: BenefitQuarter, claim: OasClaim, { creditedYears }
 }
 
 function createDeferralChart(quarter: BenefitQuarter, claim: OasClaim): BarChart {
-  const pensions = Array.from({ length: pensionRules.maxDeferralMonths / 12 + 1 }, (_, yearsDeferred) => ({
+  const pensions = Array.from({ length: pensionRules.maxDeferralMonths / MONTHS_PER_YEAR + 1 }, (_, yearsDeferred) => ({
     startAge: pensionRules.firstAge + yearsDeferred,
-    monthly: calculateOasPension(quarter, { ...claim, monthsDeferred: yearsDeferred * 12 }).monthly,
+    monthly: calculateOasPension(quarter, { ...claim, monthsDeferred: yearsDeferred * MONTHS_PER_YEAR }).monthly,
   }));
-  return createStartAgeChart(pensions, pensionRules.firstAge + claim.monthsDeferred / 12);
+  return createStartAgeChart(pensions, pensionRules.firstAge + claim.monthsDeferred / MONTHS_PER_YEAR);
 }

@@ -2,6 +2,7 @@ import { defineCalculator, isRejection, type Link, type Notice, provinceInput } 
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { calculateReturn, type Household, type HouseholdReturn } from '@/engine/income-tax';
 import { addCents, type Cents, divideCents, getExcess, getRatio, ZERO_CENTS } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { calculateGis, getPensionerSituation } from '@/engine/retirement/gis';
 import { calculateGisIncome, getGisIncomeSources } from '@/engine/retirement/gis-income';
 import { LATEST_BENEFIT_QUARTER } from '@/engine/retirement/oas';
@@ -65,7 +66,7 @@ export const retirementIncome = defineCalculator({
       headline: spendableLine,
       summary: messages.summary({ income: asShortMoney(grossIncome), inProvince: inProvince[province] }),
       sideFigures: [
-        createMoneyLine(retirementMessages, 'perMonth', divideCents(spendableIncome, 12)),
+        createMoneyLine(retirementMessages, 'perMonth', divideCents(spendableIncome, MONTHS_PER_YEAR)),
         {
           key: 'averageRate',
           label: messages.averageRate,

@@ -1,6 +1,7 @@
 import { createRateStep, defineCalculator, type Line, rejectInput, type Section } from '@/calculators/model';
 import { annualReturnInput, createGrowthChart, inflationInput } from '@/calculators/shared/growth-report';
 import { subtractCents, ZERO_CENTS } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import {
   calculateRetirementOutlook,
   type RetirementOutlook,
@@ -110,7 +111,10 @@ function createRequiredSavingsLine({ retirementAge, lifespan }: RetirementPlan, 
     working: {
       steps: [
         { label: messages.withdrawal, figure: asMoney(outlook.withdrawal) },
-        { label: messages.retirementLength, figure: asDuration((lifespan - retirementAge) * 12, 'months') },
+        {
+          label: messages.retirementLength,
+          figure: asDuration((lifespan - retirementAge) * MONTHS_PER_YEAR, 'months'),
+        },
         { label: messages.realRate, figure: asPercent(outlook.realRate) },
       ],
     },

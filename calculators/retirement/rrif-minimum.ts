@@ -12,6 +12,7 @@ import type { ProvinceCode } from '@/constants/provinces';
 import type { GrowthProjection } from '@/engine/growth';
 import { type Cents, divideCents, maxCents, subtractCents } from '@/engine/money';
 import { computeLumpSumWithholding } from '@/engine/payroll/lump-sum';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { calculateRrifMinimum, getRrifFactor, projectRrif, type RrifPlan } from '@/engine/retirement/rrif';
 import { asMoney, asNumber, asPercent } from '@/lib/figure';
 import { growthMessages } from '@/locales/calculators/growth';
@@ -65,7 +66,7 @@ export const rrifMinimum = defineCalculator({
       headline: minimumLine,
       summary: plan.isOpeningYear ? messages.openingYearSummary : messages.summary,
       sideFigures: [
-        { key: 'monthly', label: retirementMessages.perMonth, figure: asMoney(divideCents(minimum, 12)) },
+        { key: 'monthly', label: retirementMessages.perMonth, figure: asMoney(divideCents(minimum, MONTHS_PER_YEAR)) },
         { key: 'factor', label: messages.factor, figure: asPercent(factor) },
       ],
       badge: null,

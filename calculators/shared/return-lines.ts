@@ -1,7 +1,7 @@
 import type { Line, Working } from '@/calculators/model';
 import type { ProvinceCode } from '@/constants/provinces';
 import type { LineId, ReturnLine, ReturnPart } from '@/engine/income-tax';
-import { subtractCents, ZERO_CENTS } from '@/engine/money';
+import { negateCents } from '@/engine/money';
 import { asMoney } from '@/lib/figure';
 import { returnMessages } from '@/locales/calculators/annual-return';
 import { returnLineNames } from '@/locales/calculators/return-lines';
@@ -74,7 +74,7 @@ export function createPartWorking(
 ): Working | undefined {
   const steps = lines.flatMap((line) => {
     if (line.id === 'bracketTax') return createWorking(line)?.steps ?? [];
-    const amount = line.isSubtracted ? subtractCents(ZERO_CENTS, line.amount) : line.amount;
+    const amount = line.isSubtracted ? negateCents(line.amount) : line.amount;
     return [{ label: getReturnLineLabel(line, province), figure: asMoney(amount) }];
   });
   return steps.length > 0 ? { steps, rateGroup } : undefined;

@@ -1,4 +1,5 @@
 import { defineCalculator, type Line, type LineChart, provinceInput, type Section } from '@/calculators/model';
+import { insertMarkerValue } from '@/calculators/shared/chart-values';
 import { getContributionLabels } from '@/calculators/shared/contribution-labels';
 import { createWorking } from '@/calculators/shared/derivation-working';
 import { employmentIncomeInput } from '@/calculators/shared/income-inputs';
@@ -151,9 +152,7 @@ function createEmployerSection({ employer, employerTotal }: ContributionYear, pr
 
 function createContributionCurve(province: ProvinceCode, pay: Cents, earner: Earner): LineChart {
   const labels = getContributionLabels(province);
-  const xValues = [...new Set([ZERO_CENTS, ...listContributionThresholds(province), pay, MIN_CURVE_END])].sort(
-    (a, b) => a - b,
-  );
+  const xValues = insertMarkerValue([ZERO_CENTS, ...listContributionThresholds(province), MIN_CURVE_END], pay);
   const years = xValues.map((salary) =>
     calculateContributionYear(province, [salary], { ...earner, selfEmploymentIncome: ZERO_CENTS }),
   );

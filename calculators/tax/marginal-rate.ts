@@ -7,6 +7,7 @@ import {
   type Section,
   type Table,
 } from '@/calculators/model';
+import { insertMarkerValue } from '@/calculators/shared/chart-values';
 import { getContributionLabels } from '@/calculators/shared/contribution-labels';
 import { taxableIncomeInput } from '@/calculators/shared/income-inputs';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
@@ -20,7 +21,7 @@ import {
   listCombinedRateBands,
   type MarginalRate,
 } from '@/engine/income-tax';
-import { type Cents, roundToCents, subtractCents, toCents, toDollars } from '@/engine/money';
+import { type Cents, floorToDollars, roundToCents, subtractCents, toCents } from '@/engine/money';
 import { asPercent, asRate, asShortMoney } from '@/lib/figure';
 import { returnMessages } from '@/locales/calculators/annual-return';
 import { messages as incomeTaxMessages } from '@/locales/calculators/tax/income-tax';
@@ -46,7 +47,7 @@ export const marginalRate = defineCalculator({
   inputs: { taxableIncome: taxableIncomeInput, province: provinceInput },
   compute({ taxableIncome, province }) {
     // Thresholds are whole dollars, so a dollar measured from a fraction of one could span two rates.
-    const household = createOrdinaryHousehold(province, toCents(Math.floor(toDollars(taxableIncome))));
+    const household = createOrdinaryHousehold(province, floorToDollars(taxableIncome));
     const ordinary = getMarginalRate(household);
     const investmentRates = INVESTMENT_INCOME_KEYS.map((key) => ({ key, rate: getMarginalRate(household, key) }));
     const change = findRateChange(province, taxableIncome);
@@ -121,7 +122,7 @@ function createRateCurve(province: ProvinceCode, taxableIncome: Cents): LineChar
   const bands = listCombinedRateBands(province);
   const curveEnd = Math.max(MIN_CURVE_END, Math.round(taxableIncome * CURVE_MARGIN));
   const thresholds = bands.map(({ from }) => from).filter((from) => from < curveEnd);
-  const xValues = [...new Set([...thresholds, taxableIncome, curveEnd])].sort((a, b) => a - b);
+  const xValues = insertMarkerValue([...thresholds, curveEnd], taxableIncome);
   const getRateAt = (income: number) => bands.find(({ upTo }) => upTo === null || income < upTo)?.rate ?? 0;
   return {
     type: 'line',

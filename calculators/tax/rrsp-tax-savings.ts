@@ -1,4 +1,5 @@
 import { defineCalculator, isRejection, type LineChart, type Link } from '@/calculators/model';
+import { sampleAxis } from '@/calculators/shared/chart-values';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addAmounts, calculateReturn, type ReturnTotals } from '@/engine/income-tax';
 import { planRrspContribution, type RrspPlan } from '@/engine/income-tax/rrsp-plan';
@@ -76,10 +77,7 @@ function createLinks(
 function createSavingCurve({ household, comparison, deduction, room }: RrspPlan): LineChart {
   const preferredEnd = maxCents(MIN_CURVE_END, multiplyCents(deduction, 2));
   const curveEnd = minCents(preferredEnd, room ?? preferredEnd);
-  const steps = Array.from({ length: CURVE_STEP_COUNT + 1 }, (_, index) =>
-    multiplyCents(curveEnd, index / CURVE_STEP_COUNT),
-  );
-  const xValues = [...new Set([...steps, deduction])].sort((a, b) => a - b);
+  const xValues = sampleAxis(curveEnd, CURVE_STEP_COUNT, deduction);
   const before = comparison.before.household;
   const benefitsBefore = sumFamilyBenefits(household, before);
   const returns = xValues.map((rrspDeduction) => calculateReturn(addAmounts(household, { rrspDeduction })).household);

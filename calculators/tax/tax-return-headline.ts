@@ -1,6 +1,6 @@
 import type { Report } from '@/calculators/model';
 import type { ReturnTotals } from '@/engine/income-tax';
-import { type Cents, roundToCents, toCents } from '@/engine/money';
+import { type Cents, getMagnitude, toCents } from '@/engine/money';
 import { asDate, asMoney } from '@/lib/figure';
 import { messages as incomeTaxMessages } from '@/locales/calculators/tax/income-tax';
 import { messages } from '@/locales/calculators/tax/tax-return';
@@ -13,7 +13,7 @@ import { hasSelfEmployment } from './tax-return-links';
 
 function createEstimateSummary({ province }: ReturnValues, balanceOwing: Cents): Message {
   const slips = province === 'QC' ? messages.quebecSlips : messages.slips;
-  const magnitude = roundToCents(Math.abs(balanceOwing));
+  const magnitude = getMagnitude(balanceOwing);
   if (magnitude < toCents(1)) return messages.enterWithholdingSummary({ slips });
   const createMessage = balanceOwing > 0 ? messages.likelyOwingSummary : messages.likelyRefundSummary;
   return createMessage({ amount: asMoney(magnitude, { decimals: 0 }), slips });

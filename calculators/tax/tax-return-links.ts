@@ -1,7 +1,7 @@
 import type { Link } from '@/calculators/model';
 import { getLineAmount, type HouseholdReturn, type LineId, type ReturnPart, type TaxReturn } from '@/engine/income-tax';
 import { getFederalInstalmentThreshold } from '@/engine/instalments';
-import { addCents, type Cents, getExcess, maxCents, sumCents, toCents, ZERO_CENTS } from '@/engine/money';
+import { addCents, type Cents, floorAtZero, getExcess, sumCents, toCents, ZERO_CENTS } from '@/engine/money';
 import { messages } from '@/locales/calculators/tax/tax-return';
 import { filingTable } from '@/rates/filing';
 
@@ -37,8 +37,8 @@ function listLateFilingLinks({ province, balance, quebec }: TaxReturn, selfEmplo
   const values = {
     province,
     selfEmployed,
-    balance: maxCents(ZERO_CENTS, balance.total),
-    quebecBalance: maxCents(ZERO_CENTS, quebec?.balance.total ?? ZERO_CENTS),
+    balance: floorAtZero(balance.total),
+    quebecBalance: floorAtZero(quebec?.balance.total ?? ZERO_CENTS),
   };
   return values.balance > 0 || values.quebecBalance > 0 ? [{ calculatorId: 'late-filing', values }] : [];
 }

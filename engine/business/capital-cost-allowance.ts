@@ -11,7 +11,8 @@ import {
 import { automobileTable } from '@/rates/automobile';
 import { capitalCostAllowanceTable } from '@/rates/capital-cost-allowance';
 
-import { createRatedAmount, type RatedAmount, sumAmounts } from './rated-amount';
+import { sumAmounts } from '../money';
+import { createRatedAmount, type RatedAmount } from './rated-amount';
 
 const { classes, halfYearRule, acceleratedIncentive, fullWriteOff, proposedWriteOff } = capitalCostAllowanceTable;
 

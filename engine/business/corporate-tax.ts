@@ -12,7 +12,9 @@ import {
 } from '@/engine/money';
 import { corporateTaxTable } from '@/rates/corporate-tax';
 
-import { createRatedAmount, type RatedAmount, sumAmounts } from './rated-amount';
+import { sumAmounts } from '../money';
+import { MONTHS_PER_YEAR } from '../periods';
+import { createRatedAmount, type RatedAmount } from './rated-amount';
 
 export const CALENDAR_YEAR_START = createIsoDate(corporateTaxTable.taxYear, 1, 1);
 
@@ -70,7 +72,7 @@ function getSmallRateForYear({ province, yearStart = CALENDAR_YEAR_START }: Corp
   if (!change) return small;
   if (!change.prorated) return yearStart >= change.effectiveDate ? change.rate : small;
 
-  const dayCount = countDaysBetween(yearStart, addCalendarMonths(yearStart, 12));
+  const dayCount = countDaysBetween(yearStart, addCalendarMonths(yearStart, MONTHS_PER_YEAR));
   const oldRateShare = getRangeShare(countDaysBetween(yearStart, change.effectiveDate), { from: 0, to: dayCount });
   return small * oldRateShare + change.rate * (1 - oldRateShare);
 }

@@ -1,8 +1,7 @@
 import { type Cents, getExcess, minCents } from '@/engine/money';
 
+import { HOURS_PER_WEEK } from '../periods';
 import { createRatedAmount, type RatedAmount } from './rated-amount';
-
-export const HOURS_PER_WEEK = 168;
 
 interface WorkSpace {
   workArea: number;

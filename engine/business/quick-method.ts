@@ -3,7 +3,8 @@ import { addCents, type Cents, minCents, subtractCents, sumCents, toCents } from
 import { quickMethodTable } from '@/rates/quick-method';
 import { salesTaxTable } from '@/rates/sales-tax';
 
-import { createRatedAmount, type RatedAmount, sumAmounts } from './rated-amount';
+import { sumAmounts } from '../money';
+import { createRatedAmount, type RatedAmount } from './rated-amount';
 
 /** Amounts are for the year, before tax. */
 interface Registrant {

@@ -1,4 +1,4 @@
-import { type Cents, multiplyCents, sumCents } from '@/engine/money';
+import { type Cents, multiplyCents } from '@/engine/money';
 
 /** `rate × base`, with the operands kept for the working. */
 export interface RatedAmount {
@@ -9,8 +9,4 @@ export interface RatedAmount {
 
 export function createRatedAmount(rate: number, base: Cents): RatedAmount {
   return { rate, base, amount: multiplyCents(base, rate) };
-}
-
-export function sumAmounts(parts: readonly { amount: Cents }[]): Cents {
-  return sumCents(parts.map(({ amount }) => amount));
 }

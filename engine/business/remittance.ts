@@ -1,7 +1,7 @@
 import { addCents, type Cents, multiplyCents } from '@/engine/money';
 import { computeEmployerShares, type Paycheque } from '@/engine/payroll';
 
-import { sumAmounts } from './rated-amount';
+import { sumAmounts } from '../money';
 
 type RemittedItem = 'federalTax' | 'provincialTax' | 'cpp' | 'ei' | 'qpip' | 'healthFund' | 'territorialPayrollTax';
 

@@ -3,7 +3,8 @@ import { type Cents, getRatio, minCents, multiplyCents, toCents } from '@/engine
 import { getCombinedRate, getSalesTaxRates } from '@/engine/sales-tax';
 import { automobileTable } from '@/rates/automobile';
 
-const DAYS_PER_YEAR = 365;
+import { DAYS_PER_YEAR } from '../periods';
+
 const TERRITORIES: readonly ProvinceCode[] = ['NT', 'NU', 'YT'];
 
 const { deductionLimits, limitFormulas, allowance, standbyCharge, reducedStandbyCharge } = automobileTable;

@@ -2,7 +2,8 @@ import { eiBenefitsTable } from '@/rates/ei-benefits';
 
 import { countDaysBetween, createIsoDate, getCalendarYear, type IsoDate } from '../dates';
 import { type Cents, getExcess, minCents, multiplyCents, roundToCents, toCents } from '../money';
-import { DAYS_PER_WEEK, getMaxInsurableEarnings, WEEKS_PER_YEAR } from '../payroll';
+import { getMaxInsurableEarnings } from '../payroll';
+import { DAYS_PER_WEEK, WEEKS_PER_YEAR } from '../periods';
 
 export interface WeeklyBenefit {
   /** Average weekly earnings, up to the insurable maximum. */

@@ -2,8 +2,8 @@ import type { ProvinceCode } from '@/constants/provinces';
 
 import { getCalendarYear, type IsoDate } from '../dates';
 import { addAmounts, compareReturns } from '../income-tax';
-import { addCents, type Cents, multiplyCents, sumCents } from '../money';
-import { WEEKS_PER_YEAR } from '../payroll';
+import { addCents, type Cents, multiplyCents, sumAmounts } from '../money';
+import { WEEKS_PER_YEAR } from '../periods';
 import { countWeeksLeftInYear } from './ei-claim';
 import { type Family, type LeavePlan, listWeeklyPayments, type Parent } from './parental-leave';
 
@@ -43,7 +43,7 @@ export function listLeaveYears(
     years.flatMap((year) => {
       const ownPayments = payments.filter((payment) => payment.parent === parent && payment.year === year);
       if (ownPayments.length === 0) return [];
-      const benefits = sumCents(ownPayments.map(({ amount }) => amount));
+      const benefits = sumAmounts(ownPayments);
       const pay = multiplyCents(family.annualEarnings[parent], 1 - ownPayments.length / WEEKS_PER_YEAR);
       return [{ parent, year, benefits, tax: computeBenefitTax(province, pay, benefits) }];
     }),

@@ -3,7 +3,9 @@ import { qpipBenefitsTable } from '@/rates/qpip-benefits';
 
 import { getCalendarYear, type IsoDate } from '../dates';
 import { type Cents, divideCents, minCents, multiplyCents, sumCents, toCents, ZERO_CENTS } from '../money';
-import { QPIP_RATES, WEEKS_PER_YEAR } from '../payroll';
+import { sumBy } from '../numbers';
+import { QPIP_RATES } from '../payroll';
+import { WEEKS_PER_YEAR } from '../periods';
 import { computeEiWeeklyBenefit, type WeeklyBenefit } from './ei-claim';
 
 /** The first parent is the one who gives birth or, in an adoption, takes leave first. */
@@ -37,7 +39,7 @@ export interface LeavePlan {
 }
 
 function sumWeeks(blocks: readonly { weeks: number }[]): number {
-  return blocks.reduce((total, { weeks }) => total + weeks, 0);
+  return sumBy(blocks, ({ weeks }) => weeks);
 }
 
 function createPlan(

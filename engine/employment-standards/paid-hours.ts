@@ -1,4 +1,5 @@
 import { type Cents, roundToCents } from '../money';
+import { sumBy } from '../numbers';
 
 export interface PaidHours {
   hours: number;
@@ -17,5 +18,5 @@ export function roundHours(hours: number): number {
 }
 
 export function sumHoursAbove(hoursByDay: readonly number[], threshold: number): number {
-  return roundHours(hoursByDay.reduce((total, hours) => total + Math.max(0, hours - threshold), 0));
+  return roundHours(sumBy(hoursByDay, (hours) => Math.max(0, hours - threshold)));
 }

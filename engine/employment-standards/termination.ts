@@ -3,8 +3,7 @@ import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { employmentStandardsTable } from '@/rates/employment-standards';
 
 import { addCalendarDays, addCalendarMonths, type IsoDate, toUtcDate } from '../dates';
-import { MONTHS_PER_YEAR } from '../derivation';
-import { WORKDAYS_PER_WEEK } from '../payroll';
+import { MONTHS_PER_YEAR, WORKDAYS_PER_WEEK } from '../periods';
 import { findLastStep, getVersionInForce, type Jurisdiction } from './jurisdiction';
 
 interface Employment {

@@ -1,6 +1,7 @@
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 
 import { addCalendarMonths, countDaysBetween, type IsoDate, toUtcDate } from '../dates';
+import { MONTHS_PER_YEAR } from '../periods';
 
 export interface CalendarSpan {
   /** Completed months, those of whole years included. */
@@ -17,5 +18,5 @@ export function getCalendarSpan(start: IsoDate, end: IsoDate): CalendarSpan {
 
 /** February 29 becomes February 28 in a common year. */
 export function addCalendarYears(date: IsoDate, yearCount: number): IsoDate {
-  return addCalendarMonths(date, 12 * yearCount);
+  return addCalendarMonths(date, MONTHS_PER_YEAR * yearCount);
 }

@@ -4,10 +4,11 @@ import { shiftDecimalPoint } from '@/lib/format-number';
 import { energyTable } from '@/rates/energy';
 
 import { type Cents, roundToCents } from '../money';
+import { DAYS_PER_WEEK, DAYS_PER_YEAR } from '../periods';
 
 export type Fuel = keyof typeof energyTable.emissions;
 
-const WEEKS_PER_YEAR = 365 / 7;
+const EXACT_WEEKS_PER_YEAR = DAYS_PER_YEAR / DAYS_PER_WEEK;
 
 export interface DrivingEnergy {
   distance: number;
@@ -39,6 +40,6 @@ export function computeEmissions(litres: number, fuel: Fuel) {
 export function computeApplianceEnergy(watts: number, hoursPerDay: number, daysPerWeek: number) {
   const kilowatts = watts / 1000;
   const dailyKwh = kilowatts * hoursPerDay;
-  const daysPerYear = daysPerWeek * WEEKS_PER_YEAR;
+  const daysPerYear = daysPerWeek * EXACT_WEEKS_PER_YEAR;
   return { kilowatts, dailyKwh, daysPerYear, yearlyKwh: dailyKwh * daysPerYear };
 }

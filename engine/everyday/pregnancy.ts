@@ -1,6 +1,7 @@
 import { healthTable } from '@/rates/health';
 
 import { addCalendarDays, type IsoDate } from '../dates';
+import { DAYS_PER_WEEK } from '../periods';
 
 const { daysFromLastPeriod, daysFromConception, assumedCycleDays } = healthTable.pregnancy;
 const { secondFromWeek, thirdFromWeek } = healthTable.trimesters;
@@ -18,8 +19,8 @@ export function computePregnancyDates(method: keyof typeof DAYS_TO_DUE_DATE, dat
     standardDays,
     cycleAdjustment,
     gestationStart,
-    secondTrimesterStart: addCalendarDays(gestationStart, 7 * secondFromWeek),
-    thirdTrimesterStart: addCalendarDays(gestationStart, 7 * thirdFromWeek),
+    secondTrimesterStart: addCalendarDays(gestationStart, DAYS_PER_WEEK * secondFromWeek),
+    thirdTrimesterStart: addCalendarDays(gestationStart, DAYS_PER_WEEK * thirdFromWeek),
     dueDate,
   };
 }

@@ -44,7 +44,7 @@ const TRANSFERABLE_IDS: readonly LineId[] = [
   'disabilityCredit',
 ];
 
-function sumAmounts(amounts: readonly CreditAmount[], ids?: readonly LineId[]): number {
+function sumCreditAmounts(amounts: readonly CreditAmount[], ids?: readonly LineId[]): number {
   let total = 0;
   for (const { id, value } of amounts) {
     if (!ids || ids.includes(id)) total += value.amount;
@@ -65,7 +65,7 @@ function calculateOwnClaims(rates: CreditRates, family: Family, filer: Filer) {
     {
       current: getCurrentTuitionAmount(rates, taxpayer),
       carried: carried ?? 0,
-      needed: amountsNeeded - sumAmounts(amounts),
+      needed: amountsNeeded - sumCreditAmounts(amounts),
     },
     family.round,
   );
@@ -75,13 +75,16 @@ function calculateOwnClaims(rates: CreditRates, family: Family, filer: Filer) {
 /** Schedule 2: the spouse's transferable amounts, less the income that their other amounts leave uncovered. */
 function calculateSpouseTransfer(rates: CreditRates, spouseClaims: OwnClaims): SpouseTransfer {
   const { filer: spouse, amounts, amountsNeeded, tuition } = spouseClaims;
-  const childAmount = rates.childAmount?.isTransferable ? sumAmounts(amounts, ['childCredit']) : 0;
-  const transferable = sumAmounts(amounts, TRANSFERABLE_IDS) + childAmount + tuition.transferable;
-  const uncovered = Math.max(0, amountsNeeded - sumAmounts(amounts, ['basicCredit', 'payrollCredits']) - tuition.used);
+  const childAmount = rates.childAmount?.isTransferable ? sumCreditAmounts(amounts, ['childCredit']) : 0;
+  const transferable = sumCreditAmounts(amounts, TRANSFERABLE_IDS) + childAmount + tuition.transferable;
+  const uncovered = Math.max(
+    0,
+    amountsNeeded - sumCreditAmounts(amounts, ['basicCredit', 'payrollCredits']) - tuition.used,
+  );
   const amount = Math.max(0, transferable - uncovered);
   return {
     amount,
-    includesAgeAmount: sumAmounts(amounts, ['ageCredit']) > uncovered,
+    includesAgeAmount: sumCreditAmounts(amounts, ['ageCredit']) > uncovered,
     includesDisabilityAmount: spouse.taxpayer.hasDisability === true && amount > tuition.transferable,
   };
 }
@@ -95,7 +98,7 @@ function calculateFamilyTaxBenefit(
 ): Derivation {
   if (!rule) return ZERO_DERIVATION;
   const countClaims = (...conditions: (boolean | undefined)[]) => conditions.filter(Boolean).length;
-  const forPartner = sumAmounts(claims.amounts, ['spouseCredit', 'dependantCredit']) > 0 ? rule.partner : 0;
+  const forPartner = sumCreditAmounts(claims.amounts, ['spouseCredit', 'dependantCredit']) > 0 ? rule.partner : 0;
   const forAdults =
     rule.perSenior * countClaims(isSenior(filer.taxpayer), claims.transfer?.includesAgeAmount) +
     rule.perDisability * countClaims(filer.taxpayer.hasDisability, claims.transfer?.includesDisabilityAmount);
@@ -140,7 +143,7 @@ function calculateBasicTax(rates: CreditRates, family: Family, claims: OwnClaims
 
   return {
     ledger,
-    personalCredits: sumAmounts(amounts) * rates.tax.creditRate,
+    personalCredits: sumCreditAmounts(amounts) * rates.tax.creditRate,
     claimedDonations,
     donationCredit: donationCredit.amount,
     medicalAmount: medical.amount,

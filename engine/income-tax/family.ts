@@ -4,6 +4,7 @@ import { federalTaxTable } from '@/rates/federal-tax';
 import { calculateContributions, type Contributions } from '../contributions';
 import { applyMaximum, createAmount, type Derivation, roundDerivation, type Rounder } from '../derivation';
 import { type Cents, ZERO_CENTS } from '../money';
+import { sumBy } from '../numbers';
 import type { Child, Household, Taxpayer } from './household';
 import {
   createTaxableIncome,
@@ -55,10 +56,6 @@ export function mapAdults<Value, Result>(
 /** The adult with the highest score. The person wins a tie. */
 export function selectAdult<Value>(adults: Adults<Value>, getScore: (adult: Value) => number): Value {
   return adults.length === 2 && getScore(adults[1]) > getScore(adults[0]) ? adults[1] : adults[0];
-}
-
-export function sumBy<Value>(values: readonly Value[], getAmount: (value: Value) => number): number {
-  return values.reduce((total, value) => total + getAmount(value), 0);
 }
 
 export function findSpouse({ filers }: Family, filer: Filer): Filer | undefined {

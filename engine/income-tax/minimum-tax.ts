@@ -1,7 +1,7 @@
 import { federalTaxTable } from '@/rates/federal-tax';
 
 import { applyRateAbove, createTerm, type Derivation, sumDerivations, ZERO_DERIVATION } from '../derivation';
-import { sumBy } from './family';
+import { sumBy } from '../numbers';
 import type { Taxpayer } from './household';
 import type { LineId } from './line-ids';
 import { getLineAmount, type IncomeParts, type ReturnPart } from './tax-return';

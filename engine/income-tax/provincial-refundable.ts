@@ -11,7 +11,8 @@ import {
   sumDerivations,
 } from '../derivation';
 import { toCents } from '../money';
-import { countChildrenUnder, type Family, type Filer, sumBy } from './family';
+import { sumBy } from '../numbers';
+import { countChildrenUnder, type Family, type Filer } from './family';
 import { Ledger } from './ledger';
 import { isAdult } from './rules';
 

@@ -1,7 +1,17 @@
 import { federalTaxTable } from '@/rates/federal-tax';
 
 import { splitIntoBrackets } from '../brackets';
-import { type Cents, getExcess, minCents, roundToCents, subtractCents, toCents, toDollars, ZERO_CENTS } from '../money';
+import {
+  type Cents,
+  getExcess,
+  minCents,
+  negateCents,
+  roundToCents,
+  subtractCents,
+  toCents,
+  toDollars,
+  ZERO_CENTS,
+} from '../money';
 import { findSmallestInteger } from '../solver';
 import { calculateReturn } from './calculate-return';
 import { addAmounts, compareReturns } from './compare-returns';
@@ -63,7 +73,7 @@ export function planRrspContribution(household: Household, contribution: Cents, 
     deduction,
     excess: subtractCents(contribution, deduction),
     comparison,
-    taxSaved: subtractCents(ZERO_CENTS, comparison.change.netCharges),
+    taxSaved: negateCents(comparison.change.netCharges),
     hasIneffectiveDeduction: hasIneffectiveDeduction(household, deduction, comparison.after),
     clearingContribution: findClearingContribution(household, comparison.before),
     nextBracketContribution: findNextBracketContribution(comparison.before.person),

@@ -1,15 +1,15 @@
 import type { ProvinceCode } from '@/constants/provinces';
 import { federalTaxTable } from '@/rates/federal-tax';
 
-import { MONTHS_PER_YEAR } from '../derivation';
 import { toCents } from '../money';
+import { sumBy } from '../numbers';
+import { MONTHS_PER_YEAR, WEEKS_PER_YEAR } from '../periods';
 import { calculateWorkCredit } from './credit-formulas';
-import { countChildrenUnder, type Family, type Filer, getFamilyType, selectAdult, sumBy } from './family';
+import { countChildrenUnder, type Family, type Filer, getFamilyType, selectAdult } from './family';
 import type { Taxpayer } from './household';
 import type { Ledger } from './ledger';
 import { getWorkIncome } from './rules';
 
-const WEEKS_PER_YEAR = 52;
 const { minimumAge, maxStudyWeeks } = federalTaxTable.workersBenefitEligibility;
 
 export function getWorkersBenefitRates(province: ProvinceCode) {

@@ -1,6 +1,8 @@
 import { type LedgerRow, sumLedgerRows } from '@/engine/amortization';
-import { addCents, type Cents, multiplyCents, roundToCents } from '@/engine/money';
+import { addCents, type Cents, multiplyCents } from '@/engine/money';
 
+import { roundToCents } from '../money';
+import { MONTHS_PER_YEAR } from '../periods';
 import type { TermLoan } from './term-loan';
 
 interface Debt {
@@ -36,7 +38,7 @@ const COMPARATORS: Record<PayoffStrategy, (first: Debt, second: Debt) => number>
 };
 
 export function calculateMonthlyInterest(balance: Cents, annualRate: number): Cents {
-  return multiplyCents(balance, annualRate / 12);
+  return multiplyCents(balance, annualRate / MONTHS_PER_YEAR);
 }
 
 /**
@@ -51,11 +53,11 @@ export function planDebtPayoff(
   const rows: LedgerRow[] = [];
   const payoffs: PayoffPlan['payoffs'] = [];
   let openDebts: OpenDebt[] = debts
-    .map((debt, debtIndex) => ({ ...debt, debtIndex, monthlyRate: debt.rate / 12 }))
+    .map((debt, debtIndex) => ({ ...debt, debtIndex, monthlyRate: debt.rate / MONTHS_PER_YEAR }))
     .sort(COMPARATORS[strategy]);
 
   while (openDebts.length > 0) {
-    if (rows.length === maxYears * 12) return null;
+    if (rows.length === maxYears * MONTHS_PER_YEAR) return null;
     rows.push(applyMonthlyPayment(openDebts, payment));
     for (const { debtIndex, balance } of openDebts) {
       if (balance === 0) payoffs.push({ debtIndex, month: rows.length });
@@ -64,7 +66,14 @@ export function planDebtPayoff(
   }
 
   const totals = sumLedgerRows(rows);
-  return { payment, periodsPerYear: 12, rows, payoffs, totalInterest: totals.interest, totalPaid: totals.payment };
+  return {
+    payment,
+    periodsPerYear: MONTHS_PER_YEAR,
+    rows,
+    payoffs,
+    totalInterest: totals.interest,
+    totalPaid: totals.payment,
+  };
 }
 
 /** Charges interest, pays each minimum, then spends the rest of `budget` in order. Mutates the balances. */

@@ -1,6 +1,8 @@
 import { projectGrowth } from '@/engine/growth';
 import { type Cents, multiplyCents, subtractCents } from '@/engine/money';
 
+import { MONTHS_PER_YEAR } from '../periods';
+
 interface GicTerms {
   principal: Cents;
   annualRate: number;
@@ -11,9 +13,9 @@ interface GicTerms {
 
 /** The months after the last compounding date earn simple interest. */
 function calculateValueAt(monthCount: number, { principal, annualRate, compoundingsPerYear }: GicTerms): Cents {
-  if (compoundingsPerYear === null) return multiplyCents(principal, 1 + (annualRate * monthCount) / 12);
+  if (compoundingsPerYear === null) return multiplyCents(principal, 1 + (annualRate * monthCount) / MONTHS_PER_YEAR);
 
-  const monthsPerPeriod = 12 / compoundingsPerYear;
+  const monthsPerPeriod = MONTHS_PER_YEAR / compoundingsPerYear;
   const { closingBalance } = projectGrowth({
     openingBalance: principal,
     annualRate,
@@ -21,15 +23,15 @@ function calculateValueAt(monthCount: number, { principal, annualRate, compoundi
     periodsPerYear: compoundingsPerYear,
     periodCount: Math.floor(monthCount / monthsPerPeriod),
   });
-  return multiplyCents(closingBalance, 1 + (annualRate * (monthCount % monthsPerPeriod)) / 12);
+  return multiplyCents(closingBalance, 1 + (annualRate * (monthCount % monthsPerPeriod)) / MONTHS_PER_YEAR);
 }
 
 /** The interest earned in each year of the term. The last year may be partial. */
 export function calculateGicInterestByYear(terms: GicTerms): Cents[] {
-  return Array.from({ length: Math.ceil(terms.termMonths / 12) }, (_, yearIndex) =>
+  return Array.from({ length: Math.ceil(terms.termMonths / MONTHS_PER_YEAR) }, (_, yearIndex) =>
     subtractCents(
-      calculateValueAt(Math.min(terms.termMonths, (yearIndex + 1) * 12), terms),
-      calculateValueAt(yearIndex * 12, terms),
+      calculateValueAt(Math.min(terms.termMonths, (yearIndex + 1) * MONTHS_PER_YEAR), terms),
+      calculateValueAt(yearIndex * MONTHS_PER_YEAR, terms),
     ),
   );
 }

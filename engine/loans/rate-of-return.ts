@@ -1,9 +1,8 @@
 import { countDaysBetween, type IsoDate } from '@/engine/dates';
 import type { Cents } from '@/engine/money';
 
+import { DAYS_PER_YEAR } from '../periods';
 import { findSmallestRate } from './rate-search';
-
-const DAYS_PER_YEAR = 365;
 
 export interface DatedFlow {
   date: IsoDate;

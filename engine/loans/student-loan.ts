@@ -12,15 +12,15 @@ export function getProvincialStudentLoanRate(province: ProvinceCode, primeRate: 
 
 /** Adds two loans with the same frequency, payment by payment. */
 export function combineLoans(first: TermLoan, second: TermLoan): TermLoan {
-  const sumAmounts = (getAmount: (loan: TermLoan) => Cents) => sumCents([first, second].map(getAmount));
+  const sumBothLoans = (getAmount: (loan: TermLoan) => Cents) => sumCents([first, second].map(getAmount));
   const sumColumn = (column: keyof LedgerRow, index: number) =>
-    sumAmounts((loan) => loan.rows[index]?.[column] ?? ZERO_CENTS);
+    sumBothLoans((loan) => loan.rows[index]?.[column] ?? ZERO_CENTS);
 
   return {
     periodsPerYear: first.periodsPerYear,
-    payment: sumAmounts((loan) => loan.payment),
-    totalInterest: sumAmounts((loan) => loan.totalInterest),
-    totalPaid: sumAmounts((loan) => loan.totalPaid),
+    payment: sumBothLoans((loan) => loan.payment),
+    totalInterest: sumBothLoans((loan) => loan.totalInterest),
+    totalPaid: sumBothLoans((loan) => loan.totalPaid),
     rows: Array.from({ length: Math.max(first.rows.length, second.rows.length) }, (_, index) => ({
       payment: sumColumn('payment', index),
       interest: sumColumn('interest', index),

@@ -1,11 +1,10 @@
 import { buildLedger, calculatePayment, type Ledger, type LedgerRow } from '@/engine/amortization';
 import { addCents, type Cents, ZERO_CENTS } from '@/engine/money';
 
+import { MONTHS_PER_YEAR, PERIODS_PER_YEAR } from '../periods';
 import { findSmallestRate } from './rate-search';
 
-export const PAYMENTS_PER_YEAR = { monthly: 12, biweekly: 26, weekly: 52 };
-
-export type PaymentFrequency = keyof typeof PAYMENTS_PER_YEAR;
+export type PaymentFrequency = 'monthly' | 'biweekly' | 'weekly';
 
 export interface TermLoanTerms {
   principal: Cents;
@@ -23,13 +22,13 @@ export interface TermLoan extends Ledger {
 }
 
 export function countPeriods(monthCount: number, frequency: PaymentFrequency): number {
-  return Math.round((monthCount * PAYMENTS_PER_YEAR[frequency]) / 12);
+  return Math.round((monthCount * PERIODS_PER_YEAR[frequency]) / MONTHS_PER_YEAR);
 }
 
 /** Unlike a mortgage, a consumer loan compounds at its payment frequency. */
 export function calculateTermLoan(terms: TermLoanTerms): TermLoan {
   const { principal, annualRate, termMonths, frequency = 'monthly', extraPayment = ZERO_CENTS } = terms;
-  const periodsPerYear = PAYMENTS_PER_YEAR[frequency];
+  const periodsPerYear = PERIODS_PER_YEAR[frequency];
   const periodicRate = annualRate / periodsPerYear;
   const periodCount = countPeriods(termMonths, frequency);
   const payment = addCents(calculatePayment(principal, periodicRate, periodCount), extraPayment);

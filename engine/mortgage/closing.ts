@@ -1,6 +1,6 @@
 import { registrationFeeTable } from '@/rates/registration-fees';
 
-import { addCents, type Cents, subtractCents, sumCents, toCents } from '../money';
+import { addCents, type Cents, subtractCents, sumAmounts, sumCents, toCents } from '../money';
 import { calculateFinancing, calculatePremiumTax, type Financing, type PremiumTax, type Purchase } from './financing';
 import { calculateRegistrationFees, type Registration, type RegistrationFee } from './registration-fees';
 import { calculateTransferTaxes, type Transfer, type TransferTaxes } from './transfer-tax';
@@ -35,10 +35,6 @@ export const ESTIMATED_SERVICE_FEES = {
   titleInsurance: getMidpoint(typicalServiceFees.titleInsurance),
   inspection: getMidpoint(typicalServiceFees.inspection),
 };
-
-function sumAmounts(items: readonly { amount: Cents }[]): Cents {
-  return sumCents(items.map(({ amount }) => amount));
-}
 
 export function calculateTransferCosts(transfer: Transfer & Registration): TransferCosts {
   const transferTaxes = calculateTransferTaxes(transfer);

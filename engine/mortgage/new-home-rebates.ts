@@ -2,7 +2,7 @@ import type { ProvinceCode } from '@/constants/provinces';
 import { newHomeRebateTable } from '@/rates/new-home-rebates';
 
 import type { IsoDate } from '../dates';
-import { type Cents, getExcess, multiplyCents, subtractCents, sumCents, ZERO_CENTS } from '../money';
+import { type Cents, getExcess, multiplyCents, subtractCents, sumAmounts, ZERO_CENTS } from '../money';
 import { addSalesTax, getSalesTaxRates, GST_ONLY_RATES, type TaxedPurchase } from '../sales-tax';
 import { findSmallestInteger } from '../solver';
 import { type BuyerHistory, meetsLifetimeTest, meetsLookbackTest } from './buyer';
@@ -117,7 +117,7 @@ export function calculateNewHomeCost(price: Cents, agreement: NewHomeAgreement):
 
   const federalRebate = calculateFederalRebate(claim);
   const rebates = [federalRebate, ...calculateProvincialRebates(claim, federalRebate.amount)];
-  const totalRebates = sumCents(rebates.map(({ amount }) => amount));
+  const totalRebates = sumAmounts(rebates);
   return { purchase, rebates, totalRebates, netPrice: subtractCents(purchase.total, totalRebates) };
 }
 

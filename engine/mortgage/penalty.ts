@@ -1,6 +1,7 @@
 import { mortgageRulesTable } from '@/rates/mortgage-rules';
 
 import { type Cents, getExcess, maxCents, multiplyCents, ZERO_CENTS } from '../money';
+import { MONTHS_PER_YEAR } from '../periods';
 
 export const MORTGAGE_TYPES = ['fixed', 'variable', 'open'] as const;
 
@@ -31,13 +32,17 @@ export function calculatePenalty(repayment: EarlyRepayment): Penalty {
   const chargedBalance = mortgageType === 'open' ? ZERO_CENTS : getExcess(repayment.balance, repayment.privilege);
   const interestCharge = multiplyCents(
     chargedBalance,
-    (rate * mortgageRulesTable.prepaymentCharge.monthsOfInterest) / 12,
+    (rate * mortgageRulesTable.prepaymentCharge.monthsOfInterest) / MONTHS_PER_YEAR,
   );
   if (mortgageType !== 'fixed' || repayment.isChargeCapped)
     return { chargedBalance, interestCharge, differential: null, amount: interestCharge };
 
   const comparisonRate = Math.max(0, repayment.lenderRate - repayment.discount);
   const rateGap = Math.max(0, rate - comparisonRate);
-  const differential = { comparisonRate, rateGap, amount: multiplyCents(chargedBalance, (rateGap * monthsLeft) / 12) };
+  const differential = {
+    comparisonRate,
+    rateGap,
+    amount: multiplyCents(chargedBalance, (rateGap * monthsLeft) / MONTHS_PER_YEAR),
+  };
   return { chargedBalance, interestCharge, differential, amount: maxCents(interestCharge, differential.amount) };
 }

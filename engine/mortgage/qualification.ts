@@ -3,17 +3,17 @@ import { mortgageRulesTable } from '@/rates/mortgage-rules';
 import { calculatePresentValue } from '../amortization';
 import {
   addCents,
-  ceilToCents,
+  ceilToDollars,
   type Cents,
   divideCents,
   floorToCents,
+  floorToDollars,
   getRatio,
   minCents,
   multiplyCents,
   subtractCents,
-  toCents,
-  toDollars,
 } from '../money';
+import { MONTHS_PER_YEAR } from '../periods';
 import { calculatePaymentPlan, type MortgageTerms, type PaymentPlan } from './repayment';
 
 const { stressTest, debtService } = mortgageRulesTable;
@@ -70,15 +70,15 @@ export function getQualifyingRate(contractRate: number): { bufferedRate: number;
 
 function measureRatio(name: DebtServiceRatio['name'], monthlyCosts: Cents, annualIncome: Cents): DebtServiceRatio {
   const limit = name === 'gds' ? debtService.maxGds : debtService.maxTds;
-  const allowance = floorToCents((annualIncome * limit) / 12);
-  const ratio = getRatio(monthlyCosts * 12, annualIncome);
+  const allowance = floorToCents((annualIncome * limit) / MONTHS_PER_YEAR);
+  const ratio = getRatio(monthlyCosts * MONTHS_PER_YEAR, annualIncome);
   return { name, monthlyCosts, ratio, limit, allowance, headroom: subtractCents(allowance, monthlyCosts) };
 }
 
 /** Tests both ratios at the rate in `terms`. */
 export function assessDebtService(terms: MonthlyTerms, household: Household): Assessment {
   const plan = calculatePaymentPlan({ ...terms, frequency: 'monthly' });
-  const monthlyPropertyTax = divideCents(household.annualPropertyTax, 12);
+  const monthlyPropertyTax = divideCents(household.annualPropertyTax, MONTHS_PER_YEAR);
   const countedCondoFees = multiplyCents(household.monthlyCondoFees, debtService.condoFeeShare);
   const revolvingPayment = multiplyCents(household.revolvingBalances, debtService.revolvingBalanceShare);
   const housingCosts = addCents(
@@ -96,7 +96,7 @@ export function assessDebtService(terms: MonthlyTerms, household: Household): As
   return {
     household,
     plan,
-    monthlyIncome: divideCents(household.annualIncome, 12),
+    monthlyIncome: divideCents(household.annualIncome, MONTHS_PER_YEAR),
     monthlyPropertyTax,
     countedCondoFees,
     revolvingPayment,
@@ -111,13 +111,9 @@ export function runStressTest(terms: MonthlyTerms, household: Household): Assess
   return assessDebtService({ ...terms, rate: getQualifyingRate(terms.rate).rate }, household);
 }
 
-function ceilToDollars(fractionalCents: number): Cents {
-  return toCents(Math.ceil(toDollars(ceilToCents(fractionalCents))));
-}
-
 /** The lowest annual income, in whole dollars, that meets both limits. */
 export function calculateRequiredIncome({ gds, tds }: Assessment): Cents {
-  return ceilToDollars(12 * Math.max(gds.monthlyCosts / gds.limit, tds.monthlyCosts / tds.limit));
+  return ceilToDollars(MONTHS_PER_YEAR * Math.max(gds.monthlyCosts / gds.limit, tds.monthlyCosts / tds.limit));
 }
 
 /** Each reduction passes on its own. Empty when none is needed, or when housing costs alone fail. */
@@ -142,5 +138,5 @@ export function calculateMaxPrincipal({ plan, binding }: Assessment, loanLimit: 
   const maxPayment = addCents(plan.payment, binding.headroom);
   if (maxPayment <= 0) return null;
   const presentValue = calculatePresentValue(maxPayment, plan.periodicRate, plan.periodCount);
-  return toCents(Math.floor(toDollars(Math.min(presentValue, loanLimit))));
+  return floorToDollars(Math.min(presentValue, loanLimit));
 }

@@ -1,5 +1,6 @@
 import { projectGrowth } from '../growth';
 import { addCents, type Cents, getExcess, multiplyCents, roundToCents, subtractCents, ZERO_CENTS } from '../money';
+import { MONTHS_PER_YEAR } from '../periods';
 import { getYearEndBalance, type Repayment } from './repayment';
 
 interface TenureScenario {
@@ -40,8 +41,8 @@ export interface TenureComparison {
 /** Both households spend the same each month: whichever has the lower housing cost invests the difference. */
 export function compareTenures(scenario: TenureScenario): TenureComparison {
   const { mortgage, yearCount } = scenario;
-  const monthlyCosts = Array.from({ length: yearCount * 12 }, (_, monthIndex) => {
-    const yearIndex = Math.floor(monthIndex / 12);
+  const monthlyCosts = Array.from({ length: yearCount * MONTHS_PER_YEAR }, (_, monthIndex) => {
+    const yearIndex = Math.floor(monthIndex / MONTHS_PER_YEAR);
     const ownerCosts = scenario.monthlyOwnerCosts * (1 + scenario.inflation) ** yearIndex;
     return {
       owning: roundToCents(ownerCosts + (mortgage.rows[monthIndex]?.payment ?? 0)),
@@ -52,7 +53,7 @@ export function compareTenures(scenario: TenureScenario): TenureComparison {
     projectGrowth({
       openingBalance,
       annualRate: scenario.annualReturn,
-      periodsPerYear: 12,
+      periodsPerYear: MONTHS_PER_YEAR,
       periodCount: deposits.length,
       cashFlow: ({ periodIndex }) => ({ deposit: deposits[periodIndex] }),
     });

@@ -11,6 +11,7 @@ import {
 } from '../amortization';
 import { addCalendarDays, addCalendarMonths, type IsoDate } from '../dates';
 import { addCents, type Cents, divideCents, ZERO_CENTS } from '../money';
+import { MONTHS_PER_YEAR } from '../periods';
 
 export const PAYMENT_FREQUENCIES = [
   'monthly',
@@ -152,7 +153,7 @@ export function calculateYearsLeft(terms: MortgageTerms, balance: Cents, elapsed
 }
 
 export function countMonthsToPayoff({ rows, periodsPerYear }: Repayment): number {
-  return Math.ceil((rows.length * 12) / periodsPerYear);
+  return Math.ceil((rows.length * MONTHS_PER_YEAR) / periodsPerYear);
 }
 
 /** The first payment falls one period after `startDate`. */

@@ -2,7 +2,17 @@
 import type { WithholdingFormula } from '@/rates/withholding';
 
 import { calculateBasicAmount } from '../income-tax';
-import { type Cents, getExcess, minCents, multiplyCents, roundToCents, toCents, ZERO_CENTS } from '../money';
+import {
+  type Cents,
+  floorAtZero,
+  getExcess,
+  minCents,
+  multiplyCents,
+  roundToCents,
+  toCents,
+  ZERO_CENTS,
+} from '../money';
+import { sumBy } from '../numbers';
 import type { Claim } from './pay-input';
 import { findTier } from './tiers';
 
@@ -42,10 +52,6 @@ export interface AnnualTax {
 interface Adjustments {
   abatementRate?: number;
   healthPremium?: Cents;
-}
-
-export function floorAtZero(cents: number): Cents {
-  return cents > 0 ? roundToCents(cents) : ZERO_CENTS;
 }
 
 /** False for a claim code whose table the edition lacks. */
@@ -116,7 +122,7 @@ export function computeAnnualTax(
   const credits = computeCredits(formula, claimAmount, basis);
 
   const basicTax = claim.kind === 'exempt' ? ZERO_CENTS : floorAtZero(taxAtRate - bracketConstant - credits.total);
-  const surtax = floorAtZero(formula.surtaxes?.reduce((total, tier) => total + applyRateAbove(basicTax, tier), 0) ?? 0);
+  const surtax = floorAtZero(sumBy(formula.surtaxes ?? [], (tier) => applyRateAbove(basicTax, tier)));
   const reduction = computeReduction(formula, roundToCents(basicTax + surtax), basis);
   const abatement = floorAtZero(basicTax * abatementRate);
   const fund = formula.labourFundCredit;

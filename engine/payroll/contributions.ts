@@ -1,5 +1,4 @@
 // CPP or QPP, EI and QPIP for one pay period. Letters in comments are the variables of the CRA's guide T4127.
-import { MONTHS_PER_YEAR } from '../derivation';
 import {
   addCents,
   type Cents,
@@ -12,6 +11,7 @@ import {
   toDollars,
   ZERO_CENTS,
 } from '../money';
+import { MONTHS_PER_YEAR } from '../periods';
 import type { ContributionRates, PensionRates, PremiumRates } from './contribution-rates';
 import type { PayInput, YearToDate } from './pay-input';
 

@@ -1,6 +1,15 @@
 // Income tax on one cheque by Option 1 of the CRA's guide T4127. Letters in comments are the guide's variables.
-import { addCents, type Cents, getExcess, multiplyCents, roundToCents, sumCents, ZERO_CENTS } from '../money';
-import { type AnnualBasis, type AnnualTax, floorAtZero } from './annual-tax';
+import {
+  addCents,
+  type Cents,
+  floorAtZero,
+  getExcess,
+  multiplyCents,
+  roundToCents,
+  sumCents,
+  ZERO_CENTS,
+} from '../money';
+import type { AnnualBasis, AnnualTax } from './annual-tax';
 import type { ContributionRates, PensionRates, PremiumRates } from './contribution-rates';
 import {
   computeEiPremium,

@@ -3,7 +3,7 @@ import { payrollRulesTable } from '@/rates/payroll-rules';
 import { type WithholdingFormula, withholdingTables } from '@/rates/withholding';
 
 import { addCalendarMonths, createIsoDate, getCalendarYear, type IsoDate } from '../dates';
-import { MONTHS_PER_YEAR } from '../derivation';
+import { MONTHS_PER_YEAR } from '../periods';
 import { type ContributionRates, createContributionRates } from './contribution-rates';
 import { QUEBEC_FORMULA } from './quebec-withholding';
 

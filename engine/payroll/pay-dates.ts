@@ -1,16 +1,9 @@
 import { addCalendarDays, countDaysBetween, createIsoDate, getCalendarYear, type IsoDate } from '../dates';
-import { MONTHS_PER_YEAR } from '../derivation';
+import { MONTHS_PER_YEAR, PERIODS_PER_YEAR } from '../periods';
 
 export const PAY_FREQUENCIES = ['weekly', 'biweekly', 'semiMonthly', 'monthly'] as const;
 
 type PayFrequency = (typeof PAY_FREQUENCIES)[number];
-
-/** In most years. A calendar year can hold 53 weekly or 27 biweekly pay dates. */
-export const USUAL_PERIODS_PER_YEAR = { weekly: 52, biweekly: 26, semiMonthly: 24, monthly: 12 } as const;
-
-export const WEEKS_PER_YEAR = USUAL_PERIODS_PER_YEAR.weekly;
-export const DAYS_PER_WEEK = 7;
-export const WORKDAYS_PER_WEEK = 5;
 
 const DAYS_BETWEEN_PAY_DATES: Readonly<Record<number, number>> = { 13: 28, 26: 14, 27: 14, 52: 7, 53: 7 };
 const FREQUENCIES_BY_PERIOD_COUNT: Readonly<Record<number, PayFrequency>> = {
@@ -43,7 +36,7 @@ export function countDaysInYear(year: number): number {
  * and the last day of the month.
  */
 export function listPayDates(year: number, frequency: PayFrequency, knownPayDate: IsoDate): IsoDate[] {
-  const interval = DAYS_BETWEEN_PAY_DATES[USUAL_PERIODS_PER_YEAR[frequency]];
+  const interval = DAYS_BETWEEN_PAY_DATES[PERIODS_PER_YEAR[frequency]];
   if (interval === undefined) {
     return Array.from({ length: MONTHS_PER_YEAR }, (_, monthIndex) => {
       const monthEnd = createIsoDate(year, monthIndex + 2, 0);
@@ -59,8 +52,8 @@ export function listPayDates(year: number, frequency: PayFrequency, knownPayDate
 /** How many of the year's cheques precede the one dated `payDate`. Irregular schedules are taken as evenly spaced. */
 export function countEarlierCheques(payDate: IsoDate, periodsPerYear: number): number {
   const monthIndex = Number(payDate.slice(5, 7)) - 1;
-  if (periodsPerYear === USUAL_PERIODS_PER_YEAR.monthly) return monthIndex;
-  if (periodsPerYear === USUAL_PERIODS_PER_YEAR.semiMonthly) {
+  if (periodsPerYear === PERIODS_PER_YEAR.monthly) return monthIndex;
+  if (periodsPerYear === PERIODS_PER_YEAR.semiMonthly) {
     return 2 * monthIndex + (Number(payDate.slice(8)) > MID_MONTH_DAY ? 1 : 0);
   }
   const year = getCalendarYear(payDate);

@@ -1,7 +1,7 @@
 import type { ProvinceCode } from '@/constants/provinces';
 
-import { MONTHS_PER_YEAR } from '../derivation';
 import { type Cents, ZERO_CENTS } from '../money';
+import { MONTHS_PER_YEAR } from '../periods';
 
 /** What the employee claimed on a TD1 or TP-1015.3 form. `basic` also applies when no form was filed. */
 export type Claim =

@@ -3,8 +3,8 @@ import { payrollRulesTable } from '@/rates/payroll-rules';
 import { quebecTaxTable } from '@/rates/quebec-tax';
 import type { WithholdingFormula } from '@/rates/withholding';
 
-import { addCents, type Cents, divideCents, getExcess, roundToCents, toCents, ZERO_CENTS } from '../money';
-import { computeAnnualTax, floorAtZero } from './annual-tax';
+import { addCents, type Cents, divideCents, floorAtZero, getExcess, roundToCents, toCents, ZERO_CENTS } from '../money';
+import { computeAnnualTax } from './annual-tax';
 import { getPensionableBonus, getRegularPensionableIncome, type PensionDeduction } from './contributions';
 import { applyBonusRate, type BonusTax, createWithholding, type TaxWithholding } from './cra-withholding';
 import type { PayInput } from './pay-input';

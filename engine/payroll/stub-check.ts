@@ -1,5 +1,5 @@
 import { addCalendarDays } from '../dates';
-import { type Cents, roundToCents, sumCents, toCents, ZERO_CENTS } from '../money';
+import { type Cents, getMagnitude, roundToCents, sumCents, toCents, ZERO_CENTS } from '../money';
 import { findEdition, getEdition } from './editions';
 import { findAlternatePeriodCount } from './pay-dates';
 import { CONTRIBUTION_KINDS, type ContributionKind } from './pay-year';
@@ -151,7 +151,7 @@ function inferTaxCause(difference: Cents, contributionFindings: readonly StubFin
 function inferNetPayCause(difference: Cents, deductionFindings: readonly StubFinding[]): StubCause {
   const unexplained = difference + sumCents(deductionFindings.map((finding) => finding.difference));
   if (isWithinRounding(unexplained)) return { kind: 'followsLines' };
-  return { kind: unexplained < 0 ? 'otherDeductions' : 'otherPay', amount: roundToCents(Math.abs(unexplained)) };
+  return { kind: unexplained < 0 ? 'otherDeductions' : 'otherPay', amount: getMagnitude(unexplained) };
 }
 
 export function checkStub(cheque: Paycheque, stub: Stub): StubFinding[] {

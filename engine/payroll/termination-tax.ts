@@ -4,9 +4,10 @@ import { calculateContributions } from '../contributions';
 import { countDaysBetween, createIsoDate, getCalendarYear, type IsoDate } from '../dates';
 import { addAmounts, compareReturns, type ReturnComparison } from '../income-tax';
 import { addCents, type Cents, multiplyCents, subtractCents } from '../money';
+import { PERIODS_PER_YEAR } from '../periods';
 import { toPayrollYear } from './editions';
 import { computeLumpSumWithholding } from './lump-sum';
-import { countDaysInYear, USUAL_PERIODS_PER_YEAR } from './pay-dates';
+import { countDaysInYear } from './pay-dates';
 import { estimateYearToDate } from './pay-year';
 import { computePaycheque, type Paycheque } from './paycheque';
 import { createJob, toPayTerms } from './take-home';
@@ -80,7 +81,7 @@ function compareTerminationReturns(pay: TerminationPay): ReturnComparison {
 export function computeTerminationTax(pay: TerminationPay): TerminationTax {
   const { province, payInLieu } = pay;
   const payDate = toPayrollYear(pay.endDate);
-  const terms = toPayTerms(createJob({ province, salary: pay.salary }), USUAL_PERIODS_PER_YEAR.biweekly);
+  const terms = toPayTerms(createJob({ province, salary: pay.salary }), PERIODS_PER_YEAR.biweekly);
   const wasHiredThatYear = getCalendarYear(pay.startDate) === getCalendarYear(pay.endDate);
   const yearToDate = estimateYearToDate(terms, payDate, wasHiredThatYear ? pay.startDate : undefined);
   return {

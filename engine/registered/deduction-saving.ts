@@ -1,7 +1,7 @@
 import type { ProvinceCode } from '@/constants/provinces';
 
 import { addAmounts, compareReturns, type ReturnComparison } from '../income-tax';
-import { type Cents, subtractCents, ZERO_CENTS } from '../money';
+import { type Cents, negateCents } from '../money';
 
 export interface DeductionSaving extends ReturnComparison {
   saving: Cents;
@@ -15,5 +15,5 @@ export function calculateDeductionSaving(
 ): DeductionSaving {
   const household = { province, person: { employmentIncome } };
   const comparison = compareReturns(household, addAmounts(household, { [deduction]: amount }));
-  return { ...comparison, saving: subtractCents(ZERO_CENTS, comparison.change.netCharges) };
+  return { ...comparison, saving: negateCents(comparison.change.netCharges) };
 }

@@ -1,6 +1,15 @@
 import { registeredAccountsTable } from '@/rates/registered-accounts';
 
-import { addCents, type Cents, getExcess, multiplyCents, subtractCents, sumCents, toCents, ZERO_CENTS } from '../money';
+import {
+  addCents,
+  type Cents,
+  getExcess,
+  multiplyCents,
+  subtractCents,
+  sumAmounts,
+  toCents,
+  ZERO_CENTS,
+} from '../money';
 
 const { tfsa } = registeredAccountsTable;
 
@@ -32,7 +41,7 @@ export function calculateTfsaRoom(history: TfsaHistory): TfsaRoom {
   const limits = tfsa.limits
     .filter(({ year }) => year >= firstYear && year <= history.year)
     .map(({ year, amount }) => ({ year, amount: toCents(amount) }));
-  const totalLimits = sumCents(limits.map(({ amount }) => amount));
+  const totalLimits = sumAmounts(limits);
   const room = subtractCents(addCents(totalLimits, history.pastWithdrawals), history.contributions);
   const excess = getExcess(ZERO_CENTS, room);
   return { firstYear, limits, totalLimits, room, excess, monthlyTax: multiplyCents(excess, tfsa.excessMonthlyTaxRate) };

@@ -4,13 +4,13 @@ import { type Derivation, roundDerivation } from '../derivation';
 import { calculateOasRepayment, type ReturnTotals } from '../income-tax';
 import {
   addCents,
+  ceilToDollars,
   type Cents,
   divideCents,
   getExcess,
   roundToCents,
   subtractCents,
   toCents,
-  toDollars,
 } from '../money';
 
 const { recoveryTax } = oldAgeSecurityTable;
@@ -39,9 +39,6 @@ export function calculateOasClawback(income: Cents, oasReceived: Cents): OasClaw
     repayment,
     oasKept: subtractCents(oasReceived, repayment.amount),
     room: getExcess(OAS_CLAWBACK_THRESHOLD, income),
-    fullRepaymentIncome: addCents(
-      OAS_CLAWBACK_THRESHOLD,
-      toCents(Math.ceil(toDollars(divideCents(oasReceived, recoveryTax.rate)))),
-    ),
+    fullRepaymentIncome: addCents(OAS_CLAWBACK_THRESHOLD, ceilToDollars(divideCents(oasReceived, recoveryTax.rate))),
   };
 }

@@ -2,6 +2,7 @@ import { oldAgeSecurityTable } from '@/rates/old-age-security';
 
 import { getCalendarYear } from '../dates';
 import { addCents, type Cents, multiplyCents, sumCents, toCents, ZERO_CENTS } from '../money';
+import { MONTHS_PER_YEAR } from '../periods';
 
 const { quarters, pensionRules, taxYear } = oldAgeSecurityTable;
 
@@ -59,7 +60,7 @@ function getPensionFactor({ creditedYears, creditedMonths }: OasBasis): number {
 /** Waiting earns either the deferral increase or more years of residence, whichever pays more, and never both. */
 function selectBasis({ residenceYears, monthsDeferred, livesAbroad }: OasClaim): OasBasis {
   const minYears = getMinResidenceYears(livesAbroad);
-  const extraYears = livesAbroad ? 0 : Math.floor(monthsDeferred / 12);
+  const extraYears = livesAbroad ? 0 : Math.floor(monthsDeferred / MONTHS_PER_YEAR);
   const yearsAtStart = Math.min(residenceYears + extraYears, pensionRules.fullResidenceYears);
   if (yearsAtStart < minYears) return { creditedYears: 0, creditedMonths: 0 };
 
@@ -67,7 +68,7 @@ function selectBasis({ residenceYears, monthsDeferred, livesAbroad }: OasClaim):
   const yearsToQualify = Math.max(0, minYears - residenceYears);
   const withDeferral = {
     creditedYears: Math.min(residenceYears + yearsToQualify, pensionRules.fullResidenceYears),
-    creditedMonths: monthsDeferred - yearsToQualify * 12,
+    creditedMonths: monthsDeferred - yearsToQualify * MONTHS_PER_YEAR,
   };
   const withExtraYears = { creditedYears: yearsAtStart, creditedMonths: 0 };
   return getPensionFactor(withExtraYears) > getPensionFactor(withDeferral) ? withExtraYears : withDeferral;

@@ -3,6 +3,7 @@ import { publicPensionsTable } from '@/rates/public-pensions';
 
 import { getPensionPlan } from '../contributions';
 import { addCents, type Cents, roundToCents, toCents, toDollars } from '../money';
+import { MONTHS_PER_YEAR } from '../periods';
 import { getPensionPlanId, type PensionEntitlement } from './pension-timing';
 
 const { cppFormula, cppTiming, qpp } = publicPensionsTable;
@@ -39,7 +40,7 @@ export function estimatePension(career: Career, startAge: number): PensionEstima
   const years = listContributionYears(career, startAge);
   const keptMonths = countKeptMonths(startAge, plan === 'qpp' ? qpp.dropOutRate : cppFormula.dropOutRate);
   const parts = {
-    base: createPart(cppFormula.baseRate, baseRatio * Math.min(1, (years.length * 12) / keptMonths)),
+    base: createPart(cppFormula.baseRate, baseRatio * Math.min(1, (years.length * MONTHS_PER_YEAR) / keptMonths)),
     firstEnhancement: createPart(
       firstEnhancement.rate,
       averageBestYears(years.map((year) => baseRatio * getPhaseInShare(year))),
@@ -62,13 +63,13 @@ function listContributionYears({ birthYear, yearsWorked, retirementAge }: Career
 
 /** The months that base earnings are averaged over. Months after the normal age replace earlier ones. */
 function countKeptMonths(startAge: number, dropOutRate: number): number {
-  const monthCount = (Math.min(startAge, cppTiming.normalAge) - cppFormula.firstAge) * 12;
+  const monthCount = (Math.min(startAge, cppTiming.normalAge) - cppFormula.firstAge) * MONTHS_PER_YEAR;
   return monthCount - Math.ceil(dropOutRate * monthCount);
 }
 
 /** `ratios` are in calendar order and never decrease, so the best years are the last. */
 function averageBestYears(ratios: readonly number[]): number {
-  const yearCount = cppFormula.enhancementMonths / 12;
+  const yearCount = cppFormula.enhancementMonths / MONTHS_PER_YEAR;
   return ratios.slice(-yearCount).reduce((total, ratio) => total + ratio, 0) / yearCount;
 }
 
@@ -85,6 +86,6 @@ function getSecondTierWidth(year: number, currentCeilings: { ympe: number; yampe
 }
 
 function createPart(rate: number, averageRatio: number): PensionPart {
-  const averageEarnings = (averageRatio * toCents(cppFormula.averageEarningsCeiling)) / 12;
+  const averageEarnings = (averageRatio * toCents(cppFormula.averageEarningsCeiling)) / MONTHS_PER_YEAR;
   return { rate, averageEarnings: roundToCents(averageEarnings), amount: roundToCents(rate * averageEarnings) };
 }

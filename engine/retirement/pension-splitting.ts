@@ -13,7 +13,7 @@ import {
   type Taxpayer,
   type TaxReturn,
 } from '../income-tax';
-import { type Cents, getExcess, roundToCents, subtractCents, toCents, ZERO_CENTS } from '../money';
+import { type Cents, getExcess, getMagnitude, negateCents, roundToCents, toCents, ZERO_CENTS } from '../money';
 import { findPiecewiseMinimum } from './piecewise-minimum';
 
 export type Couple = Household & { spouse: Taxpayer };
@@ -45,8 +45,8 @@ export function evaluatePensionSplit(couple: Couple, transfer: Cents): PensionSp
   return {
     ...comparison,
     transferor: transfer < 0 ? 'spouse' : 'person',
-    amount: roundToCents(Math.abs(transfer)),
-    saving: subtractCents(ZERO_CENTS, comparison.change.netCharges),
+    amount: getMagnitude(transfer),
+    saving: negateCents(comparison.change.netCharges),
   };
 }
 
@@ -66,7 +66,7 @@ export function findBestPensionSplit(couple: Couple): Cents {
 
 /** Evenly spaced transfers, plus those where the pension credit or the health premium makes a narrow minimum. */
 function createSearchGrid(couple: Couple, { person, spouse }: HouseholdReturn): number[] {
-  const min = subtractCents(ZERO_CENTS, getMaxPensionSplit(couple.spouse));
+  const min = negateCents(getMaxPensionSplit(couple.spouse));
   const max = getMaxPensionSplit(couple.person);
   const intervalCount = INTERVALS_PER_DIRECTION * (min < 0 && max > 0 ? 2 : 1);
   const step = (max - min) / intervalCount;

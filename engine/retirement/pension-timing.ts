@@ -3,6 +3,7 @@ import { publicPensionsTable } from '@/rates/public-pensions';
 
 import { calculatePresentValue, getPeriodicRate } from '../amortization';
 import { type Cents, multiplyCents, subtractCents, toCents, ZERO_CENTS } from '../money';
+import { MONTHS_PER_YEAR } from '../periods';
 import { findSmallestInteger } from '../solver';
 
 const { cppTiming, qpp } = publicPensionsTable;
@@ -53,7 +54,7 @@ function getEarlyMonthlyRate({ plan, base }: PensionEntitlement): number {
 
 /** The monthly rates add up; they do not compound. */
 export function adjustForStartAge(entitlement: PensionEntitlement, startAge: number): TimedPension {
-  const monthsLate = (startAge - cppTiming.normalAge) * 12;
+  const monthsLate = (startAge - cppTiming.normalAge) * MONTHS_PER_YEAR;
   const { lateMonthlyRate } = entitlement.plan === 'qpp' ? qpp : cppTiming;
   const monthlyRate = monthsLate < 0 ? getEarlyMonthlyRate(entitlement) : lateMonthlyRate;
   const monthly = multiplyCents(entitlement.total, 1 + monthlyRate * monthsLate);
@@ -75,17 +76,21 @@ export function listStartAges(plan: PensionPlanId): number[] {
 
 /** The payments received by `ageInMonths`, discounted at `realRate` to the earliest start age. */
 export function calculateCumulativeValue(pension: TimedPension, ageInMonths: number, realRate: number): Cents {
-  const paymentCount = ageInMonths - pension.startAge * 12;
+  const paymentCount = ageInMonths - pension.startAge * MONTHS_PER_YEAR;
   if (paymentCount <= 0) return ZERO_CENTS;
-  const valueAtStart = calculatePresentValue(pension.monthly, getPeriodicRate(realRate, 1, 12), paymentCount);
+  const valueAtStart = calculatePresentValue(
+    pension.monthly,
+    getPeriodicRate(realRate, 1, MONTHS_PER_YEAR),
+    paymentCount,
+  );
   return multiplyCents(valueAtStart, (1 + realRate) ** (cppTiming.earliestAge - pension.startAge));
 }
 
 /** The age in months at which the later start has paid as much as the earlier one, or null if it never does. */
 export function findBreakEvenAge(earlier: TimedPension, later: TimedPension, realRate: number): number | null {
   return findSmallestInteger(
-    later.startAge * 12,
-    MAX_BREAK_EVEN_AGE * 12,
+    later.startAge * MONTHS_PER_YEAR,
+    MAX_BREAK_EVEN_AGE * MONTHS_PER_YEAR,
     (age) => calculateCumulativeValue(later, age, realRate) >= calculateCumulativeValue(earlier, age, realRate),
   );
 }

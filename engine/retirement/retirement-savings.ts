@@ -6,10 +6,12 @@ import {
   type Cents,
   divideCents,
   getExcess,
+  negateCents,
   subtractCents,
   toCents,
   ZERO_CENTS,
 } from '../money';
+import { MONTHS_PER_YEAR } from '../periods';
 
 /** Amounts are monthly and in today's dollars, except `savings`. Ages are whole years. */
 export interface RetirementPlan {
@@ -50,10 +52,10 @@ export function calculateRetirementOutlook(plan: RetirementPlan): RetirementOutl
   const withdrawal = getExcess(grossIncome, plan.pensions);
   const requiredSavings = calculateRequiredSavings(plan, { realRate, grossIncome, withdrawal });
 
-  const growthTerms = { openingBalance: plan.savings, annualRate: realRate, periodsPerYear: 12 };
+  const growthTerms = { openingBalance: plan.savings, annualRate: realRate, periodsPerYear: MONTHS_PER_YEAR };
   const projection = projectGrowth({
     ...growthTerms,
-    periodCount: (lifespan - age) * 12,
+    periodCount: (lifespan - age) * MONTHS_PER_YEAR,
     cashFlow: ({ yearIndex }) => {
       if (age + yearIndex < retirementAge) return { deposit: plan.contribution };
       return { withdrawal: age + yearIndex < plan.pensionAge ? grossIncome : withdrawal };
@@ -72,7 +74,7 @@ export function calculateRetirementOutlook(plan: RetirementPlan): RetirementOutl
     extraContribution: canSaveMore
       ? getExcess(calculateRequiredContribution(plan, requiredSavings, realRate), plan.contribution)
       : null,
-    depletionAge: shortfallPeriodIndex === null ? null : age + Math.floor(shortfallPeriodIndex / 12),
+    depletionAge: shortfallPeriodIndex === null ? null : age + Math.floor(shortfallPeriodIndex / MONTHS_PER_YEAR),
     projection,
   };
 }
@@ -82,22 +84,22 @@ function calculateRequiredSavings(
   { retirementAge, pensionAge, lifespan }: RetirementPlan,
   { realRate, grossIncome, withdrawal }: Pick<RetirementOutlook, 'realRate' | 'grossIncome' | 'withdrawal'>,
 ): Cents {
-  const monthlyRate = getPeriodicRate(realRate, 1, 12);
+  const monthlyRate = getPeriodicRate(realRate, 1, MONTHS_PER_YEAR);
   const yearsBeforePensions = Math.max(0, Math.min(pensionAge, lifespan) - retirementAge);
   // Withdrawals are negative cash flows, so rounding their value down never leaves the last one short.
   return subtractCents(
     ZERO_CENTS,
-    calculatePresentValue(subtractCents(ZERO_CENTS, withdrawal), monthlyRate, (lifespan - retirementAge) * 12),
-    calculatePresentValue(subtractCents(withdrawal, grossIncome), monthlyRate, yearsBeforePensions * 12),
+    calculatePresentValue(negateCents(withdrawal), monthlyRate, (lifespan - retirementAge) * MONTHS_PER_YEAR),
+    calculatePresentValue(subtractCents(withdrawal, grossIncome), monthlyRate, yearsBeforePensions * MONTHS_PER_YEAR),
   );
 }
 
 /** Rounded up, so that it does reach `requiredSavings`. */
 function calculateRequiredContribution(plan: RetirementPlan, requiredSavings: Cents, realRate: number): Cents {
   const yearCount = plan.retirementAge - plan.age;
-  const monthlyRate = getPeriodicRate(realRate, 1, 12);
+  const monthlyRate = getPeriodicRate(realRate, 1, MONTHS_PER_YEAR);
   const shortfallToday = getExcess(ceilToCents(requiredSavings / (1 + realRate) ** yearCount), plan.savings);
-  const contribution = calculatePayment(shortfallToday, monthlyRate, yearCount * 12);
-  const isSufficient = calculatePresentValue(contribution, monthlyRate, yearCount * 12) >= shortfallToday;
+  const contribution = calculatePayment(shortfallToday, monthlyRate, yearCount * MONTHS_PER_YEAR);
+  const isSufficient = calculatePresentValue(contribution, monthlyRate, yearCount * MONTHS_PER_YEAR) >= shortfallToday;
   return isSufficient ? contribution : addCents(contribution, toCents(0.01));
 }

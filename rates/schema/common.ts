@@ -9,6 +9,7 @@ export const dollarsSchema = z.number().nonnegative();
 export const rateSchema = z.number().min(0).max(1);
 export const isoDateSchema = z.iso.date();
 export const provinceCodeSchema = z.enum(PROVINCE_CODES);
+export const pricePhaseOutShape = { fullUpTo: dollarsSchema, nilAt: dollarsSchema };
 
 export const bracketsSchema = z
   .array(z.strictObject({ upTo: dollarsSchema.nullable(), rate: rateSchema }))

@@ -6,17 +6,17 @@ import {
   createTableSchema,
   dollarsSchema,
   isoDateSchema,
+  pricePhaseOutShape,
   rateSchema,
 } from './common';
 
-const phaseOutShape = { fullUpTo: dollarsSchema, nilAt: dollarsSchema };
 const bracketGroupSchema = createGroupSchema({ brackets: bracketsSchema });
 
 export const tableSchema = createTableSchema({
   britishColumbia: createGroupSchema({
     brackets: bracketsSchema,
-    firstTimeExemption: z.strictObject({ max: dollarsSchema, ...phaseOutShape }),
-    newBuildExemption: z.strictObject(phaseOutShape),
+    firstTimeExemption: z.strictObject({ max: dollarsSchema, ...pricePhaseOutShape }),
+    newBuildExemption: z.strictObject(pricePhaseOutShape),
   }),
   manitoba: bracketGroupSchema,
   newBrunswick: createGroupSchema({ rate: rateSchema }),

@@ -1,12 +1,18 @@
 import { z } from 'zod';
 
-import { createGroupSchema, createTableSchema, dollarsSchema, isoDateSchema, rateSchema } from './common';
+import {
+  createGroupSchema,
+  createTableSchema,
+  dollarsSchema,
+  isoDateSchema,
+  pricePhaseOutShape,
+  rateSchema,
+} from './common';
 
 const dateRangeSchema = z.strictObject({ from: isoDateSchema, to: isoDateSchema });
-const phaseOutShape = { fullUpTo: dollarsSchema, nilAt: dollarsSchema };
 /** `max` includes the ordinary rebate of the same tax. */
 const programShape = { share: rateSchema, max: dollarsSchema };
-const phasedProgramShape = { ...programShape, phaseOut: z.strictObject(phaseOutShape) };
+const phasedProgramShape = { ...programShape, phaseOut: z.strictObject(pricePhaseOutShape) };
 
 export const tableSchema = createTableSchema({
   agreementDates: dateRangeSchema,
@@ -16,7 +22,7 @@ export const tableSchema = createTableSchema({
   ontarioFirstTime: createGroupSchema(phasedProgramShape),
   ontarioEnhanced: createGroupSchema({ ...phasedProgramShape, agreements: dateRangeSchema }),
   ontarioPayment: createGroupSchema(programShape),
-  ontarioPaymentPhaseOut: createGroupSchema(phaseOutShape),
+  ontarioPaymentPhaseOut: createGroupSchema(pricePhaseOutShape),
   quebec: createGroupSchema(phasedProgramShape),
   novaScotia: createGroupSchema(programShape),
 });

@@ -1,6 +1,7 @@
 import { type Line, type Rejection, rejectInput } from '@/calculators/model';
 import { getContributionLabels } from '@/calculators/shared/contribution-labels';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import type { OwnerPay } from '@/engine/business/owner-pay';
 import type { TaxReturn } from '@/engine/income-tax';
 import { type Cents, subtractCents } from '@/engine/money';
@@ -17,7 +18,7 @@ export const paidHoursInput = {
   label: corporationMessages.paidHours,
   help: corporationMessages.paidHoursHelp({ hours: asNumber(corporateTaxTable.quebecPaidHours.to) }),
   default: 2080,
-  showWhen: { province: 'QC' },
+  showWhen: IN_QUEBEC,
 } as const;
 
 export const profitInput = {

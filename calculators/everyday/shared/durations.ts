@@ -1,4 +1,5 @@
 import type { CalendarSpan } from '@/engine/everyday/calendar-span';
+import { DAYS_PER_WEEK } from '@/engine/periods';
 import { asDuration, asYearsAndMonths, type Figure, type NumericFigure } from '@/lib/figure';
 
 import { joinFigures } from './figures';
@@ -18,5 +19,5 @@ export function asCalendarSpan({ months, days }: CalendarSpan): Figure {
 }
 
 export function asWeeksAndDays(dayCount: number): Figure {
-  return appendDays(asDuration(Math.floor(dayCount / 7), 'weeks'), dayCount % 7);
+  return appendDays(asDuration(Math.floor(dayCount / DAYS_PER_WEEK), 'weeks'), dayCount % DAYS_PER_WEEK);
 }

@@ -10,6 +10,7 @@ import {
 import type { Ledger, Payoff } from '@/engine/amortization';
 import type { PaymentFrequency } from '@/engine/loans/term-loan';
 import { type Cents, subtractCents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asRate, asYearsAndMonths } from '@/lib/figure';
 import { loanMessages, paymentLabels } from '@/locales/calculators/loans/shared';
 import { loansTable } from '@/rates/loans';
@@ -24,11 +25,11 @@ export function createPaymentFigure(payment: Cents, frequency: PaymentFrequency 
   return { key: 'payment', label: paymentLabels[frequency], figure: asMoney(payment) };
 }
 
-export function createPayoffTimeFigure({ rows }: Ledger, periodsPerYear = 12): LabelledFigure {
+export function createPayoffTimeFigure({ rows }: Ledger, periodsPerYear = MONTHS_PER_YEAR): LabelledFigure {
   return {
     key: 'months',
     label: loanMessages.paidOffIn,
-    figure: asYearsAndMonths(Math.ceil((rows.length * 12) / periodsPerYear)),
+    figure: asYearsAndMonths(Math.ceil((rows.length * MONTHS_PER_YEAR) / periodsPerYear)),
   };
 }
 
@@ -74,7 +75,7 @@ function createBalanceChart(ledger: Ledger): LineChart {
 }
 
 /** Everything but the headline, for a report on one ledger. */
-export function createLedgerReport(ledger: Ledger, periodsPerYear = 12): Omit<Report, 'headline'> {
+export function createLedgerReport(ledger: Ledger, periodsPerYear = MONTHS_PER_YEAR): Omit<Report, 'headline'> {
   const { rows, totalInterest } = ledger;
   return {
     summary: loanMessages.summary({ count: rows.length, interest: asMoney(totalInterest) }),

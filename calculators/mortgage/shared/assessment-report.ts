@@ -2,6 +2,7 @@ import { createRateStep, type GaugeChart, type Line, type Section, type Working 
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { Cents } from '@/engine/money';
 import { type Assessment, type DebtServiceRatio, getQualifyingRate } from '@/engine/mortgage/qualification';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asPercent, asRate } from '@/lib/figure';
 import { qualificationMessages as messages } from '@/locales/calculators/mortgage/qualification';
 import { repaymentMessages } from '@/locales/calculators/mortgage/repayment';
@@ -16,7 +17,10 @@ const GAUGE_MAX_RATIO = 0.7;
 function createMonthlyWorking(annualAmount: Cents, monthlyAmount: Cents): Working {
   return {
     steps: [
-      { label: reportMessages.quotient({ left: asMoney(annualAmount), right: 12 }), figure: asMoney(monthlyAmount) },
+      {
+        label: reportMessages.quotient({ left: asMoney(annualAmount), right: MONTHS_PER_YEAR }),
+        figure: asMoney(monthlyAmount),
+      },
     ],
   };
 }

@@ -1,6 +1,7 @@
 import { defineInputs, resolveAmount, type ValuesOf } from '@/calculators/model';
 import { addCents, type Cents, multiplyCents, toCents } from '@/engine/money';
 import type { Applicant } from '@/engine/mortgage/affordability';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asRate, asShortMoney } from '@/lib/figure';
 import { purchaseMessages } from '@/locales/calculators/mortgage/purchase';
 import { qualificationMessages as messages } from '@/locales/calculators/mortgage/qualification';
@@ -67,7 +68,7 @@ export function sumQualifyingIncome(values: HouseholdValues): Cents {
   return addCents(
     values.income,
     values.coBorrowerIncome,
-    multiplyCents(values.rentalIncome, 12 * values.rentalIncomeShare),
+    multiplyCents(values.rentalIncome, MONTHS_PER_YEAR * values.rentalIncomeShare),
   );
 }
 

@@ -1,5 +1,6 @@
 import { createOptions, defineInputs, type ValuesOf } from '@/calculators/model';
 import { type Compounding, COMPOUNDING_RULES, PAYMENT_FREQUENCIES } from '@/engine/mortgage/repayment';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { frequencyNames, repaymentMessages as messages } from '@/locales/calculators/mortgage/repayment';
 import { mortgageRulesTable } from '@/rates/mortgage-rules';
 
@@ -37,7 +38,7 @@ export const monthsLeftInput = {
   label: messages.monthsLeft,
   unit: 'months',
   min: 1,
-  max: MAX_TERM_YEARS * 12,
+  max: MAX_TERM_YEARS * MONTHS_PER_YEAR,
   example: 36,
 } as const;
 

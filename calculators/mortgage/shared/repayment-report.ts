@@ -12,6 +12,8 @@ import {
   type Repayment,
   sumFirstYears,
 } from '@/engine/mortgage/repayment';
+import { listIntegers } from '@/engine/numbers';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asDate, asDuration, asMoney, asNumber, asPercent, asRate, asShortMoney, asYearsAndMonths } from '@/lib/figure';
 import { paymentLabels, repaymentMessages as messages } from '@/locales/calculators/mortgage/repayment';
 import { reportMessages } from '@/locales/report';
@@ -154,8 +156,8 @@ export function createSavingsSection(repayment: Repayment, baseline: Repayment):
 
 /** `baseline` is the same mortgage without prepayments. */
 export function createBalanceChart(repayment: Repayment, baseline: Repayment | null, termYears?: number): LineChart {
-  const yearCount = Math.ceil(countMonthsToPayoff(baseline ?? repayment) / 12);
-  const years = Array.from({ length: yearCount + 1 }, (_, year) => year);
+  const yearCount = Math.ceil(countMonthsToPayoff(baseline ?? repayment) / MONTHS_PER_YEAR);
+  const years = listIntegers(0, yearCount);
   const listBalances = (ledger: Repayment) => years.map((year) => getYearEndBalance(ledger, year));
   return {
     type: 'line',

@@ -1,5 +1,6 @@
 import { defineInputs } from '@/calculators/model';
 import { toDeclaredUnits } from '@/calculators/model/number-units';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { toCents } from '@/engine/money';
 import { asRate, asShortMoney } from '@/lib/figure';
 import { transferMessages as messages } from '@/locales/calculators/mortgage/transfer';
@@ -18,8 +19,8 @@ export const cityInput = {
   showWhen: { province: ['NS', 'ON', 'QC'] },
   options: [
     { value: 'toronto', label: messages.toronto, showWhen: { province: 'ON' } },
-    { value: 'montreal', label: messages.montreal, showWhen: { province: 'QC' } },
-    { value: 'quebecCity', label: messages.quebecCity, showWhen: { province: 'QC' } },
+    { value: 'montreal', label: messages.montreal, showWhen: IN_QUEBEC },
+    { value: 'quebecCity', label: messages.quebecCity, showWhen: IN_QUEBEC },
     { value: 'halifax', label: messages.halifax, showWhen: { province: 'NS' } },
     { value: 'metroVancouver', label: messages.metroVancouver, showWhen: { province: 'BC' } },
     { value: 'otherTaxedDistrict', label: messages.otherTaxedDistrict, showWhen: { province: 'BC' } },
@@ -72,7 +73,7 @@ export const transferDetailInputs = defineInputs({
   assessedValue: {
     type: 'money',
     label: messages.assessedValue,
-    variants: [{ when: { province: 'QC' }, help: messages.quebecAssessedValueHelp }],
+    variants: [{ when: IN_QUEBEC, help: messages.quebecAssessedValueHelp }],
     showWhen: [{ province: ['NB', 'PE', 'QC'] }, { province: 'NS', nonResident: true }],
     group,
   },

@@ -10,7 +10,7 @@ import {
   type WeeklyBenefit,
 } from '@/engine/employment-benefits/ei-claim';
 import { multiplyCents, subtractCents, ZERO_CENTS } from '@/engine/money';
-import { WEEKS_PER_YEAR } from '@/engine/payroll';
+import { WEEKS_PER_YEAR } from '@/engine/periods';
 import { asDate, asDuration, asMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/pay/ei-benefits';
 import { eiBenefitsTable } from '@/rates/ei-benefits';

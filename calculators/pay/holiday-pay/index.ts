@@ -2,14 +2,8 @@ import { createRateStep, defineCalculator, type Line, rejectInput } from '@/calc
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { computeHolidayPay, type DayPay, getHolidayPayRule } from '@/engine/employment-standards/holiday-pay';
 import { addCents, type Cents, multiplyCents } from '@/engine/money';
-import {
-  computeExtraPay,
-  createJob,
-  DAYS_PER_WEEK,
-  PAYROLL_YEAR,
-  WEEKS_PER_YEAR,
-  WORKDAYS_PER_WEEK,
-} from '@/engine/payroll';
+import { computeExtraPay, createJob, PAYROLL_YEAR } from '@/engine/payroll';
+import { DAYS_PER_WEEK, WEEKS_PER_YEAR, WORKDAYS_PER_WEEK } from '@/engine/periods';
 import { asMoney, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/holiday-pay';

@@ -20,6 +20,7 @@ import {
   planQpipLeave,
 } from '@/engine/employment-benefits/parental-leave';
 import { type Cents, subtractCents, sumCents, toCents } from '@/engine/money';
+import { listIntegers } from '@/engine/numbers';
 import { PAYROLL_YEAR } from '@/engine/payroll';
 import { asDuration, asMoney, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
@@ -142,7 +143,7 @@ function createPlanSection(plan: NamedPlan): Section {
 }
 
 function createWeeklyChart(plans: readonly NamedPlan[]): LineChart {
-  const xValues = Array.from({ length: Math.max(1, ...plans.map(({ weeks }) => weeks)) + 1 }, (_, index) => index + 1);
+  const xValues = listIntegers(1, Math.max(1, ...plans.map(({ weeks }) => weeks)) + 1);
   const series = plans.map((plan) => {
     const payments = listWeeklyPayments(plan);
     return { label: messages[plan.option], values: xValues.map((week) => payments[week - 1]?.amount ?? 0) };

@@ -1,4 +1,5 @@
 import { createOptions, defineInputs, provinceInput, type ValuesOf } from '@/calculators/model';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { messages } from '@/locales/calculators/pay/parental-leave';
 
 import { claimDateInput } from '../ei-benefits/inputs';
@@ -37,7 +38,7 @@ export const parentalLeaveInputs = defineInputs({
     type: 'switch',
     label: messages.soleParent,
     help: messages.soleParentHelp,
-    showWhen: { province: 'QC' },
+    showWhen: IN_QUEBEC,
   },
   claimDate: claimDateInput,
 });

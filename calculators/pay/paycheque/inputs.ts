@@ -1,11 +1,12 @@
 import { defineInputs, provinceInput, type ValuesOf } from '@/calculators/model';
-import { MONTHS_PER_YEAR } from '@/engine/derivation';
+import { DEFAULT_PAY_DATE } from '@/calculators/shared/pay-frequency';
+import { IN_QUEBEC, OUTSIDE_QUEBEC } from '@/calculators/shared/province-conditions';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { inputMessages as messages } from '@/locales/calculators/pay/paycheque-inputs';
 import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
 
-import { DEFAULT_PAY_DATE, IN_QUEBEC, OUTSIDE_QUEBEC } from '../shared/pay-inputs';
 import { createDeductionWording, stubInputs } from './stub-inputs';
 
 const PERIOD_COUNTS = ['52', '26', '24', '12', '53', '27', '22', '13', '10', '240'] as const;

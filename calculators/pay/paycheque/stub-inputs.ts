@@ -1,10 +1,10 @@
 import { defineInputs } from '@/calculators/model';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { stubMessages } from '@/locales/calculators/pay/stub-check';
 import type { Message } from '@/locales/message';
 
 import { type DeductionKind, getDeductionLabels } from '../shared/deduction-labels';
-import { IN_QUEBEC } from '../shared/pay-inputs';
 
 /** A label built from a deduction's name, which differs in Quebec. */
 export function createDeductionWording(kind: DeductionKind, template: (params: { name: Message }) => Message) {

@@ -4,19 +4,10 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createChargeLines } from '@/calculators/shared/return-charges';
 import { createPartWorking } from '@/calculators/shared/return-lines';
 import type { IsoDate } from '@/engine/dates';
-import { MONTHS_PER_YEAR } from '@/engine/derivation';
 import type { TaxReturn } from '@/engine/income-tax';
-import {
-  addCents,
-  ceilToCents,
-  type Cents,
-  getExcess,
-  getRatio,
-  maxCents,
-  subtractCents,
-  ZERO_CENTS,
-} from '@/engine/money';
+import { addCents, ceilToCents, type Cents, floorAtZero, getExcess, getRatio, subtractCents } from '@/engine/money';
 import { PAYROLL_YEAR } from '@/engine/payroll';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { computeSelfEmploymentYear, type SelfEmploymentYear } from '@/engine/self-employment';
 import { asMoney, asPercent, type Figure } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
@@ -47,7 +38,7 @@ export const selfEmployment = defineCalculator({
       drugPlanMonths,
     });
     const { taxReturn } = year;
-    const setAside = maxCents(ZERO_CENTS, taxReturn.balanceOwing);
+    const setAside = floorAtZero(taxReturn.balanceOwing);
     // Rounded up to a tenth of a point, so that following it covers the whole amount.
     const setAsideShare = Math.ceil(getRatio(1000 * setAside, revenue)) / 1000;
     const share = asPercent(setAsideShare, { decimals: 1 });
@@ -140,8 +131,8 @@ function createLinks(year: SelfEmploymentYear, values: SelfEmploymentValues, pro
   const { province, salary, otherIncome, rrspDeduction, instalments, age } = values;
   const instalmentValues = {
     province,
-    owingTaxYear: maxCents(ZERO_CENTS, year.netTaxOwing.federal),
-    quebecOwingTaxYear: maxCents(ZERO_CENTS, year.netTaxOwing.quebec),
+    owingTaxYear: floorAtZero(year.netTaxOwing.federal),
+    quebecOwingTaxYear: floorAtZero(year.netTaxOwing.quebec),
     cppPayableTaxYear: year.contributionsPayable,
   };
   const returnValues = {

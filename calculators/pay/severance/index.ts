@@ -7,8 +7,9 @@ import {
   type TerminationEntitlement,
 } from '@/engine/employment-standards/termination';
 import { addCents, type Cents, maxCents, multiplyCents, subtractCents } from '@/engine/money';
-import { PAYROLL_YEAR, WEEKS_PER_YEAR } from '@/engine/payroll';
+import { PAYROLL_YEAR } from '@/engine/payroll';
 import { computeTerminationTax, prorateSalary } from '@/engine/payroll/termination-tax';
+import { WEEKS_PER_YEAR } from '@/engine/periods';
 import { asDuration, asMoney, asShortMoney, asYearsAndMonths } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/severance';

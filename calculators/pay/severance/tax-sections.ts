@@ -1,7 +1,7 @@
 import { createRateStep, type Line, type Section, type WorkingStep } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
-import { addCents, type Cents, subtractCents, sumCents } from '@/engine/money';
+import { addCents, type Cents, subtractCents, sumAmounts } from '@/engine/money';
 import type { FlatTax, TerminationTax } from '@/engine/payroll/termination-tax';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/severance';
@@ -9,7 +9,7 @@ import { messages } from '@/locales/calculators/pay/severance';
 import { createMoneyStep, createPayrollTaxLine, OPTIONAL_DEDUCTION, withSteps } from '../shared/lines';
 
 function sumFlatTaxes(taxes: readonly FlatTax[]): Cents {
-  return sumCents(taxes.map(({ amount }) => amount));
+  return sumAmounts(taxes);
 }
 
 function createFlatTaxSteps(taxes: readonly FlatTax[]): WorkingStep[] {

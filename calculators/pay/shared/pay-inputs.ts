@@ -1,25 +1,13 @@
-import {
-  createOptions,
-  defineInputs,
-  rejectInput,
-  type Rejection,
-  resolveAmount,
-  type ValuesOf,
-} from '@/calculators/model';
+import { defineInputs, rejectInput, type Rejection, resolveAmount, type ValuesOf } from '@/calculators/model';
 import { employmentIncomeInput } from '@/calculators/shared/income-inputs';
+import { DEFAULT_PAY_DATE } from '@/calculators/shared/pay-frequency';
 import type { ProvinceCode } from '@/constants/provinces';
-import { createIsoDate } from '@/engine/dates';
 import { type Cents, subtractCents } from '@/engine/money';
-import { type Job, PAY_FREQUENCIES, PAYROLL_YEAR } from '@/engine/payroll';
+import { type Job, PAYROLL_YEAR } from '@/engine/payroll';
+import { HOURS_PER_WEEK } from '@/engine/periods';
 import { asMoney } from '@/lib/figure';
 import { payMessages as messages } from '@/locales/calculators/pay/common';
 import { reportMessages } from '@/locales/report';
-
-export const IN_QUEBEC = { province: 'QC' } as const;
-export const OUTSIDE_QUEBEC = { province: { not: ['QC'] } } as const;
-
-/** January 2 starts the usual 26 or 52 pays; January 1 would start 27 or 53. */
-export const DEFAULT_PAY_DATE = createIsoDate(PAYROLL_YEAR, 1, 2);
 
 export const salaryInput = { ...employmentIncomeInput, label: messages.salary } as const;
 
@@ -36,14 +24,7 @@ export const hoursPerWeekInput = {
   label: messages.hoursPerWeek,
   default: 40,
   min: 1,
-  max: 168,
-} as const;
-
-export const frequencyInput = {
-  type: 'choice',
-  label: messages.frequency,
-  options: createOptions(PAY_FREQUENCIES, messages),
-  default: 'biweekly',
+  max: HOURS_PER_WEEK,
 } as const;
 
 export const firstPayDateInput = {

@@ -5,7 +5,8 @@ import { createChargeLines } from '@/calculators/shared/return-charges';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
 import type { ProvinceCode } from '@/constants/provinces';
 import { addCents, type Cents, divideCents, getExcess, subtractCents } from '@/engine/money';
-import { type Job, type PayChange, type TakeHome, USUAL_PERIODS_PER_YEAR } from '@/engine/payroll';
+import type { Job, PayChange, TakeHome } from '@/engine/payroll';
+import { PERIODS_PER_YEAR } from '@/engine/periods';
 import { asMoney } from '@/lib/figure';
 import { payMessages as messages } from '@/locales/calculators/pay/common';
 import type { Message } from '@/locales/message';
@@ -16,9 +17,9 @@ export const AVERAGING_PERIODS = ['year', 'month', 'twoWeeks', 'week'] as const;
 
 export const PERIOD_COUNTS = {
   year: 1,
-  month: USUAL_PERIODS_PER_YEAR.monthly,
-  twoWeeks: USUAL_PERIODS_PER_YEAR.biweekly,
-  week: USUAL_PERIODS_PER_YEAR.weekly,
+  month: PERIODS_PER_YEAR.monthly,
+  twoWeeks: PERIODS_PER_YEAR.biweekly,
+  week: PERIODS_PER_YEAR.weekly,
 };
 
 /** From `salary` down to `netYearly`. */

@@ -7,15 +7,10 @@ import {
   type ValuesOf,
 } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
+import { payFrequencyInput } from '@/calculators/shared/pay-frequency';
 import { divideCents, getRatio, multiplyCents } from '@/engine/money';
-import {
-  computeTakeHome,
-  listPayDates,
-  type Paycheque,
-  PAYROLL_YEAR,
-  type TakeHome,
-  WEEKS_PER_YEAR,
-} from '@/engine/payroll';
+import { computeTakeHome, listPayDates, type Paycheque, PAYROLL_YEAR, type TakeHome } from '@/engine/payroll';
+import { WEEKS_PER_YEAR } from '@/engine/periods';
 import { asDate, asMoney, asPercent, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/take-home-pay';
@@ -24,7 +19,6 @@ import { inProvince } from '@/locales/province-phrases';
 
 import {
   firstPayDateInput,
-  frequencyInput,
   hourlyRateInput,
   hoursPerWeekInput,
   jobInputs,
@@ -64,7 +58,7 @@ const inputs = defineInputs({
   hourlyRate: { ...hourlyRateInput, showWhen: IS_HOURLY },
   hoursPerWeek: { ...hoursPerWeekInput, showWhen: IS_HOURLY, help: messages.hoursPerWeekHelp },
   province: provinceInput,
-  frequency: frequencyInput,
+  frequency: payFrequencyInput,
   firstPayDate: firstPayDateInput,
   ...jobInputs,
 });

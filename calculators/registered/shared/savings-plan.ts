@@ -1,9 +1,8 @@
 import { createOptions, defineInputs, MAX_PROJECTION_YEARS } from '@/calculators/model';
 import type { Cents } from '@/engine/money';
+import { PERIODS_PER_YEAR } from '@/engine/periods';
 import type { SavingsPlan } from '@/engine/registered/account-growth';
 import { registeredMessages } from '@/locales/calculators/registered/shared';
-
-const PERIODS_PER_YEAR = { weekly: 52, biweekly: 26, monthly: 12, yearly: 1 };
 
 export const planInputs = defineInputs({
   contribution: { type: 'money', label: registeredMessages.contribution },

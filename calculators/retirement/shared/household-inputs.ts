@@ -1,6 +1,7 @@
 // retirement-income, oas-clawback and pension-splitting use the same keys, so that a link carries every figure.
 import { defineInputs } from '@/calculators/model';
 import type { NumberInput, ValueTest } from '@/calculators/model/inputs';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { joinKey } from '@/calculators/shared/return-lines';
 import { householdMessages } from '@/locales/calculators/retirement/household';
 import { returnLineNames } from '@/locales/calculators/return-lines';
@@ -30,7 +31,7 @@ export const pensionSourceInputs = defineInputs({
   cppBenefits: {
     ...yearlyInput,
     label: householdMessages.cppBenefits,
-    variants: [{ when: { province: 'QC' }, label: householdMessages.qppBenefits }],
+    variants: [{ when: IN_QUEBEC, label: householdMessages.qppBenefits }],
   },
   pensionIncome: { ...yearlyInput, label: householdMessages.pensionIncome },
   rrifIncome: { ...yearlyInput, label: householdMessages.rrifIncome },
@@ -51,7 +52,7 @@ export const drugPlanInput = {
   type: 'switch',
   label: householdMessages.hasDrugPlan,
   help: householdMessages.hasDrugPlanHelp,
-  showWhen: { province: 'QC' },
+  showWhen: IN_QUEBEC,
 } as const;
 
 export const retireeInputs = defineInputs({

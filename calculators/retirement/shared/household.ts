@@ -2,6 +2,7 @@ import { isRejection, type Notice, type Rejection, rejectInput, type ValuesOf } 
 import type { ProvinceCode } from '@/constants/provinces';
 import { calculateReturn, type Household, type Taxpayer } from '@/engine/income-tax';
 import { type Cents, subtractCents, ZERO_CENTS } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { getFullAnnualOas } from '@/engine/retirement/oas';
 import { getClawbackIncome } from '@/engine/retirement/oas-clawback';
 import type { Couple } from '@/engine/retirement/pension-splitting';
@@ -72,7 +73,7 @@ function createTaxpayer(values: HouseholdValues, netIncomeKey: string): Taxpayer
     eligibleDividends: values.eligibleDividends,
     capitalGains: values.capitalGains,
     gisBenefits: values.gisBenefits,
-    drugPlanMonths: values.hasDrugPlan ? 12 : 0,
+    drugPlanMonths: values.hasDrugPlan ? MONTHS_PER_YEAR : 0,
   };
   if (netIncome === 0) return { ...taxpayer, otherIncome: values.otherIncome ?? ZERO_CENTS };
 

@@ -1,4 +1,5 @@
 import { type BarChart, defineInputs, type Rejection, rejectInput, type WorkingStep } from '@/calculators/model';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import type { Cents } from '@/engine/money';
 import { getLatestStartAge, type PensionPlanId } from '@/engine/retirement/pension-timing';
 import { asDuration, asMoney, asRate } from '@/lib/figure';
@@ -16,7 +17,7 @@ export const pensionInputs = defineInputs({
     help: retirementMessages.cppStatementHelp,
     variants: [
       {
-        when: { province: 'QC' },
+        when: IN_QUEBEC,
         label: retirementMessages.qppPensionAt65({ age }),
         help: retirementMessages.qppStatementHelp,
       },

@@ -1,7 +1,7 @@
 import type { Line, Section } from '@/calculators/model';
 import { type Government, joinKey } from '@/calculators/shared/return-lines';
 import type { HouseholdReturn, ReturnPart, TaxReturn } from '@/engine/income-tax';
-import { type Cents, roundToCents } from '@/engine/money';
+import { type Cents, getMagnitude } from '@/engine/money';
 import { asMoney } from '@/lib/figure';
 import { inputMessages } from '@/locales/calculators/tax/return-inputs';
 import { messages } from '@/locales/calculators/tax/tax-return';
@@ -29,7 +29,7 @@ export function createOutcomeLine(balanceOwing: Cents, keyPrefix?: string, quali
   return {
     key: joinKey(keyPrefix, outcome),
     label: qualifier ? messages.qualifiedOutcome({ outcome: messages[outcome], qualifier }) : messages[outcome],
-    figure: asMoney(roundToCents(Math.abs(balanceOwing))),
+    figure: asMoney(getMagnitude(balanceOwing)),
   };
 }
 

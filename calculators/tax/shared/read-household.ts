@@ -1,8 +1,8 @@
 import { rejectInput, type Rejection, type ValuesOf } from '@/calculators/model';
-import { MONTHS_PER_YEAR } from '@/engine/derivation';
 import { getChildCareLimit, getMaxPensionSplit, type Household, type Taxpayer } from '@/engine/income-tax';
 import { estimateWithholding } from '@/engine/income-tax/withholding-estimate';
 import { addCents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asShortMoney, type Figure } from '@/lib/figure';
 import { inputMessages as messages } from '@/locales/calculators/tax/return-inputs';
 

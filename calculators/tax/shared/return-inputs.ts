@@ -1,9 +1,10 @@
 import { defineInputs, provinceInput } from '@/calculators/model';
 import { employmentIncomeInput } from '@/calculators/shared/income-inputs';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { returnLineNames as lineNames } from '@/locales/calculators/return-lines';
 import { groupNames, inputMessages as messages } from '@/locales/calculators/tax/return-inputs';
 
-import { IN_QUEBEC, mainSlipInputs, otherSlipInputs } from './slip-inputs';
+import { mainSlipInputs, otherSlipInputs } from './slip-inputs';
 import { createSpouseInputs } from './spouse-inputs';
 import {
   ageInput,

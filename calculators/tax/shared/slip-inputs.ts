@@ -1,5 +1,6 @@
 import { defineInputs } from '@/calculators/model';
 import { employmentIncomeInput } from '@/calculators/shared/income-inputs';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { returnMessages } from '@/locales/calculators/annual-return';
 import { returnLineNames as lineNames } from '@/locales/calculators/return-lines';
 import { groupNames, inputMessages as messages } from '@/locales/calculators/tax/return-inputs';
@@ -10,8 +11,6 @@ const { t4, rl1 } = taxFormsTable;
 const { cpp, qpp, ei, qpip } = returnMessages;
 const group = groupNames.slips;
 const contributionBox = { type: 'money', nullable: true, halfWidth: true, group } as const;
-
-export const IN_QUEBEC = { province: 'QC' } as const;
 
 function labelT4Box(label: Message, boxName: keyof typeof t4.boxes): Message {
   return messages.t4Box({ label, box: t4.boxes[boxName] });

@@ -1,7 +1,8 @@
 // One adult's inputs. Their keys are those of the engine's `Taxpayer`.
 import { defineInputs, MAX_DOLLARS } from '@/calculators/model';
-import { MONTHS_PER_YEAR } from '@/engine/derivation';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { toCents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asRate, asShortMoney } from '@/lib/figure';
 import { returnMessages } from '@/locales/calculators/annual-return';
 import { returnLineNames as lineNames } from '@/locales/calculators/return-lines';
@@ -10,8 +11,6 @@ import { contributionsTable } from '@/rates/contributions';
 import { federalTaxTable } from '@/rates/federal-tax';
 import { quebecTaxTable } from '@/rates/quebec-tax';
 import { registeredAccountsTable } from '@/rates/registered-accounts';
-
-import { IN_QUEBEC } from './slip-inputs';
 
 const { taxYear, ages, pensionSplitting, northernResidents, lifetimeExemption, tuitionLimits } = federalTaxTable;
 const { cpp, qpp } = contributionsTable;

@@ -1,4 +1,5 @@
 import { defineCalculator, provinceInput, rejectInput, type Report } from '@/calculators/model';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import {
   type ChildBenefit,
   computeChildBenefit,
@@ -36,12 +37,12 @@ export const canadaChildBenefit = defineCalculator({
     under6: { ...childCountInput, label: messages.under6, example: 1, profile: 'childrenUnder6' },
     age6to17: { ...childCountInput, label: messages.age6to17, example: 1, profile: 'children6To17' },
     province: provinceInput,
-    hasSpouse: { ...benefitInputs.hasSpouse, showWhen: { province: 'QC' } },
+    hasSpouse: { ...benefitInputs.hasSpouse, showWhen: IN_QUEBEC },
     schoolAgeChildren: {
       ...childCountInput,
       label: messages.schoolAgeChildren({ minAge, maxAge }),
       help: messages.schoolAgeHelp,
-      showWhen: { province: 'QC' },
+      showWhen: IN_QUEBEC,
     },
     sharedCustody: { ...benefitInputs.sharedCustody, group: messages.custodyAndDisability },
     disabledChildren: {
@@ -55,7 +56,7 @@ export const canadaChildBenefit = defineCalculator({
       label: messages.handicappedChildren,
       help: messages.handicappedChildrenHelp,
       group: messages.custodyAndDisability,
-      showWhen: { province: 'QC' },
+      showWhen: IN_QUEBEC,
     },
   },
   compute(values) {

@@ -10,7 +10,7 @@ import {
   type IncomeParts,
   type TaxReturn,
 } from '@/engine/income-tax';
-import { type Cents, getExcess, minCents, subtractCents, toCents, ZERO_CENTS } from '@/engine/money';
+import { type Cents, getExcess, minCents, negateCents, subtractCents, toCents, ZERO_CENTS } from '@/engine/money';
 import { asRate, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/tax/capital-gains';
 import { topicMessages } from '@/locales/calculators/tax/topics';
@@ -95,7 +95,7 @@ function getAddedIncome({ total, taxable }: IncomeParts): Cents {
 
 function getSummary(gain: Cents, { income }: TaxReturn): Message {
   if (gain === 0) return messages.noGainSummary;
-  if (gain < 0) return messages.lossSummary({ loss: asShortMoney(subtractCents(ZERO_CENTS, gain)) });
+  if (gain < 0) return messages.lossSummary({ loss: asShortMoney(negateCents(gain)) });
   if (income.taxable.lines.length > 0)
     return messages.deductionSummary({ amount: asShortMoney(getAddedIncome(income)) });
   return messages.summary({ gain: asShortMoney(gain), rate: asRate(federalTaxTable.capitalGains.inclusionRate) });

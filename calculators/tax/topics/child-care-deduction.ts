@@ -1,5 +1,6 @@
 import { defineCalculator, type Line, type Notice, rejectInput, type Section } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { createReturnLine } from '@/calculators/shared/return-lines';
 import {
   compareReturns,
@@ -45,7 +46,7 @@ export const childCareDeduction = defineCalculator({
       type: 'money',
       label: inputMessages.unsubsidizedChildCare,
       help: inputMessages.unsubsidizedChildCareHelp,
-      showWhen: { province: 'QC' },
+      showWhen: IN_QUEBEC,
     },
     ...earnerInputs,
     ...spouseInputs,

@@ -7,6 +7,7 @@ import {
   rejectInput,
   type ValuesOf,
 } from '@/calculators/model';
+import { sampleAxis } from '@/calculators/shared/chart-values';
 import { createWorking } from '@/calculators/shared/derivation-working';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getCalendarYear, type IsoDate } from '@/engine/dates';
@@ -29,7 +30,6 @@ import type { Message } from '@/locales/message';
 import { dispositionsTable } from '@/rates/dispositions';
 
 import { homeSaleInputs } from './home-sale-inputs';
-import { insertMarkerValue } from './shared/chart-values';
 import { toHousehold } from './shared/household-inputs';
 import { createReturnLink } from './shared/return-link';
 import { createAddedTaxSection, listMinimumTaxNotices } from './shared/topic-report';
@@ -163,10 +163,7 @@ function createExemptionLines(
 
 function createDesignationChart(sale: Sale): LineChart {
   const intervalCount = Math.min(sale.yearsOwned, MAX_CHART_INTERVAL_COUNT);
-  const gridYearCounts = Array.from({ length: intervalCount + 1 }, (_, index) =>
-    Math.round((sale.yearsOwned * index) / intervalCount),
-  );
-  const yearCounts = insertMarkerValue(gridYearCounts, sale.yearsDesignated);
+  const yearCounts = sampleAxis(sale.yearsOwned, intervalCount, sale.yearsDesignated);
   const getCharges = (household: Household) => calculateReturn(household).household.netCharges;
   const baselineCharges = getCharges(sale.baseline);
   const taxes = yearCounts.map((yearsDesignated) =>

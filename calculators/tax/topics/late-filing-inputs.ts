@@ -1,4 +1,5 @@
 import { defineInputs, provinceInput, type ValuesOf } from '@/calculators/model';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { addCalendarMonths, createIsoDate, type IsoDate } from '@/engine/dates';
 import type { LateReturn } from '@/engine/late-filing';
 import { asDate, asRate } from '@/lib/figure';
@@ -28,11 +29,11 @@ export const lateFilingInputs = defineInputs({
   balance: {
     type: 'money',
     label: messages.balance,
-    variants: [{ when: { province: 'QC' }, label: messages.federalBalance }],
+    variants: [{ when: IN_QUEBEC, label: messages.federalBalance }],
     example: 3000,
     quickValues: [500, 1000, 3000, 5000, 10_000],
   },
-  quebecBalance: { type: 'money', label: messages.quebecBalance, showWhen: { province: 'QC' } },
+  quebecBalance: { type: 'money', label: messages.quebecBalance, showWhen: IN_QUEBEC },
   province: provinceInput,
   filingDate: { ...dateInput, label: messages.filingDate, example: addCalendarMonths(deadlines.selfEmployedFiling, 2) },
   paymentDate: { ...dateInput, label: messages.paymentDate, help: messages.paymentDateHelp },
@@ -47,12 +48,12 @@ export const lateFilingInputs = defineInputs({
   interestRate: {
     ...createInterestRateInput(overdueInterest.rate),
     label: messages.interestRate,
-    variants: [{ when: { province: 'QC' }, label: messages.federalInterestRate }],
+    variants: [{ when: IN_QUEBEC, label: messages.federalInterestRate }],
   },
   quebecInterestRate: {
     ...createInterestRateInput(quebec.overdueInterestRate),
     label: messages.quebecInterestRate,
-    showWhen: { province: 'QC' },
+    showWhen: IN_QUEBEC,
   },
   repeatPenalty: {
     type: 'switch',

@@ -1,7 +1,7 @@
 import { createRateStep, defineCalculator, type Line } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addAmounts, compareReturns } from '@/engine/income-tax';
-import { subtractCents, sumCents, ZERO_CENTS } from '@/engine/money';
+import { negateCents, subtractCents, sumCents } from '@/engine/money';
 import { computeRentalStatement, type RentalProperty, type RentalStatement } from '@/engine/rental-income';
 import { asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/tax/rental-income';
@@ -77,7 +77,7 @@ export const rentalIncome = defineCalculator({
         ? createMoneyLine(topicMessages, 'saving', getSaving(comparison))
         : createMoneyLine(messages, 'tax', tax),
       summary: isLoss
-        ? messages.lossSummary({ loss: asShortMoney(subtractCents(ZERO_CENTS, ownerIncome)) })
+        ? messages.lossSummary({ loss: asShortMoney(negateCents(ownerIncome)) })
         : messages.summary({ income: asShortMoney(ownerIncome) }),
       sideFigures: [createMoneyLine(messages, 'netRent', ownerIncome), ...createKeptFigures(ownerIncome, tax)],
       sections: [

@@ -1,4 +1,5 @@
 import { createOptions, defineInputs, provinceInput, type ValuesOf } from '@/calculators/model';
+import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import {
   getFederalInstalmentThreshold,
   INSTALMENT_METHODS,
@@ -22,16 +23,16 @@ export interface AuthorityAccount extends InstalmentAccount {
 const estimateOptions = { nullable: true, help: messages.estimateHelp({ year: taxYear }) } as const;
 
 function createOwingInput(year: number) {
-  const variants = [{ when: { province: 'QC' }, label: messages.federalOwing({ year }) }];
+  const variants = [{ when: IN_QUEBEC, label: messages.federalOwing({ year }) }];
   return { type: 'money', label: messages.owing({ year }), variants } as const;
 }
 
 function createQuebecOwingInput(year: number) {
-  return { type: 'money', label: messages.quebecOwing({ year }), showWhen: { province: 'QC' } } as const;
+  return { type: 'money', label: messages.quebecOwing({ year }), showWhen: IN_QUEBEC } as const;
 }
 
 function createContributionInput(year: number) {
-  const variants = [{ when: { province: 'QC' }, label: messages.quebecContributions({ year }) }];
+  const variants = [{ when: IN_QUEBEC, label: messages.quebecContributions({ year }) }];
   return { type: 'money', label: messages.cppPayable({ year }), variants, group: messages.contributionGroup } as const;
 }
 

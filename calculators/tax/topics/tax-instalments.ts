@@ -17,7 +17,7 @@ import {
   type InstalmentMethod,
   listInstalmentDates,
 } from '@/engine/instalments';
-import { type Cents, sumCents } from '@/engine/money';
+import { type Cents, sumAmounts, sumCents } from '@/engine/money';
 import { asDate, asMoney, asShortMoney, asText } from '@/lib/figure';
 import { taxAuthorityNames } from '@/locales/calculators/tax/tax-authorities';
 import { messages } from '@/locales/calculators/tax/tax-instalments';
@@ -81,7 +81,7 @@ function listPayments(accounts: readonly AuthorityAccount[], method: InstalmentM
 }
 
 function sumPayments(payments: readonly Payment[]): Cents {
-  return sumCents(payments.map(({ amount }) => amount));
+  return sumAmounts(payments);
 }
 
 function createRequiredFigure(key: string, isRequired: boolean): LabelledFigure {

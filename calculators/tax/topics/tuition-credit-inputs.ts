@@ -1,6 +1,6 @@
 import { defineInputs, provinceInput } from '@/calculators/model';
 import { PROVINCE_CODES } from '@/constants/provinces';
-import { MONTHS_PER_YEAR } from '@/engine/derivation';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { returnLineNames } from '@/locales/calculators/return-lines';
 import { inputMessages } from '@/locales/calculators/tax/return-inputs';
 import { messages } from '@/locales/calculators/tax/tuition-credit';

@@ -4,9 +4,9 @@ import { isIncomeTaxKey } from '@/calculators/shared/return-charges';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
 import { type Government, joinKey } from '@/calculators/shared/return-lines';
 import type { ProvinceCode } from '@/constants/provinces';
-import { MONTHS_PER_YEAR } from '@/engine/derivation';
 import { addAmounts, compareReturns, type TaxReturn } from '@/engine/income-tax';
-import { addCents, type Cents, subtractCents, toCents, ZERO_CENTS } from '@/engine/money';
+import { addCents, type Cents, negateCents, subtractCents, toCents, ZERO_CENTS } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asShortMoney } from '@/lib/figure';
 import { inputMessages } from '@/locales/calculators/tax/return-inputs';
 import { topicMessages } from '@/locales/calculators/tax/topics';
@@ -33,7 +33,7 @@ export const tuitionCredit = defineCalculator({
     const comparison = compareReturns({ province, person: { employmentIncome, otherIncome } }, household);
     const taxReturn = comparison.after.person;
     // Study months can also end the workers benefit, which is no effect of the tuition credit.
-    const saving = subtractCents(ZERO_CENTS, comparison.change.totalTax);
+    const saving = negateCents(comparison.change.totalTax);
     const savingLines = createDifferenceLines(comparison, { direction: 'saving' }).filter(({ key }) =>
       isIncomeTaxKey(key),
     );

@@ -8,7 +8,6 @@ import {
 } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createReturnLine, joinKey } from '@/calculators/shared/return-lines';
-import { MONTHS_PER_YEAR } from '@/engine/derivation';
 import {
   calculateReturn,
   getLineAmount,
@@ -19,7 +18,8 @@ import {
   type TaxReturn,
 } from '@/engine/income-tax';
 import { getFamilyType } from '@/engine/income-tax/family';
-import { type Cents, getExcess, minCents, sumCents, toCents } from '@/engine/money';
+import { type Cents, getExcess, minCents, sumAmounts, toCents } from '@/engine/money';
+import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asShortMoney } from '@/lib/figure';
 import { returnLineNames } from '@/locales/calculators/return-lines';
 import { benefitMessages } from '@/locales/calculators/tax/benefits';
@@ -136,7 +136,7 @@ function listBenefitParts(taxReturn: TaxReturn | null): ReturnLine[] {
 }
 
 function sumBenefit({ person, spouse }: HouseholdReturn): Cents {
-  return sumCents([person, spouse].flatMap(listBenefitParts).map(({ amount }) => amount));
+  return sumAmounts([person, spouse].flatMap(listBenefitParts));
 }
 
 function createBenefitLines({ person, spouse }: HouseholdReturn): Line[] {

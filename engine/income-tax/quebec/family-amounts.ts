@@ -3,8 +3,8 @@ import { quebecTaxTable } from '@/rates/quebec-tax';
 
 import { applyPhaseOut, createTerm, type Derivation, sumDerivations } from '../../derivation';
 import { toCents } from '../../money';
+import { sumBy } from '../../numbers';
 import { calculateMedicalAmount } from '../credit-formulas';
-import { sumBy } from '../family';
 import { isSenior } from '../rules';
 import { getLineAmount } from '../tax-return';
 import type { QuebecFamily, QuebecFiler } from './family';

@@ -14,7 +14,8 @@ import {
   ZERO_DERIVATION,
 } from '../../derivation';
 import { type Cents, toCents } from '../../money';
-import { countChildrenUnder, type Family, type Filer, mapAdults, selectAdult, sumBy } from '../family';
+import { sumBy } from '../../numbers';
+import { countChildrenUnder, type Family, type Filer, mapAdults, selectAdult } from '../family';
 import type { Taxpayer } from '../household';
 import {
   createTaxableIncome,

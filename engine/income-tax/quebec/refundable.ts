@@ -3,8 +3,9 @@ import { quebecTaxTable } from '@/rates/quebec-tax';
 
 import { applyMaximum, applyPhaseOut, applyRate, createTerm, type Derivation, ZERO_DERIVATION } from '../../derivation';
 import { toCents } from '../../money';
+import { sumBy } from '../../numbers';
 import { calculateMedicalSupplement, calculateWorkCredit } from '../credit-formulas';
-import { countChildrenUnder, getFamilyType, selectAdult, sumBy } from '../family';
+import { countChildrenUnder, getFamilyType, selectAdult } from '../family';
 import type { Ledger } from '../ledger';
 import { getChildCareLimit, getWorkIncome, isAdult } from '../rules';
 import { isFullTimeStudent } from '../workers-benefit';

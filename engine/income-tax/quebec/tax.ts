@@ -2,8 +2,9 @@ import { quebecTaxTable as rates } from '@/rates/quebec-tax';
 
 import { applyBrackets, applyRate, type Derivation, type Rounder, ZERO_DERIVATION } from '../../derivation';
 import { toCents } from '../../money';
+import { sumBy } from '../../numbers';
 import { calculateDividendCredit, calculateDonationCredit, calculateWorkCredit } from '../credit-formulas';
-import { type Adults, mapAdults, selectAdult, sumBy } from '../family';
+import { type Adults, mapAdults, selectAdult } from '../family';
 import type { Assessment } from '../federal-tax';
 import type { Taxpayer } from '../household';
 import { Ledger } from '../ledger';

@@ -1,14 +1,13 @@
 import { createRateStep, defineInputs, type Line, type LineChart, type Working } from '@/calculators/model';
+import { sampleAxis } from '@/calculators/shared/chart-values';
 import type { IncomeTest } from '@/engine/family-benefits';
-import { type Cents, roundToCents, toCents } from '@/engine/money';
+import { type Cents, maxCents, toCents } from '@/engine/money';
 import { asDate, asMoney, asShortMoney } from '@/lib/figure';
 import { benefitMessages } from '@/locales/calculators/tax/benefits';
 import { inputMessages } from '@/locales/calculators/tax/return-inputs';
 import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
 import { familyBenefitsTable } from '@/rates/family-benefits';
-
-import { insertMarkerValue } from './chart-values';
 
 const { from, to, incomeYear } = familyBenefitsTable.paymentPeriod;
 const DEFAULT_INTERVAL_COUNT = 40;
@@ -80,11 +79,7 @@ export function createBenefitCurve(
   benefits: readonly { label: Message; getYearlyAmount: (income: Cents) => Cents }[],
   intervalCount = DEFAULT_INTERVAL_COUNT,
 ): LineChart {
-  const maxIncome = Math.max(toCents(maxDollars), familyNetIncome);
-  const gridIncomes = Array.from({ length: intervalCount + 1 }, (_, index) =>
-    roundToCents((maxIncome * index) / intervalCount),
-  );
-  const incomes = insertMarkerValue(gridIncomes, familyNetIncome);
+  const incomes = sampleAxis(maxCents(toCents(maxDollars), familyNetIncome), intervalCount, familyNetIncome);
   return {
     type: 'line',
     title: benefitMessages.byFamilyIncome,

@@ -4,7 +4,7 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
 import { type Government, joinKey } from '@/calculators/shared/return-lines';
 import { findLine, getLineAmount, type LineId, type ReturnComparison, type TaxReturn } from '@/engine/income-tax';
-import { type Cents, getRatio, subtractCents, ZERO_CENTS } from '@/engine/money';
+import { type Cents, getRatio, negateCents, subtractCents } from '@/engine/money';
 import { asMoney, asPercent, asText } from '@/lib/figure';
 import { topicMessages } from '@/locales/calculators/tax/topics';
 import type { Message } from '@/locales/message';
@@ -14,7 +14,7 @@ import { federalTaxTable } from '@/rates/federal-tax';
 export type Claimant = 'person' | 'spouse';
 
 export function getSaving({ change }: ReturnComparison): Cents {
-  return subtractCents(ZERO_CENTS, change.netCharges);
+  return negateCents(change.netCharges);
 }
 
 export function createAddedTaxSection(comparison: ReturnComparison): Section {

@@ -1,13 +1,7 @@
 import type { Table } from '@/calculators/model';
 import type { ProvinceCode } from '@/constants/provinces';
-import {
-  type AmountKey,
-  createOrdinaryHousehold,
-  getMarginalRate,
-  getProvincialRates,
-  listCombinedRateBands,
-} from '@/engine/income-tax';
-import { addCents, divideCents, toCents, toDollars } from '@/engine/money';
+import { type BandIncomeKey, getProvincialRates, listCombinedRateBands } from '@/engine/income-tax';
+import { toDollars } from '@/engine/money';
 import { asPercent } from '@/lib/figure';
 import { messages } from '@/locales/rate-sheet/income-tax';
 import { federalTaxTable } from '@/rates/federal-tax';
@@ -16,16 +10,11 @@ import { provincialTaxTable } from '@/rates/provincial-tax';
 
 import { createTableCard, describeRange, type RateCard } from './cards';
 
-function listBandRows(province: ProvinceCode, incomeKeys: readonly AmountKey[]): Table['rows'] {
-  return listCombinedRateBands(province).map(({ from, upTo }) => {
-    // At a band's lower edge, tax can be too small to absorb the dividend credit.
-    const income = upTo === null ? addCents(from, toCents(1)) : divideCents(addCents(from, upTo), 2);
-    const household = createOrdinaryHousehold(province, income);
-    return {
-      label: describeRange(toDollars(from), upTo === null ? null : toDollars(upTo)),
-      cells: incomeKeys.map((incomeKey) => asPercent(getMarginalRate(household, incomeKey).combined)),
-    };
-  });
+function listBandRows(province: ProvinceCode, incomeKeys: readonly BandIncomeKey[]): Table['rows'] {
+  return listCombinedRateBands(province).map(({ from, upTo, rates }) => ({
+    label: describeRange(toDollars(from), upTo === null ? null : toDollars(upTo)),
+    cells: incomeKeys.map((incomeKey) => asPercent(rates[incomeKey])),
+  }));
 }
 
 /** The rules that move the combined rate of the lowest bands. */

@@ -1,8 +1,16 @@
 import { expect, test } from 'vitest';
 
-import { calculate, calculateValues } from '@/test/support/calculate';
+import type { LineChart } from '@/calculators/model';
+import { calculate, calculateReport, calculateValues } from '@/test/support/calculate';
 
 const couple = { province: 'AB', age: 60, spouseAge: 60, pensionIncome: 150_000, spouseOtherIncome: 40_000 };
+const swappedCouple = {
+  ...couple,
+  pensionIncome: 0,
+  otherIncome: 40_000,
+  spousePensionIncome: 150_000,
+  spouseOtherIncome: 0,
+};
 
 test('the best split is the smallest that puts both spouses in the same bracket', () => {
   // 150,000 − 117,045 = 32,955 saves 36%, or 11,863.80, and costs the spouse
@@ -13,14 +21,18 @@ test('the best split is the smallest that puts both spouses in the same bracket'
 });
 
 test('the split runs from the spouse when the spouse has the pension', () => {
-  const inputs = {
-    ...couple,
-    pensionIncome: 0,
-    otherIncome: 40_000,
-    spousePensionIncome: 150_000,
-    spouseOtherIncome: 0,
-  };
-  expect(calculate('pension-splitting', inputs).text).toContain('$32,960 of your spouse’s pension income');
+  expect(calculate('pension-splitting', swappedCouple).text).toContain('$32,960 of your spouse’s pension income');
+});
+
+test.each([
+  ['user', couple],
+  ['spouse', swappedCouple],
+])('the chart ascends from zero to half of the %s’s pension, through the best split', (_transferor, inputs) => {
+  const report = calculateReport('pension-splitting', inputs);
+  const { xValues, series } = report.buildCharts!()[0] as LineChart;
+  expect(xValues).toEqual([...xValues].sort((a, b) => a - b));
+  expect([xValues[0], xValues.at(-1)]).toEqual([0, 7_500_000]);
+  expect(report.headline.figure).toMatchObject({ value: series[0]!.values[xValues.indexOf(3_296_000)] });
 });
 
 test('at most half of the pension is split', () => {

@@ -1,20 +1,15 @@
 import { defineCalculator, isRejection, type LineChart, provinceInput, type Table } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
-import {
-  calculateReturn,
-  getEligiblePensionIncome,
-  getMaxPensionSplit,
-  type HouseholdReturn,
-} from '@/engine/income-tax';
-import { type Cents, getRatio, multiplyCents, subtractCents, ZERO_CENTS } from '@/engine/money';
+import { getEligiblePensionIncome, getMaxPensionSplit, type HouseholdReturn } from '@/engine/income-tax';
+import { type Cents, getMagnitude, getRatio, ZERO_CENTS } from '@/engine/money';
 import { getClawbackIncome } from '@/engine/retirement/oas-clawback';
 import {
-  applyPensionSplit,
   type Couple,
   evaluatePensionSplit,
-  findBestPensionSplit,
   type PensionSplit,
+  type PensionSplitSearch,
+  searchPensionSplits,
 } from '@/engine/retirement/pension-splitting';
 import { asMoney, asPercent, asRate, asShortMoney } from '@/lib/figure';
 import { householdMessages } from '@/locales/calculators/retirement/household';
@@ -26,7 +21,6 @@ import { createCouple, createNetIncomeNotices, getEstimatedOas } from './shared/
 import { createSpouseInputs, drugPlanInput, retireeInputs } from './shared/household-inputs';
 import { createOasClawbackLink, createRetirementIncomeLink } from './shared/household-links';
 
-const CHART_INTERVAL_COUNT = 20;
 const seniorAge = federalTaxTable.ages.senior;
 
 export const pensionSplitting = defineCalculator({
@@ -43,7 +37,8 @@ export const pensionSplitting = defineCalculator({
     const couple = createCouple(values);
     if (isRejection(couple)) return couple;
 
-    const split = evaluatePensionSplit(couple, findBestPensionSplit(couple));
+    const search = searchPensionSplits(couple);
+    const split = evaluatePensionSplit(couple, search.bestTransfer);
     const share = getRatio(split.amount, getEligiblePensionIncome(couple[split.transferor]));
     const savingLine = createMoneyLine(householdMessages, 'splitSaving', split.saving, { role: 'total' });
 
@@ -68,7 +63,7 @@ export const pensionSplitting = defineCalculator({
         householdMessages.creditsAssumption,
       ],
       estimatedInputs: getEstimatedOas(values),
-      buildCharts: () => (split.amount > 0 ? [createSavingChart(couple, split)] : []),
+      buildCharts: () => (split.amount > 0 ? [createSavingChart(search, split)] : []),
       buildTables: () => (split.amount > 0 ? [createComparisonTable(split)] : []),
     };
   },
@@ -82,27 +77,19 @@ function createSummary({ person, spouse }: Couple, { amount, transferor }: Pensi
   return createMessage({ amount: asShortMoney(amount) });
 }
 
-function createSavingChart(couple: Couple, { transferor, amount: bestAmount, before }: PensionSplit): LineChart {
-  const maxAmount = getMaxPensionSplit(couple[transferor]);
-  const evenAmounts = Array.from({ length: CHART_INTERVAL_COUNT + 1 }, (_, index) =>
-    multiplyCents(maxAmount, index / CHART_INTERVAL_COUNT),
-  );
-  const amounts = [...new Set([...evenAmounts, bestAmount])].sort((a, b) => a - b);
-  const savings = amounts.map((amount) => {
-    const transfer = multiplyCents(amount, transferor === 'person' ? 1 : -1);
-    return subtractCents(
-      before.household.netCharges,
-      calculateReturn(applyPensionSplit(couple, transfer)).household.netCharges,
-    );
-  });
+function createSavingChart({ bestTransfer, savingsByTransfer }: PensionSplitSearch, best: PensionSplit): LineChart {
+  const points = [...savingsByTransfer]
+    .filter(([transfer]) => transfer === 0 || Math.sign(transfer) === Math.sign(bestTransfer))
+    .map(([transfer, saving]) => (transfer === bestTransfer ? best : { amount: getMagnitude(transfer), saving }))
+    .sort((a, b) => a.amount - b.amount);
   return {
     type: 'line',
     title: messages.savingByAmount,
     xAxis: { unit: 'money', label: messages.transfer },
     yUnit: 'money',
-    xValues: amounts,
-    series: [{ label: householdMessages.splitSaving, values: savings }],
-    marker: { x: bestAmount, label: messages.best },
+    xValues: points.map(({ amount }) => amount),
+    series: [{ label: householdMessages.splitSaving, values: points.map(({ saving }) => saving) }],
+    marker: { x: best.amount, label: messages.best },
   };
 }
 

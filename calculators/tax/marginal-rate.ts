@@ -18,10 +18,11 @@ import {
   findNextRateChange,
   getMarginalRate,
   getRateAbove,
+  INVESTMENT_INCOME_KEYS,
   listCombinedRateBands,
   type MarginalRate,
 } from '@/engine/income-tax';
-import { type Cents, floorToDollars, roundToCents, subtractCents, toCents } from '@/engine/money';
+import { type Cents, floorToDollars, subtractCents, toCents } from '@/engine/money';
 import { asPercent, asRate, asShortMoney } from '@/lib/figure';
 import { returnMessages } from '@/locales/calculators/annual-return';
 import { messages as incomeTaxMessages } from '@/locales/calculators/tax/income-tax';
@@ -32,7 +33,6 @@ import { inProvince, shortProvinceNames } from '@/locales/province-phrases';
 
 import { createAverageRateLine, createMarginalRateWorking } from './shared/rate-lines';
 
-const INVESTMENT_INCOME_KEYS = ['capitalGains', 'eligibleDividends', 'nonEligibleDividends'] as const;
 const MIN_CURVE_END = toCents(300_000);
 const CURVE_MARGIN = 1.2;
 
@@ -123,7 +123,8 @@ function createRateCurve(province: ProvinceCode, taxableIncome: Cents): LineChar
   const curveEnd = Math.max(MIN_CURVE_END, Math.round(taxableIncome * CURVE_MARGIN));
   const thresholds = bands.map(({ from }) => from).filter((from) => from < curveEnd);
   const xValues = insertMarkerValue([...thresholds, curveEnd], taxableIncome);
-  const getRateAt = (income: number) => bands.find(({ upTo }) => upTo === null || income < upTo)?.rate ?? 0;
+  const getRateAt = (income: number) =>
+    bands.find(({ upTo }) => upTo === null || income < upTo)?.rates.otherIncome ?? 0;
   return {
     type: 'line',
     title: messages.curveTitle,
@@ -141,14 +142,9 @@ function createRateTable(province: ProvinceCode, taxableIncome: Cents): Table {
   return {
     title: messages.tableTitle({ inProvince: inProvince[province] }),
     headings: [messages.incomeOver, messages.ordinaryHeading, ...investmentKeys.map((key) => inputMessages[key])],
-    rows: listCombinedRateBands(province).map(({ from, upTo, rate }) => ({
+    rows: listCombinedRateBands(province).map(({ from, upTo, rates }) => ({
       label: asShortMoney(from),
-      cells: [
-        asPercent(rate),
-        ...investmentKeys.map((key) =>
-          asPercent(getRateAbove(province, roundToCents((from + (upTo ?? from)) / 2), key)),
-        ),
-      ],
+      cells: [asPercent(rates.otherIncome), ...investmentKeys.map((key) => asPercent(rates[key]))],
       highlighted: taxableIncome >= from && (upTo === null || taxableIncome < upTo),
     })),
     note: messages.tableNote,

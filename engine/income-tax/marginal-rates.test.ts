@@ -61,7 +61,10 @@ test('any income has the rate and the ceiling of its band', () => {
       const income = toCents(dollars);
       const band = listCombinedRateBands(province).find(({ upTo }) => upTo === null || income < upTo)!;
       fc.pre(income > band.from);
-      expect(getMarginalRate(createOrdinaryHousehold(province, income)).combined).toBeCloseTo(band.rate, 5);
+      expect(getMarginalRate(createOrdinaryHousehold(province, income)).combined).toBeCloseTo(
+        band.rates.otherIncome,
+        5,
+      );
       expect(findNextRateChange(province, income)).toBe(band.upTo);
     }),
     { numRuns: 500 },

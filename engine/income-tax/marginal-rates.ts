@@ -6,7 +6,7 @@ import { type CreditRates, provincialTaxTable } from '@/rates/provincial-tax';
 import { quebecTaxTable } from '@/rates/quebec-tax';
 
 import type { Rounder } from '../derivation';
-import { addCents, type Cents, toCents, toDollars, ZERO_CENTS } from '../money';
+import { addCents, type Cents, roundToCents, toCents, toDollars, ZERO_CENTS } from '../money';
 import { findSmallestInteger } from '../solver';
 import { calculateReturn } from './calculate-return';
 import { addAmounts, type AmountKey } from './compare-returns';
@@ -22,11 +22,16 @@ export interface MarginalRate {
   healthLevy: number;
 }
 
+export const INVESTMENT_INCOME_KEYS = ['capitalGains', 'eligibleDividends', 'nonEligibleDividends'] as const;
+
+export type BandIncomeKey = 'otherIncome' | (typeof INVESTMENT_INCOME_KEYS)[number];
+
 /** A range of ordinary taxable income with one combined rate. `upTo` is null for the top band. */
-export interface CombinedRateBand {
+interface CombinedRateBand {
   from: Cents;
   upTo: Cents | null;
-  rate: number;
+  /** The combined rate on the next dollar of each kind of income. */
+  rates: Record<BandIncomeKey, number>;
 }
 
 const ONE_DOLLAR = toCents(1);
@@ -111,7 +116,19 @@ export function getRateAbove(province: ProvinceCode, threshold: Cents, incomeKey
   return getMarginalRate(createOrdinaryHousehold(province, addCents(threshold, ONE_DOLLAR)), incomeKey).combined;
 }
 
-/** The province's combined rates on ordinary income. The first call runs a few hundred returns; defer it. */
+function createRateBand(province: ProvinceCode, from: Cents, upTo: Cents | null): CombinedRateBand {
+  // At a band's lower edge, tax can be too small to absorb the dividend credit.
+  const midpoint = roundToCents((from + (upTo ?? from)) / 2);
+  const rates = {
+    otherIncome: getRateAbove(province, from),
+    capitalGains: getRateAbove(province, midpoint, 'capitalGains'),
+    eligibleDividends: getRateAbove(province, midpoint, 'eligibleDividends'),
+    nonEligibleDividends: getRateAbove(province, midpoint, 'nonEligibleDividends'),
+  };
+  return { from, upTo, rates };
+}
+
+/** Cached by province. The first call runs a few hundred returns; defer it. */
 export function listCombinedRateBands(province: ProvinceCode): readonly CombinedRateBand[] {
   const cachedBands = bandsByProvince.get(province);
   if (cachedBands) return cachedBands;
@@ -120,7 +137,7 @@ export function listCombinedRateBands(province: ProvinceCode): readonly Combined
   let from: Cents | null = ZERO_CENTS;
   while (from !== null) {
     const upTo = findNextRateChange(province, addCents(from, ONE_DOLLAR));
-    bands.push({ from, upTo, rate: getRateAbove(province, from) });
+    bands.push(createRateBand(province, from, upTo));
     from = upTo;
   }
   bandsByProvince.set(province, bands);

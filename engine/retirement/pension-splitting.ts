@@ -24,6 +24,12 @@ export interface PensionSplit extends ReturnComparison {
   saving: Cents;
 }
 
+export interface PensionSplitSearch {
+  bestTransfer: Cents;
+  /** Every transfer evaluated. The returns are unrounded, so a saving can differ from the reported one by a few cents. */
+  savingsByTransfer: ReadonlyMap<Cents, Cents>;
+}
+
 const INTERVALS_PER_DIRECTION = 7;
 const PENSION_AMOUNT = toCents(federalTaxTable.pensionAmount.max);
 const RESOLUTION = toCents(10);
@@ -50,18 +56,24 @@ export function evaluatePensionSplit(couple: Couple, transfer: Cents): PensionSp
   };
 }
 
-/** The transfer, to the nearest `RESOLUTION`, with the lowest combined tax and repayments. */
-export function findBestPensionSplit(couple: Couple): Cents {
+/** Finds the transfer, to the nearest `RESOLUTION`, with the lowest combined tax and repayments. */
+export function searchPensionSplits(couple: Couple): PensionSplitSearch {
   // Without rounding, the charges are exactly piecewise linear in the transfer.
   const unsplitReturns = calculateReturn(couple, skipRounding);
-  const getCost = (transfer: number) => {
-    const returns =
-      transfer === 0
-        ? unsplitReturns
-        : calculateReturn(applyPensionSplit(couple, roundToCents(transfer)), skipRounding);
-    return returns.household.netCharges + Math.abs(transfer) * TIE_BREAK_RATE;
+  const savingsByTransfer = new Map<Cents, Cents>();
+  const evaluateCost = (x: number) => {
+    const transfer = roundToCents(x);
+    const { household } =
+      transfer === 0 ? unsplitReturns : calculateReturn(applyPensionSplit(couple, transfer), skipRounding);
+    savingsByTransfer.set(transfer, roundToCents(unsplitReturns.household.netCharges - household.netCharges));
+    return household.netCharges + Math.abs(transfer) * TIE_BREAK_RATE;
   };
-  return roundToCents(findPiecewiseMinimum(getCost, createSearchGrid(couple, unsplitReturns), RESOLUTION));
+  const bestTransfer = findPiecewiseMinimum(evaluateCost, createSearchGrid(couple, unsplitReturns), RESOLUTION);
+  return { bestTransfer: roundToCents(bestTransfer), savingsByTransfer };
+}
+
+export function findBestPensionSplit(couple: Couple): Cents {
+  return searchPensionSplits(couple).bestTransfer;
 }
 
 /** Evenly spaced transfers, plus those where the pension credit or the health premium makes a narrow minimum. */

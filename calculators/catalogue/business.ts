@@ -6,7 +6,7 @@ export const businessEntries = defineEntries('business', [
     icon: 'flash-outline',
     title: { en: 'GST/HST quick method', fr: 'Méthode rapide TPS/TVH' },
     purpose: {
-      en: 'What you remit, against the regular method',
+      en: 'What you remit, compared with the regular method',
       fr: 'Vos taxes à verser, comparées à la méthode habituelle',
     },
     keywords: [
@@ -50,7 +50,10 @@ export const businessEntries = defineEntries('business', [
     id: 'incorporation',
     icon: 'business-outline',
     title: { en: 'Should I incorporate?', fr: 'Se constituer en société' },
-    purpose: { en: 'A sole proprietorship against a company', fr: 'L’entreprise individuelle comparée à la société' },
+    purpose: {
+      en: 'A sole proprietorship compared with a company',
+      fr: 'L’entreprise individuelle comparée à la société',
+    },
     keywords: [
       'incorporation',
       'sole proprietor',

@@ -118,7 +118,7 @@ export const everydayEntries = defineEntries('everyday', [
     id: 'ev-savings',
     icon: 'battery-charging-outline',
     title: { en: 'Electric vehicle savings', fr: 'Véhicule électrique' },
-    purpose: { en: 'Electric against gas, with incentives', fr: 'Électricité ou essence, subventions comprises' },
+    purpose: { en: 'Electric or gas, with incentives', fr: 'Électricité ou essence, subventions comprises' },
     keywords: [
       'EV',
       'electric car',

@@ -62,9 +62,9 @@ export const loanEntries = defineEntries('loans', [
   {
     id: 'debt-payoff',
     icon: 'snow-outline',
-    title: { en: 'Debt payoff plan', fr: 'Rembourser ses dettes' },
+    title: { en: 'Debt payoff plan', fr: 'Remboursement de dettes' },
     purpose: {
-      en: 'Avalanche against snowball, for all your debts',
+      en: 'Avalanche or snowball, for all your debts',
       fr: 'Avalanche ou boule de neige, pour toutes vos dettes',
     },
     keywords: [
@@ -106,8 +106,8 @@ export const loanEntries = defineEntries('loans', [
     icon: 'lock-closed-outline',
     title: { en: 'GIC', fr: 'CPG' },
     purpose: {
-      en: 'What a guaranteed investment earns, after tax too',
-      fr: 'Ce que rapporte un placement garanti, même après impôt',
+      en: 'What a guaranteed investment certificate earns',
+      fr: 'Ce que rapporte un certificat de placement garanti',
     },
     keywords: [
       'guaranteed investment certificate',

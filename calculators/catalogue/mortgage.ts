@@ -93,7 +93,7 @@ export const mortgageEntries = defineEntries('mortgage', [
     id: 'down-payment',
     icon: 'cash-outline',
     title: { en: 'Down payment', fr: 'Mise de fonds' },
-    purpose: { en: 'The minimum, and what more would save', fr: 'Le minimum, et ce qu’un montant plus élevé épargne' },
+    purpose: { en: 'The minimum, and what more would save', fr: 'Le minimum exigé, et l’économie si vous versez plus' },
     keywords: [
       'minimum down',
       'deposit',
@@ -186,10 +186,10 @@ export const mortgageEntries = defineEntries('mortgage', [
   {
     id: 'mortgage-prepayment',
     icon: 'play-forward-outline',
-    title: { en: 'Mortgage prepayment', fr: 'Paiements anticipés' },
+    title: { en: 'Mortgage prepayment', fr: 'Remboursement anticipé' },
     purpose: {
       en: 'Interest and years saved by paying extra',
-      fr: 'Les intérêts et les années épargnés en payant plus',
+      fr: 'Moins d’intérêts et d’années en payant plus',
     },
     keywords: [
       'extra payment',
@@ -227,7 +227,10 @@ export const mortgageEntries = defineEntries('mortgage', [
     id: 'mortgage-penalty',
     icon: 'cut-outline',
     title: { en: 'Mortgage penalty', fr: 'Pénalité hypothécaire' },
-    purpose: { en: 'The cost of breaking your mortgage early', fr: 'Le coût pour rompre votre prêt avant terme' },
+    purpose: {
+      en: 'The cost of breaking your mortgage early',
+      fr: 'Les frais pour résilier votre prêt avant l’échéance',
+    },
     keywords: [
       'IRD',
       'interest rate differential',

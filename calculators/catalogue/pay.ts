@@ -50,7 +50,10 @@ export const payEntries = defineEntries('pay', [
     id: 'net-to-gross',
     icon: 'arrow-undo-outline',
     title: { en: 'Net to gross', fr: 'Du net au brut' },
-    purpose: { en: 'The salary that gives the take-home you want', fr: 'Le salaire qui donne le net visé' },
+    purpose: {
+      en: 'The salary that gives the take-home you want',
+      fr: 'Le salaire brut qui donne le salaire net visé',
+    },
     keywords: [
       'gross up',
       'reverse salary',
@@ -141,7 +144,10 @@ export const payEntries = defineEntries('pay', [
     id: 'bonus',
     icon: 'gift-outline',
     title: { en: 'Bonus', fr: 'Prime' },
-    purpose: { en: 'Withheld now, and what you finally keep', fr: 'Les retenues à la paie et ce qui vous reste' },
+    purpose: {
+      en: 'Withheld now, and what you finally keep',
+      fr: 'Les retenues sur une prime et ce qu’il vous en reste',
+    },
     keywords: [
       'bonus tax',
       'lump sum',
@@ -231,7 +237,7 @@ export const payEntries = defineEntries('pay', [
     id: 'second-job',
     icon: 'copy-outline',
     title: { en: 'Second job', fr: 'Deuxième emploi' },
-    purpose: { en: 'The balance owing with two employers', fr: 'Le solde dû quand on a deux employeurs' },
+    purpose: { en: 'The balance owing with two employers', fr: 'Le solde dû si vous avez deux employeurs' },
     keywords: [
       'two jobs',
       'part-time',
@@ -292,7 +298,7 @@ export const payEntries = defineEntries('pay', [
     id: 'parental-leave',
     icon: 'happy-outline',
     title: { en: 'Parental leave', fr: 'Congé parental' },
-    purpose: { en: 'Compare your EI or QPIP options', fr: 'Comparez les options du RQAP ou de l’AE' },
+    purpose: { en: 'Compare your EI or QPIP options', fr: 'Comparez les options de l’AE ou du RQAP' },
     keywords: [
       'maternity',
       'mat leave',

@@ -42,8 +42,8 @@ export const registeredEntries = defineEntries('registered', [
     icon: 'school-outline',
     title: { en: 'RESP and grants', fr: 'REEE et subventions' },
     purpose: {
-      en: 'Education savings with the CESG and Quebec’s QESI',
-      fr: 'L’épargne-études, avec la SCEE et l’IQEE',
+      en: 'Education savings with federal and Quebec grants',
+      fr: 'L’épargne-études, avec l’aide fédérale et québécoise',
     },
     keywords: [
       'CESG',
@@ -67,7 +67,7 @@ export const registeredEntries = defineEntries('registered', [
     title: { en: 'FHSA', fr: 'CELIAPP' },
     purpose: {
       en: 'Savings and tax saved toward a first home',
-      fr: 'Épargne et impôt économisé pour une première propriété',
+      fr: 'Épargne et économie d’impôt pour une première propriété',
     },
     keywords: [
       'first home savings account',

@@ -4,7 +4,7 @@ export const retirementEntries = defineEntries('retirement', [
   {
     id: 'cpp-pension',
     icon: 'ribbon-outline',
-    title: { en: 'CPP and QPP pension', fr: 'Rente du RRQ ou du RPC' },
+    title: { en: 'CPP and QPP pension', fr: 'Rente du RPC ou du RRQ' },
     purpose: {
       en: 'Your monthly pension from your earnings or statement',
       fr: 'Votre rente mensuelle, selon vos gains ou votre relevé',
@@ -25,7 +25,7 @@ export const retirementEntries = defineEntries('retirement', [
     id: 'cpp-start-age',
     icon: 'hourglass-outline',
     title: { en: 'CPP or QPP start age', fr: 'Rente : à quel âge?' },
-    purpose: { en: 'The age at which waiting pays off', fr: 'L’âge où le report du RRQ ou du RPC devient rentable' },
+    purpose: { en: 'The age at which waiting pays off', fr: 'L’âge où le report du RPC ou du RRQ devient rentable' },
     keywords: [
       'when to take CPP',
       'CPP break-even',
@@ -166,7 +166,7 @@ export const retirementEntries = defineEntries('retirement', [
   {
     id: 'pension-splitting',
     icon: 'git-branch-outline',
-    title: { en: 'Pension splitting', fr: 'Fractionner sa pension' },
+    title: { en: 'Pension splitting', fr: 'Fractionner la pension' },
     purpose: {
       en: 'The split that saves a couple the most tax',
       fr: 'Le partage qui réduit le plus l’impôt d’un couple',

@@ -274,7 +274,7 @@ export const taxTopicEntries = defineEntries('tax', [
     id: 'tax-instalments',
     icon: 'calendar-number-outline',
     title: { en: 'Tax instalments', fr: 'Acomptes provisionnels' },
-    purpose: { en: 'Whether you must pay, how much and when', fr: 'Faut-il en verser, combien et quand' },
+    purpose: { en: 'Whether you must pay, how much and when', fr: 'Faut-il en verser, combien et quand?' },
     keywords: [
       'installments',
       'quarterly tax',

@@ -101,7 +101,7 @@ export const taxEntries = defineEntries('tax', [
     title: { en: 'RRSP tax savings', fr: 'Économie d’impôt REER' },
     purpose: {
       en: 'What a contribution saves, or takes to clear a balance',
-      fr: 'L’impôt économisé, et la cotisation qui efface un solde',
+      fr: 'Votre économie, et la cotisation qui efface un solde',
     },
     keywords: [
       'RRSP',

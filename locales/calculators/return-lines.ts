@@ -104,8 +104,11 @@ export const returnLineNames = defineMessages('returnLine', {
   cppPayable: { en: '%{plan} on self-employment', fr: '%{plan} sur le travail autonome' },
   qpipPayable: { en: 'QPIP on self-employment', fr: 'RQAP sur le travail autonome' },
   eiRepayment: { en: 'EI benefit repayment', fr: 'Remboursement de prestations d’AE' },
-  oasRepayment: { en: 'OAS recovery tax', fr: 'Impôt de récupération de la SV' },
-  workersBenefitAdvances: { en: 'Workers benefit advances', fr: 'Avances de l’allocation pour les travailleurs' },
+  oasRepayment: { en: 'OAS recovery tax (clawback)', fr: 'Impôt de récupération de la SV' },
+  workersBenefitAdvances: {
+    en: 'Workers benefit advances',
+    fr: 'Versements anticipés de l’allocation pour les travailleurs',
+  },
   healthFund: { en: 'Health services fund', fr: 'Fonds des services de santé' },
   drugPremium: { en: 'Drug insurance premium (estimate)', fr: 'Assurance médicaments (estimation)' },
   taxWithheld: { en: 'Tax withheld', fr: 'Impôt retenu' },

@@ -22,6 +22,6 @@ export const messages = defineMessages('rateSheetMortgage', {
   stressTest: { en: 'Stress test', fr: 'Test de résistance' },
   buffer: { en: 'Added to the contract rate', fr: 'Ajout au taux du contrat' },
   floor: { en: 'Lowest qualifying rate', fr: 'Taux admissible minimal' },
-  maxGds: { en: 'Highest GDS ratio', fr: 'Ratio ABD maximal' },
-  maxTds: { en: 'Highest TDS ratio', fr: 'Ratio ATD maximal' },
+  maxGds: { en: 'Highest housing costs to income (GDS)', fr: 'Part maximale du revenu pour le logement (ABD)' },
+  maxTds: { en: 'Highest housing and debts to income (TDS)', fr: 'Part maximale du revenu avec les dettes (ATD)' },
 });

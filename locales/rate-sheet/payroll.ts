@@ -26,6 +26,6 @@ export const messages = defineMessages('rateSheetPayroll', {
     fr: 'Ce sont les taux fédéraux. Revenu Québec retient %{rate} de plus.',
   },
   payrollTax: { en: 'Territorial payroll tax', fr: 'Impôt territorial sur le salaire' },
-  federallyRegulated: { en: 'Federally regulated work', fr: 'Emplois sous réglementation fédérale' },
+  federallyRegulated: { en: 'Federally regulated work', fr: 'Emplois de compétence fédérale' },
   hourlyFrom: { en: 'Per hour, from %{date}', fr: 'Taux horaire au %{date}' },
 });

@@ -2,7 +2,7 @@ import { defineMessages } from '../message';
 
 export const homeMessages = defineMessages('home', {
   searchLabel: { en: 'Search', fr: 'Rechercher' },
-  searchPlaceholder: { en: 'Search %{total} calculators', fr: 'Chercher parmi %{total} outils' },
+  searchPlaceholder: { en: 'Search %{total} calculators', fr: 'Chercher parmi %{total} calculateurs' },
   clearSearch: { en: 'Clear search', fr: 'Effacer la recherche' },
   resultCount: {
     en: { one: '%{count} result', other: '%{count} results' },

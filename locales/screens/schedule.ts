@@ -18,7 +18,7 @@ export const scheduleMessages = defineMessages('schedule', {
     en: 'You pay %{paid} in all, including %{interest} of interest.',
     fr: 'Vous payez %{paid} en tout, dont %{interest} d’intérêts.',
   },
-  shareCsv: { en: 'Share as a spreadsheet (CSV)', fr: 'Partager en tableur (CSV)' },
+  shareCsv: { en: 'Share as a spreadsheet (CSV)', fr: 'Partager le fichier CSV' },
   emptyTitle: { en: 'No schedule to show', fr: 'Aucun échéancier à afficher' },
   emptyHelp: {
     en: 'Open a mortgage or loan calculator, then choose Schedule.',

@@ -28,7 +28,7 @@ export const settingsMessages = defineMessages('settings', {
   birthYear: { en: 'Birth year', fr: 'Année de naissance' },
   spouseIncome: { en: 'Spouse’s yearly income', fr: 'Revenu annuel du conjoint' },
   spouseIncomeHelp: {
-    en: 'Leave it blank if you’re single. Enter 0 for a spouse with no income.',
+    en: 'Leave blank if you’re single. Enter 0 for a spouse with no income.',
     fr: 'Laissez vide si vous n’êtes pas en couple. Entrez 0 si votre conjoint n’a aucun revenu.',
   },
   childrenUnder6: { en: 'Children under 6', fr: 'Enfants de moins de 6 ans' },

@@ -23,7 +23,7 @@ export const messages = defineMessages('breakEven', {
     fr: 'Chaque vente laisse %{margin} pour les frais fixes et le bénéfice.',
   },
   revenue: { en: 'Sales', fr: 'Ventes' },
-  contributionMargin: { en: 'Margin per unit', fr: 'Marge unitaire' },
+  contributionMargin: { en: 'Margin per unit', fr: 'Marge par vente' },
   atThatVolume: { en: 'At that volume', fr: 'À ce volume' },
   variableCosts: { en: 'Variable costs', fr: 'Frais variables' },
   profit: { en: 'Profit', fr: 'Bénéfice' },

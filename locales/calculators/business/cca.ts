@@ -67,7 +67,7 @@ export const messages = defineMessages('cca', {
     fr: 'Il ne reste aucun bien : vous déduisez tout le solde.',
   },
   deniedLoss: { en: 'Not deductible after the sale', fr: 'Non déductible après la vente' },
-  classRate: { en: 'Class rate', fr: 'Taux' },
+  classRate: { en: 'Class rate', fr: 'Taux de DPA' },
   capitalCost: { en: 'Cost of additions', fr: 'Coût des acquisitions' },
   closingBalance: { en: 'Closing balance', fr: 'Solde de clôture' },
   halfYear: { en: 'The half-year rule applies to additions', fr: 'La règle de la demi-année vise les acquisitions' },
@@ -80,11 +80,11 @@ export const messages = defineMessages('cca', {
   claim: { en: 'CCA', fr: 'DPA' },
   yearAssumption: {
     en: 'Additions are in use by the end of %{year}, in a 12-month year. With personal use, claim only the business share. CCA can’t create a rental loss.',
-    fr: 'Les acquisitions sont en service à la fin de %{year}, dans un exercice de 12 mois. En cas d’usage personnel, ne déduisez que la part d’affaires. La DPA ne peut pas créer de perte de location.',
+    fr: 'Les acquisitions sont en service à la fin de %{year}, dans un exercice de 12 mois. En cas d’usage personnel, ne déduisez que la part professionnelle. La DPA ne peut pas créer de perte de location.',
   },
   scopeAssumption: {
     en: 'These are the federal rules. Straight-line classes 13 and 14 and the extra allowances for some buildings are not covered.',
-    fr: 'Ce sont les règles fédérales. Les catégories 13 et 14 (linéaires) et les déductions supplémentaires pour certains bâtiments ne sont pas traitées.',
+    fr: 'Ce sont les règles fédérales. Les catégories 13 et 14 (linéaires) et les déductions supplémentaires pour certains bâtiments ne sont pas prises en compte.',
   },
   balance: { en: 'Balance', fr: 'Solde' },
 });

@@ -13,7 +13,7 @@ export const corporationMessages = defineMessages('corporation', {
   },
   employerCost: { en: 'Employer contributions', fr: 'Cotisations de l’employeur' },
   corporateTax: { en: 'Corporate tax', fr: 'Impôt de la société' },
-  personalTax: { en: 'Personal tax, net of credits', fr: 'Impôt personnel, net des crédits' },
+  personalTax: { en: 'Personal tax, net of credits', fr: 'Impôt personnel, après crédits' },
   kept: { en: 'In your pocket', fr: 'Dans vos poches' },
   salaryTooHigh: {
     en: 'After employer contributions, the profit covers a salary of at most %{max}.',
@@ -22,7 +22,7 @@ export const corporationMessages = defineMessages('corporation', {
   useSalary: { en: 'Use %{max}', fr: 'Utiliser %{max}' },
   ownerAssumption: {
     en: 'You are single, of working age and the only shareholder, with no other income. An owner pays no EI.',
-    fr: 'Vous êtes célibataire, en âge de travailler et l’unique actionnaire, sans autre revenu. Un propriétaire ne cotise pas à l’AE.',
+    fr: 'Vous êtes l’unique actionnaire, en âge de travailler, sans conjoint ni autre revenu. Un propriétaire ne cotise pas à l’AE.',
   },
   pensionAssumption: {
     en: '%{plan} contributions count as a cost here, although they build your pension.',

@@ -35,7 +35,7 @@ export const messages = defineMessages('homeOffice', {
   },
   workShare: { en: 'Work share of your costs', fr: 'Part des frais liée au travail' },
   carriedForward: { en: 'Above your income, carried forward', fr: 'Excédent sur le revenu, reporté' },
-  savingsSection: { en: 'What the deduction saves', fr: 'Économies grâce à la déduction' },
+  savingsSection: { en: 'What the deduction saves', fr: 'Ce que la déduction fait économiser' },
   savings: { en: 'You save', fr: 'Économie' },
   selfEmployedAssumption: {
     en: 'The space is your main place of business, or is used only for work and to meet clients regularly. Depreciation of the home is left out.',
@@ -55,7 +55,7 @@ export const messages = defineMessages('homeOffice', {
   },
   returnAssumption: {
     en: 'Savings are for a single person with no other income.',
-    fr: 'L’économie est celle d’une personne célibataire sans autre revenu.',
+    fr: 'L’économie est celle d’une personne sans conjoint ni autre revenu.',
   },
   quebecNotice: {
     en: 'This is the federal deduction. Revenu Québec allows the self-employed only part of some costs, so the Quebec amount and the tax saved are not covered.',

@@ -5,7 +5,7 @@ export const messages = defineMessages('employerPayroll', {
   otherPayroll: { en: 'Yearly pay of your other employees', fr: 'Masse salariale des autres employés' },
   otherPayrollHelp: {
     en: 'Your total payroll sets the province’s payroll tax.',
-    fr: 'Votre masse salariale annuelle détermine la cotisation provinciale.',
+    fr: 'Le total des salaires de l’année détermine l’impôt provincial sur la masse salariale.',
   },
   workersCompensation: { en: 'Workers’ compensation', fr: 'Assurance accidents du travail' },
   workersCompensationHelp: {
@@ -18,7 +18,7 @@ export const messages = defineMessages('employerPayroll', {
     fr: 'Le coût annuel des avantages non imposables.',
   },
   payDate: { en: 'Pay date', fr: 'Date de la paie' },
-  isEiExempt: { en: 'Exempt from EI', fr: 'Exempté de l’AE' },
+  isEiExempt: { en: 'Exempt from EI', fr: 'Exemption de l’AE' },
   isEiExemptHelp: {
     en: 'Such as an owner who controls the company.',
     fr: 'Par exemple, l’actionnaire qui contrôle la société.',
@@ -29,7 +29,7 @@ export const messages = defineMessages('employerPayroll', {
     en: 'You pay %{amount} on top of the salary, or %{share} more.',
     fr: 'Vous payez %{amount} en plus du salaire, soit %{share} de plus.',
   },
-  netPay: { en: 'Net cheque', fr: 'Paie nette' },
+  netPay: { en: 'Net pay', fr: 'Paie nette' },
   remittancePerPay: { en: 'To remit per pay', fr: 'À verser par paie' },
   yearSection: { en: 'Employer’s cost for the year', fr: 'Coût annuel de l’employeur' },
   payrollTax: { en: 'Provincial payroll tax', fr: 'Impôt provincial sur la masse salariale' },
@@ -52,6 +52,6 @@ export const messages = defineMessages('employerPayroll', {
   },
   quebecAssumption: {
     en: 'Labour standards are paid once a year. The training levy, the public-sector rate and the farming, forestry and fishing holiday are left out.',
-    fr: 'La cotisation aux normes du travail se paie une fois l’an. La cotisation pour la formation, le taux du secteur public et le congé pour l’agriculture, la forêt et la pêche sont exclus.',
+    fr: 'La cotisation aux normes du travail se paie une fois l’an. La cotisation pour la formation, le taux du secteur public et le congé de cotisation pour l’agriculture, la forêt et la pêche sont exclus.',
   },
 });

@@ -48,11 +48,11 @@ export const messages = defineMessages('quickMethod', {
   remittance: { en: 'To remit', fr: 'À verser' },
   excludedBusinesses: {
     en: 'Not open to legal, accounting, bookkeeping, actuarial, tax or financial services, or to charities.',
-    fr: 'Non offerte aux services juridiques, comptables, actuariels, fiscaux, financiers ou de tenue de livres, ni aux organismes de bienfaisance.',
+    fr: 'Cette méthode n’est pas offerte aux services juridiques, comptables, actuariels, fiscaux, financiers ou de tenue de livres, ni aux organismes de bienfaisance.',
   },
   creditAssumption: {
-    en: 'The election is in force all year. Tax on equipment is recovered under either method, so it is left out.',
-    fr: 'Le choix est en vigueur toute l’année. La taxe sur l’équipement se récupère avec les deux méthodes; elle est donc exclue.',
+    en: 'The quick method election is in force all year. Tax on equipment is recovered under either method, so it is left out.',
+    fr: 'Le choix de la méthode rapide est en vigueur toute l’année. La taxe sur l’équipement se récupère avec les deux méthodes; elle est donc exclue.',
   },
   incomeAssumption: {
     en: 'What the quick method saves you is taxable income.',

@@ -16,7 +16,7 @@ export const messages = defineMessages('vehicleExpenses', {
   insurance: { en: 'Insurance', fr: 'Assurance' },
   repairs: { en: 'Maintenance', fr: 'Entretien' },
   registration: { en: 'Registration', fr: 'Immatriculation' },
-  parking: { en: 'Parking for business', fr: 'Stationnement d’affaires' },
+  parking: { en: 'Parking for business', fr: 'Stationnement pour le travail' },
   ownership: { en: 'The vehicle is', fr: 'Le véhicule est' },
   owned: { en: 'Owned', fr: 'Acheté' },
   leased: { en: 'Leased', fr: 'Loué' },
@@ -24,7 +24,7 @@ export const messages = defineMessages('vehicleExpenses', {
   depreciation: { en: 'Capital cost allowance', fr: 'Déduction pour amortissement' },
   depreciationHelp: {
     en: 'The full amount, before the business share.',
-    fr: 'Le montant complet, avant la part d’affaires.',
+    fr: 'Le montant complet, avant le calcul de la part professionnelle.',
   },
   leasePayments: { en: 'Lease payments', fr: 'Frais de location' },
   listPrice: { en: 'Manufacturer’s list price, before tax', fr: 'Prix suggéré par le fabricant, avant taxes' },
@@ -35,12 +35,12 @@ export const messages = defineMessages('vehicleExpenses', {
   deduction: { en: 'Vehicle deduction', fr: 'Frais déductibles' },
   deductionSummary: {
     en: 'You deduct the business share of your actual costs. Keep a logbook.',
-    fr: 'Vous déduisez la part d’affaires de vos frais réels. Tenez un registre.',
+    fr: 'Vous déduisez la part professionnelle de vos frais réels. Tenez un registre.',
   },
-  businessShare: { en: 'Business use', fr: 'Usage d’affaires' },
+  businessShare: { en: 'Business use', fr: 'Usage professionnel' },
   yearlyCosts: { en: 'The year’s costs', fr: 'Frais de l’année' },
   totalCosts: { en: 'Eligible costs', fr: 'Frais admissibles' },
-  businessPart: { en: 'Business share', fr: 'Part d’affaires' },
+  businessPart: { en: 'Business share', fr: 'Part professionnelle' },
   limitedNote: { en: 'The legal limit; you paid %{paid}', fr: 'Plafond légal; vous avez payé %{paid}' },
   limitsAssumption: {
     en: 'The limits are those for a passenger vehicle bought or leased in %{year} and held all year.',

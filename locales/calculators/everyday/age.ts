@@ -15,10 +15,13 @@ export const messages = defineMessages('age', {
   milestones: { en: 'Money milestones', fr: 'Étapes financières' },
   birth: { en: 'Born', fr: 'Naissance' },
   turning: { en: 'Age %{years}', fr: '%{years} ans' },
-  tfsaMilestone: { en: 'Old enough to earn TFSA room.', fr: 'Âge requis pour accumuler des droits de CELI.' },
+  tfsaMilestone: {
+    en: 'Old enough to earn TFSA room.',
+    fr: 'Âge requis pour accumuler des droits de cotisation au CELI.',
+  },
   tfsaLaunchMilestone: {
     en: 'Old enough to earn TFSA room from its first year, %{year}.',
-    fr: 'Âge requis pour accumuler des droits de CELI dès sa création, en %{year}.',
+    fr: 'Âge requis pour accumuler des droits de cotisation au CELI dès sa création, en %{year}.',
   },
   earlyPensionMilestone: {
     en: 'A reduced CPP or QPP pension can start the next month.',

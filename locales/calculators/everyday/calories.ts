@@ -11,7 +11,7 @@ export const messages = defineMessages('calories', {
   goal: { en: 'Weight goal', fr: 'Objectif de poids' },
   lose: { en: 'Lose', fr: 'Perte' },
   maintain: { en: 'Maintain', fr: 'Maintien' },
-  gain: { en: 'Gain', fr: 'Gain' },
+  gain: { en: 'Gain', fr: 'Prise' },
   pace: { en: 'Change per week', fr: 'Variation par semaine' },
   paceOption: { en: '%{pounds} (%{kilograms})', fr: '%{pounds} (%{kilograms})' },
   outsideEquation: {
@@ -50,7 +50,7 @@ export const messages = defineMessages('calories', {
   },
   scopeAssumption: {
     en: 'An estimate for healthy adults. It doesn’t cover pregnancy or breastfeeding.',
-    fr: 'Estimation pour adultes en santé. Elle ne vaut pas pendant la grossesse ou l’allaitement.',
+    fr: 'Estimation pour adultes en bonne santé. Elle ne vaut pas pendant la grossesse ou l’allaitement.',
   },
   paceAssumption: {
     en: 'Activity factors and the weekly pace are rules of thumb, not Health Canada guidance.',

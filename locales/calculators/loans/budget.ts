@@ -1,7 +1,7 @@
 import { defineMessages } from '@/locales/message';
 
 export const messages = defineMessages('budget', {
-  monthlyIncome: { en: 'Monthly take-home pay', fr: 'Revenu net mensuel' },
+  monthlyIncome: { en: 'Monthly take-home pay', fr: 'Salaire net mensuel' },
   monthlyIncomeHelp: {
     en: 'Enter every amount by the month. Divide yearly costs by 12.',
     fr: 'Entrez tous les montants par mois. Divisez les dépenses annuelles par 12.',

@@ -16,7 +16,7 @@ export const messages = defineMessages('carLease', {
   },
   summary: {
     en: 'Tax is included. At the end, return the vehicle or buy it for %{residual} plus tax.',
-    fr: 'Taxes comprises. À la fin, rendez le véhicule ou rachetez-le %{residual}, plus taxes.',
+    fr: 'Taxes comprises. À la fin, rendez le véhicule ou rachetez-le pour %{residual}, plus taxes.',
   },
   dueAtSigning: { en: 'At signing', fr: 'À la signature' },
   eachMonth: { en: 'Each month', fr: 'Chaque mois' },

@@ -5,7 +5,7 @@ export const messages = defineMessages('carLoan', {
   new: { en: 'New, from a dealer', fr: 'Neuf, chez un concessionnaire' },
   used: { en: 'Used, from a dealer', fr: 'D’occasion, chez un marchand' },
   private: { en: 'Private sale', fr: 'Entre particuliers' },
-  tradeInGroup: { en: 'Trade-in', fr: 'Véhicule d’échange' },
+  tradeInGroup: { en: 'Trade-in', fr: 'Reprise d’un véhicule' },
   tradeInValue: { en: 'Trade-in value', fr: 'Valeur de reprise' },
   tradeInValueHelp: { en: 'Lowers the amount that sales tax applies to.', fr: 'Elle réduit le montant taxable.' },
   tradeInOwing: { en: 'Still owing on the trade-in', fr: 'Solde dû sur le véhicule repris' },

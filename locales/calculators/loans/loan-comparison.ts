@@ -19,7 +19,7 @@ export const messages = defineMessages('loanComparison', {
     en: 'Offer %{letter} costs %{savings} less in interest and fees.',
     fr: 'L’offre %{letter} coûte %{savings} de moins en intérêts et en frais.',
   },
-  apr: { en: 'APR of %{letter}', fr: 'TAC de %{letter}' },
+  apr: { en: 'Offer %{letter} APR', fr: 'TAC de l’offre %{letter}' },
   upfrontFees: { en: 'Up-front fees', fr: 'Frais initiaux' },
   shorterTermNotice: {
     en: 'Offer %{letter} costs less only because it is repaid sooner. Its APR is higher.',

@@ -8,7 +8,7 @@ export const messages = defineMessages('savingsGoal', {
     fr: 'Augmente l’objectif chaque année. Laissez vide pour un montant fixe.',
   },
   monthly: { en: 'Save each month', fr: 'Épargne par mois' },
-  biweekly: { en: 'Save every two weeks', fr: 'Épargne aux 2 semaines' },
+  biweekly: { en: 'Save every two weeks', fr: 'Épargne toutes les deux semaines' },
   weekly: { en: 'Save each week', fr: 'Épargne par semaine' },
   summary: { en: 'That gets you to %{goal} in %{time}.', fr: 'Vous atteindrez ainsi %{goal} en %{time}.' },
   alreadyOnTrack: {

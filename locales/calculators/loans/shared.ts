@@ -71,6 +71,6 @@ export const loanMessages = defineMessages('loans', {
 
 export const paymentLabels = defineMessages('loanPayment', {
   monthly: { en: 'Monthly payment', fr: 'Versement mensuel' },
-  biweekly: { en: 'Biweekly payment', fr: 'Versement aux 2 semaines' },
-  weekly: { en: 'Weekly payment', fr: 'Versement hebdomadaire' },
+  biweekly: { en: 'Biweekly payment', fr: 'Versement toutes les 2 sem.' },
+  weekly: { en: 'Weekly payment', fr: 'Versement par semaine' },
 });

@@ -8,7 +8,7 @@ export const messages = defineMessages('closingCosts', {
   adjustments: { en: 'Adjustments', fr: 'Ajustements' },
   adjustmentsHelp: {
     en: 'Property tax or fees the seller paid in advance.',
-    fr: 'Taxes ou frais que le vendeur a payés d’avance.',
+    fr: 'Impôt foncier ou frais que le vendeur a payés d’avance.',
   },
   otherCosts: { en: 'Appraisal, moving and other', fr: 'Évaluation, déménagement et autres' },
   deposit: { en: 'Deposit already paid', fr: 'Acompte déjà versé' },
@@ -17,13 +17,13 @@ export const messages = defineMessages('closingCosts', {
     fr: 'L’acompte fait partie de la mise de fonds : il ne peut pas dépasser %{max}.',
   },
   mortgageGroup: { en: 'Mortgage', fr: 'Prêt hypothécaire' },
-  cashToClose: { en: 'Cash to close', fr: 'Comptant à prévoir' },
+  cashToClose: { en: 'Cash to close', fr: 'Fonds à prévoir' },
   summary: {
     en: 'Closing costs add %{share} of the price to your down payment.',
     fr: 'Les frais de clôture ajoutent %{share} du prix à votre mise de fonds.',
   },
   feesAssumption: {
     en: 'Legal, title insurance and inspection fees start as typical prices. Replace them with your quotes, tax included.',
-    fr: 'Les honoraires, l’assurance titres et l’inspection sont d’abord des prix habituels. Remplacez-les par vos soumissions, taxes comprises.',
+    fr: 'Les montants proposés pour les honoraires, l’assurance titres et l’inspection sont des prix habituels. Remplacez-les par ceux de vos soumissions, taxes comprises.',
   },
 });

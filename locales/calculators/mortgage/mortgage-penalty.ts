@@ -2,7 +2,7 @@ import { defineMessages } from '@/locales/message';
 
 export const messages = defineMessages('mortgagePenalty', {
   mortgageType: { en: 'Mortgage type', fr: 'Type de prêt' },
-  method: { en: 'Your lender compares with', fr: 'Votre prêteur compare avec' },
+  method: { en: 'Your lender compares with', fr: 'Taux de comparaison du prêteur' },
   methodHelp: {
     en: 'Big banks usually use posted rates.',
     fr: 'Les grandes banques utilisent en général les taux affichés.',
@@ -13,7 +13,7 @@ export const messages = defineMessages('mortgagePenalty', {
   postedRate: { en: 'Posted rate today', fr: 'Taux affiché aujourd’hui' },
   lenderRateHelp: {
     en: 'For the term closest to the time you have left.',
-    fr: 'Pour le terme le plus proche du temps qu’il vous reste.',
+    fr: 'Pour la durée la plus proche du temps qu’il vous reste.',
   },
   postedRateAtSigning: { en: 'Posted rate when you signed', fr: 'Taux affiché à la signature' },
   postedRateTooLow: {
@@ -25,7 +25,7 @@ export const messages = defineMessages('mortgagePenalty', {
     en: 'Your unused prepayment privilege, if the lender applies it.',
     fr: 'Votre privilège de remboursement inutilisé, si le prêteur l’applique.',
   },
-  isChargeCapped: { en: 'More than %{years} into the term', fr: 'Terme commencé il y a plus de %{years}' },
+  isChargeCapped: { en: 'More than %{years} into the term', fr: 'Contrat commencé il y a plus de %{years}' },
   penalty: { en: 'Estimated penalty', fr: 'Pénalité estimée' },
   interestCharge: { en: '%{months} months’ interest', fr: '%{months} mois d’intérêts' },
   rateDifferential: { en: 'Rate differential', fr: 'Différentiel de taux' },

@@ -1,11 +1,11 @@
 import { defineMessages } from '@/locales/message';
 
 export const qualificationMessages = defineMessages('mortgageQualification', {
-  income: { en: 'Your yearly income before tax', fr: 'Votre revenu annuel brut' },
+  income: { en: 'Your yearly income before tax', fr: 'Votre revenu annuel avant impôt' },
   heating: { en: 'Heating', fr: 'Chauffage' },
   heatingHelp: {
-    en: 'Starts as an estimate. Lenders often use %{amount} for a condo.',
-    fr: 'D’abord estimé. Pour une copropriété, les prêteurs retiennent souvent %{amount}.',
+    en: 'An estimate to adjust. Lenders often use %{amount} for a condo.',
+    fr: 'Estimation à ajuster. Pour une copropriété, les prêteurs retiennent souvent %{amount}.',
   },
   incomeGroup: { en: 'Co-borrower and rental income', fr: 'Coemprunteur et revenu de location' },
   coBorrowerIncome: { en: 'Co-borrower’s yearly income', fr: 'Revenu annuel du coemprunteur' },

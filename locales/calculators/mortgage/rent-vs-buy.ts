@@ -16,7 +16,7 @@ export const messages = defineMessages('rentVsBuy', {
   },
   rentingSummary: {
     en: 'In net worth after %{years}, if you invest all that renting saves.',
-    fr: 'En valeur nette après %{years}, si vous placez tout ce que la location vous épargne.',
+    fr: 'En valeur nette après %{years}, si vous placez tout ce que la location vous fait économiser.',
   },
   buying: { en: 'Buying', fr: 'Achat' },
   renting: { en: 'Renting', fr: 'Location' },

@@ -47,8 +47,8 @@ export const transferMessages = defineMessages('landTransfer', {
   },
   previousValue: { en: 'Value at the last sale', fr: 'Valeur à la dernière vente' },
   previousValueHelp: {
-    en: 'The assurance fee is on the increase. Left blank, it uses the whole price.',
-    fr: 'Le droit d’assurance porte sur la hausse. Sans cette valeur, il porte sur tout le prix.',
+    en: 'The assurance fee is on the increase. Leave blank to use the whole price.',
+    fr: 'Le droit d’assurance porte sur la hausse. Laissez vide pour le calculer sur tout le prix.',
   },
 
   transferCosts: {

@@ -10,12 +10,12 @@ export const messages = defineMessages('bonus', {
   bonusDate: { en: 'Date paid', fr: 'Date du versement' },
   scheduleGroup: { en: 'Pay schedule', fr: 'Calendrier de paie' },
   netFinal: { en: 'Left after filing', fr: 'Prime nette finale' },
-  netNow: { en: 'On payday', fr: 'À la paie' },
+  netNow: { en: 'On payday', fr: 'Net versé' },
   taxWithheld: { en: 'Tax withheld', fr: 'Impôt retenu' },
   finalTax: { en: 'Tax owed', fr: 'Impôt réel' },
   summary: {
     en: 'The bonus adds %{now} to your cheque of %{date}, and %{final} to your year once you file.',
-    fr: 'La prime ajoute %{now} à votre paie du %{date} et %{final} à votre année, une fois la déclaration produite.',
+    fr: 'La prime ajoute %{now} à votre paie du %{date}. Il vous en reste %{final} une fois la déclaration produite.',
   },
   smallerChequeWarning: {
     en: 'Contributions are still due on the part sent to your RRSP, so this cheque will be smaller than usual.',
@@ -32,6 +32,6 @@ export const messages = defineMessages('bonus', {
   shareToRrsp: { en: '%{share} to RRSP', fr: '%{share} au REER' },
   methodAssumption: {
     en: 'The bonus is paid with a regular cheque and withheld by the government’s bonus method. An employer that treats it as regular pay may withhold more, which comes back when you file.',
-    fr: 'La prime est versée avec une paie régulière, selon la méthode officielle des gratifications. Un employeur qui la traite comme du salaire régulier peut retenir davantage, ce qui vous revient à la déclaration.',
+    fr: 'La prime est versée avec une paie habituelle et l’impôt est retenu selon la méthode officielle des primes. Un employeur qui la traite comme du salaire ordinaire peut retenir davantage; vous récupérez alors l’excédent dans votre déclaration.',
   },
 });

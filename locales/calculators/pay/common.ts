@@ -34,7 +34,7 @@ export const payMessages = defineMessages('pay', {
   sentToRrsp: { en: 'Sent straight to an RRSP', fr: 'Versé directement au REER' },
   planContributions: { en: 'RRSP and pension contributions', fr: 'Cotisations au REER et au régime de retraite' },
   age: { en: 'Age on December 31', fr: 'Âge au 31 décembre' },
-  ageHelp: { en: 'Matters for teenagers and seniors.', fr: 'Compte pour les adolescents et les aînés.' },
+  ageHelp: { en: 'Matters for teenagers and seniors.', fr: 'Utile pour les adolescents et les aînés.' },
 
   grossPay: { en: 'Gross pay', fr: 'Salaire brut' },
   netPay: { en: 'Net pay', fr: 'Paie nette' },
@@ -45,7 +45,7 @@ export const payMessages = defineMessages('pay', {
   secondTier: { en: '%{plan}2', fr: '%{plan}2' },
   payrollTax: { en: 'Territorial payroll tax', fr: 'Impôt territorial sur le salaire' },
   afterTax: { en: 'After tax', fr: 'Après impôt' },
-  shareKept: { en: 'Share kept', fr: 'Part gardée' },
+  shareKept: { en: 'Share kept', fr: 'Part conservée' },
   laterCheques: { en: 'Change in later cheques', fr: 'Écart sur les paies suivantes' },
   refund: { en: 'Estimated refund when you file', fr: 'Remboursement estimé à la déclaration' },
   balanceOwing: { en: 'Estimated balance when you file', fr: 'Solde dû estimé à la déclaration' },
@@ -62,10 +62,10 @@ export const payMessages = defineMessages('pay', {
   period: { en: 'Period', fr: 'Période' },
   year: { en: 'Per year', fr: 'Par année' },
   month: { en: 'Per month', fr: 'Par mois' },
-  twoWeeks: { en: 'Per two weeks', fr: 'Aux deux semaines' },
+  twoWeeks: { en: 'Every two weeks', fr: 'Toutes les deux semaines' },
   week: { en: 'Per week', fr: 'Par semaine' },
   day: { en: 'Per day', fr: 'Par jour' },
-  hour: { en: 'Per hour', fr: 'De l’heure' },
+  hour: { en: 'Per hour', fr: 'Par heure' },
 
   deductionsExceedPay: {
     en: 'The deductions come to %{deductions}, which is more than this pay.',
@@ -77,14 +77,14 @@ export const payMessages = defineMessages('pay', {
   },
   singleAssumption: {
     en: 'Assumes no spouse, dependants or other income, and that you live in the province or territory where you work.',
-    fr: 'Suppose que vous n’avez ni conjoint, ni personne à charge, ni autre revenu et que vous habitez la province ou le territoire où vous travaillez.',
+    fr: 'Vous n’avez ni conjoint, ni personne à charge, ni autre revenu, et vous habitez la province ou le territoire où vous travaillez.',
   },
   drugPlanAssumption: {
     en: 'Assumes a group drug plan. Without one, Quebec’s drug insurance premium is due when you file.',
-    fr: 'Suppose une assurance médicaments collective. Sinon, la cotisation au régime public s’ajoute à la déclaration.',
+    fr: 'Vous avez une assurance médicaments collective. Sinon, la prime du régime public s’ajoute à votre déclaration.',
   },
   rrspRoomAssumption: {
     en: 'Assumes you have the RRSP room.',
-    fr: 'Suppose que vos droits de cotisation au REER suffisent.',
+    fr: 'Vos droits de cotisation au REER sont présumés suffisants.',
   },
 });

@@ -9,7 +9,7 @@ export const messages = defineMessages('eiBenefits', {
   insurableHours: { en: 'Insurable hours', fr: 'Heures assurables' },
   insurableHoursHelp: {
     en: 'Worked in the past year, or since your last claim.',
-    fr: 'Travaillées depuis un an ou depuis votre dernière demande.',
+    fr: 'Travaillées au cours de la dernière année, ou depuis votre dernière demande.',
   },
   unemploymentRate: { en: 'Unemployment rate in your region', fr: 'Taux de chômage de votre région' },
   unemploymentRateHelp: {
@@ -26,10 +26,13 @@ export const messages = defineMessages('eiBenefits', {
   taxGroup: { en: 'Tax on benefits', fr: 'Impôt sur les prestations' },
   otherIncome: { en: 'Pay from work that year', fr: 'Revenus d’emploi de l’année' },
   otherIncomeHelp: {
-    en: 'Blank assumes your usual pay for the rest of the year.',
-    fr: 'Par défaut, votre salaire habituel le reste de l’année.',
+    en: 'Leave blank to use your usual pay for the rest of the year.',
+    fr: 'Laissez vide pour compter votre salaire habituel le reste de l’année.',
   },
-  hadEarlierClaim: { en: 'Regular benefits in the past ten years', fr: 'Prestations régulières depuis dix ans' },
+  hadEarlierClaim: {
+    en: 'Regular benefits in the past ten years',
+    fr: 'Prestations régulières reçues dans les dix dernières années',
+  },
   hadEarlierClaimHelp: {
     en: 'With a high income, part must then be repaid.',
     fr: 'Avec un revenu élevé, une partie est alors à rembourser.',
@@ -88,11 +91,11 @@ export const messages = defineMessages('eiBenefits', {
   },
   regularAssumption: {
     en: 'Assumes you lost your job through no fault of your own and are available for work. Any delay for severance pay is left out.',
-    fr: 'Suppose une perte d’emploi sans faute de votre part et que vous êtes disponible pour travailler. Tout report dû à une indemnité de départ est exclu.',
+    fr: 'Vous avez perdu votre emploi sans en être responsable et vous êtes disponible pour travailler. Tout report dû à une indemnité de départ est exclu.',
   },
   sicknessAssumption: {
     en: 'Assumes a medical certificate shows that you can’t work.',
-    fr: 'Suppose qu’un certificat médical atteste votre incapacité à travailler.',
+    fr: 'Un certificat médical atteste votre incapacité à travailler.',
   },
   supplementAssumption: {
     en: 'Leaves out the supplement for low-income families with children.',

@@ -51,7 +51,7 @@ export const messages = defineMessages('holidayPay', {
   },
   needsDaysWorked: {
     en: 'To qualify, you must have worked %{days} days for this employer in the past year.',
-    fr: 'Pour y avoir droit, il faut avoir travaillé %{days} jours pour cet employeur depuis un an.',
+    fr: 'Pour y avoir droit, il faut avoir travaillé %{days} jours pour cet employeur au cours de la dernière année.',
   },
   needsDaysPaid: {
     en: 'You must have earned wages on %{days} of the %{outOf} days before the holiday.',

@@ -2,7 +2,7 @@ import { defineMessages } from '@/locales/message';
 
 export const messages = defineMessages('hourlySalary', {
   daysPerWeek: { en: 'Days a week', fr: 'Jours par semaine' },
-  unpaidWeeks: { en: 'Unpaid weeks', fr: 'Semaines sans solde' },
+  unpaidWeeks: { en: 'Unpaid weeks', fr: 'Semaines non payées' },
   tooManyHours: {
     en: 'That many hours don’t fit in the days entered.',
     fr: 'Ces heures dépassent la durée des jours indiqués.',
@@ -16,7 +16,7 @@ export const messages = defineMessages('hourlySalary', {
   generalRate: { en: 'General hourly rate on %{date}', fr: 'Taux horaire général au %{date}' },
   unpaidWeeksNote: {
     en: 'The monthly figure is an average that includes the unpaid weeks.',
-    fr: 'Le montant mensuel est une moyenne qui comprend les semaines sans solde.',
+    fr: 'Le montant mensuel est une moyenne qui comprend les semaines non payées.',
   },
   overtimeAssumption: {
     en: 'Every hour is paid at the same rate, with no overtime.',

@@ -30,7 +30,7 @@ export const messages = defineMessages('jobOffers', {
   chequesLink: { en: 'Cheques for offer %{letter}', fr: 'Paies de l’offre %{letter}' },
   fullYearAssumption: {
     en: 'Compares a full year in each job. In the year of a move, you are taxed where you live on December 31.',
-    fr: 'Compare une année complète dans chaque emploi. L’année d’un déménagement, l’impôt est celui de votre lieu de résidence au 31 décembre.',
+    fr: 'La comparaison porte sur une année complète dans chaque emploi. L’année d’un déménagement, l’impôt est celui de votre lieu de résidence au 31 décembre.',
   },
   rrspAssumption: {
     en: 'An RRSP match counts in full, although it is taxed when withdrawn.',

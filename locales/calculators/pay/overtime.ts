@@ -9,7 +9,7 @@ export const messages = defineMessages('overtime', {
   saturday: { en: 'Saturday', fr: 'Samedi' },
   sunday: { en: 'Sunday', fr: 'Dimanche' },
   compressedWeek: { en: 'Scheduled for a four-day week', fr: 'Horaire de quatre jours par semaine' },
-  date: { en: 'Week of', fr: 'Semaine du' },
+  date: { en: 'Week of', fr: 'Semaine visée' },
   contractWeeklyHours: { en: 'Your contract’s regular week', fr: 'Semaine normale selon votre contrat' },
   contractHelp: {
     en: 'Counts only if it is shorter than the law’s.',
@@ -44,7 +44,7 @@ export const messages = defineMessages('overtime', {
   acrossCanada: { en: 'Legal minimum for this week across Canada', fr: 'Minimum légal pour cette semaine au Canada' },
   averagingAssumption: {
     en: 'Assumes no agreement to average hours or bank overtime.',
-    fr: 'Suppose qu’aucune entente ne prévoit l’étalement des heures ou leur mise en banque.',
+    fr: 'Aucune entente ne prévoit l’étalement des heures ou leur mise en banque.',
   },
   taxAssumption: {
     en: 'Tax is what the overtime adds to a %{year} return with %{salary} of pay. More may be withheld from the cheque.',

@@ -8,14 +8,14 @@ export const messages = defineMessages('parentalLeave', {
     en: 'Leave blank if only one parent takes leave.',
     fr: 'Laissez vide si un seul parent prend congé.',
   },
-  otherWeeks: { en: 'Parental weeks for the other parent', fr: 'Semaines parentales de l’autre parent' },
+  otherWeeks: { en: 'Parental weeks for the other parent', fr: 'Semaines de congé parental de l’autre parent' },
   otherWeeksHelp: {
-    en: 'Blank gives only the weeks reserved for them.',
-    fr: 'Par défaut, seulement les semaines qui lui sont réservées.',
+    en: 'Leave blank to count only the weeks reserved for them.',
+    fr: 'Laissez vide pour ne compter que les semaines qui lui sont réservées.',
   },
   tooManyWeeks: {
     en: 'One parent can take at most %{weeks} parental weeks.',
-    fr: 'Un parent peut prendre au plus %{weeks} semaines parentales.',
+    fr: 'Un parent peut prendre au plus %{weeks} semaines de congé parental.',
   },
   arrival: { en: 'Event', fr: 'Événement' },
   birth: { en: 'Birth', fr: 'Naissance' },
@@ -42,7 +42,7 @@ export const messages = defineMessages('parentalLeave', {
   firstWeekly: { en: 'First week', fr: 'Première semaine' },
   maternity: { en: 'Maternity', fr: 'Maternité' },
   paternity: { en: 'Paternity', fr: 'Paternité' },
-  parental: { en: 'Parental', fr: 'Parentales' },
+  parental: { en: 'Parental', fr: 'Congé parental' },
   extra: { en: 'Extra weeks', fr: 'Semaines additionnelles' },
   forOtherParent: { en: '%{kind}, other parent', fr: '%{kind}, autre parent' },
   weeksAt: { en: '%{weeks} at %{weekly}', fr: '%{weeks} à %{weekly}' },
@@ -61,7 +61,7 @@ export const messages = defineMessages('parentalLeave', {
   },
   eiAssumption: {
     en: 'Each parent needs %{hours} insurable hours in the past year.',
-    fr: 'Chaque parent doit compter %{hours} heures assurables depuis un an.',
+    fr: 'Chaque parent doit compter %{hours} heures assurables au cours de la dernière année.',
   },
   qpipAssumption: {
     en: 'Each parent needs %{minEarnings} of insurable income. Low earners get a top-up, which is left out.',

@@ -19,7 +19,7 @@ export const inputMessages = defineMessages('paychequeInput', {
   earlierBonusDeductions: { en: 'Deducted from those bonuses', fr: 'Déductions sur ces primes' },
   earlierBonusDeductionsHelp: {
     en: 'RRSP and pension contributions, and the enhanced part of CPP or QPP.',
-    fr: 'Cotisations à un REER ou à un RPA et cotisations supplémentaires au RPC ou au RRQ.',
+    fr: 'Cotisations à un REER ou à un régime de retraite, et cotisations supplémentaires au RPC ou au RRQ.',
   },
   cashTaxableBenefits: { en: 'Taxable benefits paid in cash', fr: 'Avantages imposables en argent' },
   quebecOnlyBenefits: { en: 'Health plan paid by your employer', fr: 'Assurance maladie payée par l’employeur' },
@@ -42,12 +42,12 @@ export const inputMessages = defineMessages('paychequeInput', {
   ytdInsurable: { en: 'Insurable earnings', fr: 'Rémunération assurable' },
   paidSoFar: { en: '%{name} so far', fr: '%{name} à ce jour' },
 
-  claimsGroup: { en: 'Tax credit forms (TD1)', fr: 'Déclarations de crédits (TD1)' },
+  claimsGroup: { en: 'Tax credit forms (TD1)', fr: 'Crédits d’impôt personnels (TD1)' },
   federalClaimCode: { en: 'Federal claim code', fr: 'Code de demande fédéral' },
   provincialClaimCode: { en: 'Provincial or territorial claim code', fr: 'Code de demande provincial ou territorial' },
-  noClaimCode: { en: '0 · No claim', fr: '0 · Aucun montant' },
-  basicClaimCode: { en: '1 · Basic amount', fr: '1 · Montant de base' },
-  exemptClaimCode: { en: 'E · No tax withheld', fr: 'E · Aucune retenue d’impôt' },
+  noClaimCode: { en: 'Code 0 (no claim)', fr: 'Code 0 (aucun montant)' },
+  basicClaimCode: { en: 'Code 1 (basic amount)', fr: 'Code 1 (montant de base)' },
+  exemptClaimCode: { en: 'Code E (no tax withheld)', fr: 'Code E (aucun impôt retenu)' },
   federalClaim: { en: 'Federal TD1 total', fr: 'Total du TD1 fédéral' },
   provincialClaim: { en: 'Provincial or territorial TD1 total', fr: 'Total du TD1 provincial ou territorial' },
   quebecClaim: { en: 'Quebec TP-1015.3 total', fr: 'Total du TP-1015.3 du Québec' },
@@ -70,7 +70,7 @@ export const inputMessages = defineMessages('paychequeInput', {
   },
   labourFundPurchasesHelp: {
     en: 'Bought through payroll. This gives the credit; enter the deduction under RRSP.',
-    fr: 'Achetées par retenue. Ce champ donne le crédit; inscrivez la retenue sous REER.',
+    fr: 'Achetées par retenue sur la paie. Ce champ donne le crédit; entrez la retenue avec vos cotisations au REER.',
   },
 
   exemptionsGroup: { en: 'Exemptions', fr: 'Exemptions' },
@@ -80,7 +80,7 @@ export const inputMessages = defineMessages('paychequeInput', {
     en: 'Too young or too old to contribute, or drawing the pension and opted out.',
     fr: 'Vous n’avez pas ou plus l’âge de cotiser, ou vous touchez la rente et avez choisi de cesser.',
   },
-  eiExempt: { en: 'Exempt from EI', fr: 'Exemption de l’assurance-emploi' },
+  eiExempt: { en: 'Exempt from EI', fr: 'Exemption de l’AE' },
   qpipExempt: { en: 'Exempt from QPIP', fr: 'Exemption du RQAP' },
   pensionableMonths: { en: 'Months of contributions this year', fr: 'Mois de cotisation cette année' },
   pensionableMonthsHelp: {

@@ -12,16 +12,16 @@ export const messages = defineMessages('paycheque', {
   },
   dateNotCovered: {
     en: '%{date} isn’t covered %{inProvince}. Enter a pay date from %{first} to %{last}.',
-    fr: 'Le %{date} n’est pas couvert %{inProvince}. Entrez une date de paie du %{first} au %{last}.',
+    fr: 'Le %{date} n’est pas pris en charge %{inProvince}. Entrez une date de paie du %{first} au %{last}.',
   },
   yearNotCovered: {
     en: '%{date} isn’t covered %{inProvince}. A pay date from %{first} to %{last} gives an estimate, which won’t match your stub exactly.',
-    fr: 'Le %{date} n’est pas couvert %{inProvince}. Une date de paie du %{first} au %{last} donne une estimation, qui différera un peu de votre bulletin.',
+    fr: 'Le %{date} n’est pas pris en charge %{inProvince}. Une date de paie du %{first} au %{last} donne une estimation, qui différera un peu de votre bulletin.',
   },
   useDate: { en: 'Use %{date}', fr: 'Utiliser le %{date}' },
   claimCodeNotCovered: {
     en: 'This code isn’t covered for %{year}. Enter the TD1 total instead.',
-    fr: 'Ce code n’est pas couvert pour %{year}. Entrez plutôt le total du TD1.',
+    fr: 'Ce code n’est pas pris en charge pour %{year}. Entrez plutôt le total du TD1.',
   },
   bonusOnlyNotice: {
     en: 'This treats the bonus as your only pay of the year. For a bonus on its own cheque, enter your usual pay and open the Bonus calculator below.',
@@ -65,7 +65,7 @@ export const messages = defineMessages('paycheque', {
 
   formulaAssumption: {
     en: 'Follows the CRA’s payroll formulas of %{edition}, with the rounding of its online calculator (PDOC).',
-    fr: 'Suit les formules de paie de l’ARC de %{edition}, avec les arrondis de son calculateur en direct (CDRP).',
+    fr: 'Le calcul suit les formules de paie de l’ARC de %{edition}, avec les arrondis de son calculateur en direct (CDRP).',
   },
   quebecFormulaAssumption: {
     en: 'Quebec tax, QPP and QPIP follow Revenu Québec’s formulas, which WebRAS uses.',
@@ -77,7 +77,7 @@ export const messages = defineMessages('paycheque', {
   },
   scopeAssumption: {
     en: 'Commission pay (TD1X), cumulative averaging and a transfer into or out of Quebec aren’t covered.',
-    fr: 'Les commissions (TD1X), la méthode de la moyenne cumulative et les mutations vers le Québec ou hors de celui-ci ne sont pas couvertes.',
+    fr: 'Les commissions (TD1X), la méthode de la moyenne cumulative et les mutations vers le Québec ou hors de celui-ci ne sont pas prises en compte.',
   },
   wholeYearLink: { en: 'See the whole year', fr: 'Voir toute l’année' },
 });

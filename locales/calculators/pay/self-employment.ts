@@ -2,21 +2,21 @@ import { defineMessages } from '@/locales/message';
 
 export const messages = defineMessages('selfEmployment', {
   revenue: { en: 'Yearly revenue', fr: 'Chiffre d’affaires annuel' },
-  revenueHelp: { en: 'What you invoice, before sales tax.', fr: 'Ce que vous facturez, avant les taxes.' },
+  revenueHelp: { en: 'What you invoice, before sales tax.', fr: 'Ce que vous facturez, avant taxes.' },
   expenses: { en: 'Yearly business expenses', fr: 'Dépenses d’entreprise annuelles' },
-  privateDrugPlan: { en: 'Covered by a group drug plan', fr: 'J’ai une assurance médicaments collective' },
+  privateDrugPlan: { en: 'Covered by a group drug plan', fr: 'Assurance médicaments collective' },
   privateDrugPlanHelp: {
     en: 'Through a job, a spouse or an association. If not, the public plan’s premium applies.',
-    fr: 'Par un emploi, un conjoint ou une association. Sinon, la cotisation au régime public s’applique.',
+    fr: 'Par un emploi, un conjoint ou une association. Sinon, la prime du régime public s’applique.',
   },
   salary: { en: 'Salary from a job', fr: 'Salaire d’un emploi' },
   salaryHelp: { en: 'If you are also an employee.', fr: 'Si vous occupez aussi un emploi.' },
   invoiceGroup: { en: 'Your invoices', fr: 'Vos factures' },
   invoice: { en: 'Invoice before sales tax', fr: 'Facture avant taxes' },
   salesTaxStatus: { en: 'Sales tax', fr: 'Taxes de vente' },
-  ifRequired: { en: 'Sales tax only if required', fr: 'Taxes si elles sont obligatoires' },
-  registered: { en: 'Already registered', fr: 'Inscription déjà faite' },
-  exempt: { en: 'My sales aren’t taxed', fr: 'Ventes exonérées ou détaxées' },
+  ifRequired: { en: 'Sales tax only if required', fr: 'Taxes perçues si obligatoires' },
+  registered: { en: 'Registered for sales tax', fr: 'Inscription aux taxes déjà faite' },
+  exempt: { en: 'Exempt or zero-rated sales', fr: 'Ventes exonérées ou détaxées' },
 
   setAside: { en: 'Set aside for the year', fr: 'À mettre de côté' },
   setAsideShare: { en: 'Per invoice', fr: 'Par facture' },
@@ -49,7 +49,7 @@ export const messages = defineMessages('selfEmployment', {
     fr: 'Sur votre bénéfice, vous payez aussi la part de l’employeur',
   },
   withheld: { en: 'Already withheld from your salary', fr: 'Déjà retenu sur votre salaire' },
-  balanceOwing: { en: 'Left to pay', fr: 'Solde à payer' },
+  balanceOwing: { en: 'Left to pay', fr: 'Reste à payer' },
   authoritySection: { en: 'Who you pay', fr: 'À qui vous payez' },
   beforeInstalments: {
     en: 'Before any instalments you have paid.',
@@ -69,15 +69,15 @@ export const messages = defineMessages('selfEmployment', {
   paymentDue: { en: 'Balance due', fr: 'Paiement du solde' },
   paymentDueDetail: {
     en: 'Interest runs after this date, even if you file later.',
-    fr: 'Les intérêts courent ensuite, même si vous produisez plus tard.',
+    fr: 'Les intérêts courent ensuite, même si vous produisez votre déclaration plus tard.',
   },
   returnDue: { en: 'Return due', fr: 'Production de la déclaration' },
   soleProprietorAssumption: {
     en: 'Assumes an unincorporated business, no spouse or dependants, and no optional EI coverage.',
-    fr: 'Suppose une entreprise individuelle, sans conjoint, personne à charge ni adhésion facultative à l’assurance-emploi.',
+    fr: 'Le calcul suppose une entreprise individuelle, sans conjoint, personne à charge ni adhésion facultative à l’assurance-emploi.',
   },
   salaryAssumption: {
     en: 'Your employer is taken to withhold exactly what the salary alone would owe.',
-    fr: 'Votre employeur est réputé retenir exactement ce qui serait dû sur le seul salaire.',
+    fr: 'Votre employeur est présumé retenir exactement ce qui serait dû sur le seul salaire.',
   },
 });

@@ -15,8 +15,8 @@ export const messages = defineMessages('severance', {
   taxGroup: { en: 'Tax for the year', fr: 'Impôt de l’année' },
   employmentIncome: { en: 'Pay from all jobs this year', fr: 'Salaire de tous vos emplois cette année' },
   employmentIncomeHelp: {
-    en: 'Without this payment. Blank uses your salary up to your last day.',
-    fr: 'Sans cette somme. Par défaut, votre salaire jusqu’au dernier jour.',
+    en: 'Without this payment. Leave blank to use your salary up to your last day.',
+    fr: 'Sans cette somme. Laissez vide pour compter votre salaire jusqu’au dernier jour.',
   },
   otherIncome: { en: 'Other income this year', fr: 'Autres revenus de l’année' },
   otherIncomeHelp: { en: 'Such as EI benefits.', fr: 'Par exemple, l’assurance-emploi.' },
@@ -66,7 +66,7 @@ export const messages = defineMessages('severance', {
   moreThan: { en: 'More than %{service}', fr: 'Plus de %{service}' },
   scopeAssumption: {
     en: 'Covers an individual dismissal without cause. Group layoffs can require more notice, and unpaid vacation pay is owed on top.',
-    fr: 'Vise une fin d’emploi individuelle sans faute. Un licenciement collectif peut exiger un préavis plus long, et l’indemnité de vacances impayée s’ajoute.',
+    fr: 'Le calcul vise une fin d’emploi individuelle sans faute. Un licenciement collectif peut exiger un préavis plus long, et l’indemnité de vacances impayée s’ajoute.',
   },
   quebecTaxAssumption: {
     en: 'Quebec withholds tax at a flat rate on the whole payment, and no QPP. Pay in lieu also bears EI, QPIP and federal tax as on a bonus; the rest, federal tax at a flat rate.',

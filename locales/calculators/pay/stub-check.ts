@@ -2,17 +2,17 @@ import { defineMessages } from '@/locales/message';
 
 export const stubMessages = defineMessages('stubCheck', {
   group: { en: 'Compare with your pay stub', fr: 'Comparer à votre bulletin de paie' },
-  onStub: { en: '%{name} on the stub', fr: '%{name} au bulletin' },
+  onStub: { en: '%{name} on the stub', fr: '%{name} sur le bulletin' },
   provincialTax: { en: 'Provincial or territorial tax', fr: 'Impôt provincial ou territorial' },
   federalTaxHelp: {
     en: 'If the stub has one line for all income tax, enter it here.',
-    fr: 'Si le bulletin n’a qu’une ligne d’impôt, inscrivez-la ici.',
+    fr: 'Si le bulletin n’a qu’une ligne d’impôt, entrez-la ici.',
   },
   section: { en: 'Your stub, line by line', fr: 'Votre bulletin, ligne par ligne' },
   matches: { en: 'Matches', fr: 'Conforme' },
   allMatch: {
     en: 'Every line you entered matches the formulas.',
-    fr: 'Toutes les lignes saisies concordent avec les formules.',
+    fr: 'Toutes les lignes entrées concordent avec les formules.',
   },
   someDiffer: {
     en: {
@@ -58,11 +58,11 @@ export const stubMessages = defineMessages('stubCheck', {
   },
   moreTax: {
     en: 'Look for a taxable benefit, extra tax you asked for, or a lower claim on your tax credit form.',
-    fr: 'Cherchez un avantage imposable, un impôt supplémentaire demandé ou des crédits déclarés plus bas.',
+    fr: 'Cherchez un avantage imposable, un impôt supplémentaire demandé ou des crédits déclarés moins élevés.',
   },
   lessTax: {
     en: 'Look for RRSP, pension or union deductions, or a higher claim on your tax credit form.',
-    fr: 'Cherchez une retenue pour REER, RPA ou syndicat, ou des crédits déclarés plus élevés.',
+    fr: 'Cherchez une cotisation à un REER, à un régime de retraite ou à un syndicat, ou des crédits déclarés plus élevés.',
   },
   notExempt: {
     en: 'Your employer isn’t treating you as exempt.',

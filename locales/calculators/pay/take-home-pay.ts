@@ -18,15 +18,15 @@ export const messages = defineMessages('takeHomePay', {
   lastCheque: { en: 'In December', fr: 'En décembre' },
   contributionsStop: {
     en: 'A January cheque is %{first}, not the %{average} average. %{plan} and EI come off only until you reach each one’s yearly maximum, so early cheques are smaller. The average also counts any refund when you file.',
-    fr: 'Une paie de janvier est de %{first}, et non de %{average} comme la moyenne. Le %{plan} et l’AE ne sont retenus que jusqu’à leur maximum annuel : les premières paies sont donc plus petites. La moyenne compte aussi un éventuel remboursement d’impôt.',
+    fr: 'Une paie de janvier est de %{first}, alors que la moyenne est de %{average}. Le %{plan} et l’AE ne sont retenus que jusqu’à leur maximum annuel : les premières paies sont donc plus petites. La moyenne compte aussi un éventuel remboursement d’impôt.',
   },
   contributionsStopAndRatesChange: {
     en: 'A January cheque is %{first}, not the %{average} average. Withholding rates changed in July, and %{plan} and EI come off only until you reach each one’s yearly maximum. The average also counts what is settled when you file.',
-    fr: 'Une paie de janvier est de %{first}, et non de %{average} comme la moyenne. Les taux de retenue ont changé en juillet, et le %{plan} et l’AE ne sont retenus que jusqu’à leur maximum annuel. La moyenne compte aussi le rajustement à la déclaration.',
+    fr: 'Une paie de janvier est de %{first}, alors que la moyenne est de %{average}. Les taux de retenue ont changé en juillet, et le %{plan} et l’AE ne sont retenus que jusqu’à leur maximum annuel. La moyenne compte aussi le rajustement à la déclaration.',
   },
   ratesChange: {
     en: 'A January cheque is %{first}, not the %{average} average. Withholding rates changed in July, and the average also counts what is settled when you file.',
-    fr: 'Une paie de janvier est de %{first}, et non de %{average} comme la moyenne. Les taux de retenue ont changé en juillet, et la moyenne compte aussi le rajustement à la déclaration.',
+    fr: 'Une paie de janvier est de %{first}, alors que la moyenne est de %{average}. Les taux de retenue ont changé en juillet, et la moyenne compte aussi le rajustement à la déclaration.',
   },
   chequesAreEqual: {
     en: 'Every cheque is %{first}. The %{average} average also counts the refund or balance when you file, because withholding is only an estimate of your tax.',

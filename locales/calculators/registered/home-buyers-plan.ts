@@ -6,8 +6,8 @@ export const messages = defineMessages('homeBuyersPlan', {
   withdrawalYear: { en: 'Year of the first withdrawal', fr: 'Année du premier retrait' },
   plannedRepayment: { en: 'What you plan to repay each year', fr: 'Remboursement annuel prévu' },
   plannedRepaymentHelp: {
-    en: 'Left blank, the minimum is assumed.',
-    fr: 'Si le champ est vide, le minimum est utilisé.',
+    en: 'Leave blank for the minimum.',
+    fr: 'Laissez vide pour le minimum.',
   },
   minimum: { en: 'Yearly minimum', fr: 'Minimum annuel' },
   monthly: { en: 'Per month', fr: 'Par mois' },
@@ -28,6 +28,6 @@ export const messages = defineMessages('homeBuyersPlan', {
   },
   eligibilityAssumption: {
     en: 'Assumes you qualify as a first-time buyer. Money put in just before the withdrawal may not be deductible.',
-    fr: 'Le calcul suppose que vous êtes admissible au RAP. Une cotisation versée juste avant le retrait pourrait ne pas être déductible.',
+    fr: 'Le calcul suppose que vous êtes admissible au Régime d’accession à la propriété (RAP). Une cotisation versée juste avant le retrait pourrait ne pas être déductible.',
   },
 });

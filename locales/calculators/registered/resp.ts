@@ -25,7 +25,7 @@ export const messages = defineMessages('resp', {
     en: 'A child of this age has at most %{amount} of unused room.',
     fr: 'À cet âge, les droits inutilisés sont d’au plus %{amount}.',
   },
-  headline: { en: 'Saved for school', fr: 'Épargne pour les études' },
+  headline: { en: 'Saved for school', fr: 'Épargne-études' },
   summary: {
     en: 'That is the balance at the end of the year the child turns %{age}, with %{grants} in new grants.',
     fr: 'C’est le solde à la fin de l’année des %{age} ans de l’enfant, dont %{grants} en nouvelles subventions.',
@@ -53,7 +53,7 @@ export const messages = defineMessages('resp', {
   },
   catchUpNotice: {
     en: 'Missed some years? Enter the unused grant room under “Earlier years and catching up” to get grants on more of this contribution.',
-    fr: 'Des années sans cotiser? Indiquez les droits inutilisés sous « Années passées et rattrapage » pour obtenir plus de subventions.',
+    fr: 'Des années sans cotiser? Entrez les droits inutilisés sous « Années passées et rattrapage » pour obtenir plus de subventions.',
   },
   grantAssumption: {
     en: 'Grants are added at the end of each year, using the %{year} income limits. Grants and growth are taxed in the student’s hands when withdrawn.',

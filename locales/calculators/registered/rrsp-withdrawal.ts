@@ -32,6 +32,6 @@ export const messages = defineMessages('rrspWithdrawal', {
   },
   scopeAssumption: {
     en: 'For one withdrawal by a single person. Home Buyers’ Plan and Lifelong Learning Plan withdrawals aren’t taxed this way.',
-    fr: 'Pour un seul retrait fait par une personne sans conjoint. Les retraits du RAP et du REEP ne sont pas imposés ainsi.',
+    fr: 'Pour un seul retrait fait par une personne sans conjoint. Les retraits pour l’accession à la propriété (RAP) ou l’éducation permanente (REEP) ne sont pas imposés ainsi.',
   },
 });

@@ -4,11 +4,11 @@ export const registeredMessages = defineMessages('registered', {
   contribution: { en: 'Contribution', fr: 'Cotisation' },
   contributions: { en: 'Contributions', fr: 'Cotisations' },
   pastContributions: { en: 'Contributed before this year', fr: 'Cotisations avant cette année' },
-  frequency: { en: 'How often', fr: 'Fréquence' },
-  weekly: { en: 'Every week', fr: 'Chaque semaine' },
+  frequency: { en: 'Frequency', fr: 'Fréquence' },
+  weekly: { en: 'Weekly', fr: 'Chaque semaine' },
   biweekly: { en: 'Every two weeks', fr: 'Toutes les deux semaines' },
-  monthly: { en: 'Every month', fr: 'Chaque mois' },
-  yearly: { en: 'Every year', fr: 'Chaque année' },
+  monthly: { en: 'Monthly', fr: 'Chaque mois' },
+  yearly: { en: 'Yearly', fr: 'Chaque année' },
   balance: { en: 'Balance today', fr: 'Solde actuel' },
   years: { en: 'Time invested', fr: 'Durée du placement' },
   pensionAdjustment: { en: 'Pension adjustment', fr: 'Facteur d’équivalence' },
@@ -16,12 +16,12 @@ export const registeredMessages = defineMessages('registered', {
     en: 'Box 52 of the T4 for that income, if you have a pension plan at work.',
     fr: 'Case 52 du T4 de ce revenu, si vous avez un régime de retraite au travail.',
   },
-  firstYearTaxSaved: { en: 'Tax saved in the first year', fr: 'Impôt économisé la première année' },
+  firstYearTaxSaved: { en: 'Tax saved in the first year', fr: 'Économie d’impôt la première année' },
   contributionRoom: { en: 'Contribution room', fr: 'Droits de cotisation' },
   room: { en: 'Contribution room now', fr: 'Droits de cotisation actuels' },
   roomHelp: {
-    en: 'Left blank, one year’s new room is assumed.',
-    fr: 'Si le champ est vide, seuls les nouveaux droits d’une année sont comptés.',
+    en: 'Leave blank to count only one year’s new room.',
+    fr: 'Laissez vide pour ne compter que les nouveaux droits d’une année.',
   },
   retirementTaxRate: { en: 'Tax rate on withdrawals', fr: 'Taux d’imposition des retraits' },
   retirementTaxRateHelp: {
@@ -41,7 +41,7 @@ export const registeredMessages = defineMessages('registered', {
   },
   roomNotice: {
     en: 'Your room doesn’t cover %{amount} of these contributions, so that part is left out. Enter your room if you have more.',
-    fr: 'Ces cotisations dépassent vos droits de %{amount}; l’excédent est exclu du calcul. Indiquez vos droits si vous en avez davantage.',
+    fr: 'Ces cotisations dépassent vos droits de %{amount}; l’excédent est exclu du calcul. Entrez vos droits si vous en avez davantage.',
   },
   timingAssumption: {
     en: 'Each contribution is made at the end of its period.',
@@ -49,6 +49,6 @@ export const registeredMessages = defineMessages('registered', {
   },
   taxSavedNote: {
     en: 'Tax saved is for a single employee at %{year} rates. Any rise in income-tested benefits is extra.',
-    fr: 'L’impôt économisé est celui d’une personne salariée sans conjoint, aux taux de %{year}. Toute hausse des prestations fondées sur le revenu s’y ajoute.',
+    fr: 'L’économie d’impôt est celle d’une personne salariée sans conjoint, aux taux de %{year}. Toute hausse des prestations fondées sur le revenu s’y ajoute.',
   },
 });

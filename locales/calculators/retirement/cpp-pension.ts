@@ -2,8 +2,8 @@ import { defineMessages } from '@/locales/message';
 
 export const messages = defineMessages('cppPension', {
   source: { en: 'Estimate from', fr: 'Estimer à partir de' },
-  career: { en: 'My earnings', fr: 'Mes gains' },
-  statement: { en: 'My statement', fr: 'Mon relevé' },
+  career: { en: 'Your earnings', fr: 'Vos gains' },
+  statement: { en: 'Your statement', fr: 'Votre relevé' },
   earnings: { en: 'Average yearly earnings', fr: 'Gains annuels moyens' },
   earningsHelp: {
     en: 'Over the years you work, at today’s wage levels.',

@@ -6,7 +6,7 @@ export const messages = defineMessages('cppStartAge', {
   realReturn: { en: 'Yearly return above inflation', fr: 'Rendement annuel après inflation' },
   realReturnHelp: {
     en: 'If you would invest the payments. It favours starting early.',
-    fr: 'Si vous comptez placer les versements. Il favorise un début hâtif.',
+    fr: 'Si vous comptez placer les versements. Plus il est élevé, plus il est avantageux de commencer tôt.',
   },
   breakEvenAge: { en: 'Break-even age', fr: 'Report rentable à' },
   never: { en: 'Never', fr: 'Aucun âge' },

@@ -4,14 +4,14 @@ import { defineMessages } from '@/locales/message';
 export const householdMessages = defineMessages('retiredHousehold', {
   person: { en: 'You', fr: 'Vous' },
   spouse: { en: 'Your spouse', fr: 'Votre conjoint' },
-  hasSpouse: { en: 'Include my spouse or partner', fr: 'Inclure mon conjoint' },
-  spouseLabel: { en: '%{label} (spouse)', fr: '%{label} (conjoint)' },
-  age: { en: 'Age at year-end', fr: 'Âge en fin d’année' },
+  hasSpouse: { en: 'Include a spouse or partner', fr: 'Inclure un conjoint' },
+  spouseLabel: { en: 'Spouse · %{label}', fr: 'Conjoint · %{label}' },
+  age: { en: 'Age on December 31', fr: 'Âge au 31 décembre' },
   yearlySuffix: { en: '/year', fr: '/an' },
   oasReceived: { en: 'OAS pension', fr: 'Pension de la SV' },
   oasReceivedHelp: {
-    en: 'Before any clawback. Left blank, a full pension for %{year} is assumed.',
-    fr: 'Avant récupération. Si le champ est vide, la pleine pension de %{year} est utilisée.',
+    en: 'Before any clawback. Leave blank for the full %{year} pension.',
+    fr: 'Avant récupération. Laissez vide pour la pleine pension de %{year}.',
   },
   cppBenefits: { en: 'CPP pension', fr: 'Pension du RPC' },
   qppBenefits: { en: 'QPP pension', fr: 'Rente du RRQ' },
@@ -28,7 +28,7 @@ export const householdMessages = defineMessages('retiredHousehold', {
   },
   netIncomeTooLow: {
     en: 'The other amounts entered, with OAS, already come to a net income of %{amount}.',
-    fr: 'Les autres montants saisis, avec la SV, donnent déjà un revenu net de %{amount}.',
+    fr: 'Les autres montants entrés, avec la SV, donnent déjà un revenu net de %{amount}.',
   },
   fixedNetIncomeNotice: {
     en: 'A net income is entered, so the amounts you add count as part of it. To add income on top, raise or clear it under other income.',
@@ -36,7 +36,7 @@ export const householdMessages = defineMessages('retiredHousehold', {
   },
   moreIncome: { en: 'Your other income', fr: 'Vos autres revenus' },
   spouseMoreIncome: { en: 'Your spouse’s other income', fr: 'Autres revenus du conjoint' },
-  hasDrugPlan: { en: 'Public drug plan (RAMQ)', fr: 'Assurance médicaments de la RAMQ' },
+  hasDrugPlan: { en: 'On Quebec’s public drug plan', fr: 'Assurance médicaments de la RAMQ' },
   hasDrugPlanHelp: {
     en: 'Adds the yearly premium that most retirees pay.',
     fr: 'Ajoute la prime annuelle que paient la plupart des retraités.',

@@ -18,7 +18,7 @@ export const messages = defineMessages('pensionSplitting', {
     fr: 'Aucun revenu indiqué ne se fractionne. Il faut une rente d’employeur ou, dès %{age} ans, un revenu de FERR.',
   },
   transfer: { en: 'Amount split', fr: 'Montant attribué' },
-  share: { en: 'Share', fr: 'Part' },
+  share: { en: 'Share split', fr: 'Part attribuée' },
   savings: { en: 'Where the saving comes from', fr: 'Origine de l’économie' },
   comparison: { en: 'Before and after splitting', fr: 'Avant et après le fractionnement' },
   item: { en: 'For the year', fr: 'Pour l’année' },

@@ -3,7 +3,7 @@ import { defineMessages } from '@/locales/message';
 export const messages = defineMessages('retirementIncome', {
   tfsaWithdrawals: { en: 'TFSA withdrawals', fr: 'Retraits de CELI' },
   coupleTfsaHelp: { en: 'For both of you.', fr: 'Pour vous deux.' },
-  livesAlone: { en: 'I live alone', fr: 'J’habite seul ou seule' },
+  livesAlone: { en: 'Living alone', fr: 'Personne vivant seule' },
   splitPension: { en: 'Split pension income', fr: 'Fractionner le revenu de pension' },
   splitPensionHelp: { en: 'Uses the split that saves the most.', fr: 'Applique le partage le plus avantageux.' },
   spendableIncome: { en: 'After tax, per year', fr: 'Après impôt, par année' },

@@ -14,7 +14,7 @@ export const messages = defineMessages('rrifMinimum', {
   plannedWithdrawalHelp: { en: 'If you take more than the minimum.', fr: 'Si vous retirez plus que le minimum.' },
   withdrawalTooHigh: { en: 'This is more than the balance.', fr: 'Ce montant dépasse le solde.' },
   minimum: { en: 'Minimum this year', fr: 'Minimum de l’année' },
-  factor: { en: 'Factor', fr: 'Facteur' },
+  factor: { en: 'Minimum rate', fr: 'Taux minimal' },
   summary: {
     en: 'No tax is withheld on the minimum, but all of it is taxable income.',
     fr: 'Aucun impôt n’est retenu sur le minimum, mais il est entièrement imposable.',

@@ -22,7 +22,7 @@ export const messages = defineMessages('canadaChildBenefit', {
     en: 'Retraite Québec applies its own criteria.',
     fr: 'Retraite Québec évalue le handicap selon ses propres critères.',
   },
-  noChildren: { en: 'Enter at least one child.', fr: 'Indiquez au moins un enfant.' },
+  noChildren: { en: 'Enter at least one child.', fr: 'Entrez au moins un enfant.' },
   tooManyChildren: {
     en: 'This can’t be more than your number of children (%{max}).',
     fr: 'Ce nombre ne peut pas dépasser celui de vos enfants (%{max}).',
@@ -30,7 +30,7 @@ export const messages = defineMessages('canadaChildBenefit', {
   monthly: { en: 'Each month', fr: 'Par mois' },
   monthlyAverage: { en: 'Monthly average', fr: 'Moyenne mensuelle' },
   yearly: { en: 'Per year', fr: 'Par année' },
-  perChild: { en: 'Per child', fr: 'Par enfant' },
+  perChild: { en: 'Per child, per year', fr: 'Par enfant, par année' },
   federalMonthly: { en: 'Federal', fr: 'Fédéral' },
   summary: {
     en: 'Your family gets %{yearly} a year, tax-free.',

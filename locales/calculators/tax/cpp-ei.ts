@@ -8,7 +8,7 @@ export const messages = defineMessages('cppEi', {
   },
   otherWork: { en: 'Second job or self-employment', fr: 'Deuxième emploi ou travail autonome' },
   ageAndExemptions: { en: 'Age and exemptions', fr: 'Âge et exemptions' },
-  isEiExempt: { en: 'Exempt from EI', fr: 'Emploi exclu de l’AE' },
+  isEiExempt: { en: 'Exempt from EI', fr: 'Exemption de l’AE' },
   isEiExemptHelp: {
     en: 'Such as an owner paid by their own corporation.',
     fr: 'Par exemple, un propriétaire payé par sa propre société.',

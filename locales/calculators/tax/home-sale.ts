@@ -6,10 +6,10 @@ export const messages = defineMessages('homeSale', {
   saleDate: { en: 'Sale date', fr: 'Date de vente' },
   yearsDesignated: { en: 'Years as principal residence', fr: 'Années comme résidence principale' },
   yearsDesignatedHelp: {
-    en: 'Calendar years, even partial ones. Leave it blank for all of them.',
+    en: 'Calendar years, even partial ones. Leave blank for all of them.',
     fr: 'Années civiles, même incomplètes. Laissez vide pour les compter toutes.',
   },
-  costsAndOwnership: { en: 'Costs and ownership', fr: 'Frais et propriété' },
+  costsAndOwnership: { en: 'Costs and ownership', fr: 'Frais et part de propriété' },
   improvements: { en: 'Purchase costs and improvements', fr: 'Frais d’achat et améliorations' },
   improvementsHelp: {
     en: 'Land transfer tax, legal fees and major renovations, but not upkeep.',
@@ -43,7 +43,7 @@ export const messages = defineMessages('homeSale', {
   },
   flippedSummary: {
     en: 'You owned the home under %{days} days, so the whole profit is taxed as business income.',
-    fr: 'Vous avez été propriétaire moins de %{days} jours : tout le profit est imposé comme un revenu d’entreprise.',
+    fr: 'Vous avez été propriétaire moins de %{days} jours : tout le bénéfice est imposé comme un revenu d’entreprise.',
   },
   noGainSummary: {
     en: 'There is no gain to tax. A loss on a home you lived in is not deductible.',
@@ -54,7 +54,7 @@ export const messages = defineMessages('homeSale', {
     fr: 'Une vente en %{saleYear} est estimée avec les taux d’imposition de %{taxYear}.',
   },
   exemptShare: { en: 'Exempt', fr: 'Exempté' },
-  yearsOwned: { en: 'Years owned', fr: 'Années' },
+  yearsOwned: { en: 'Years owned', fr: 'Ans de propriété' },
   gainOnSale: { en: 'Gain on the sale', fr: 'Gain à la vente' },
   exemptGain: { en: 'Principal residence exemption', fr: 'Exemption pour résidence principale' },
   exemptionFormula: {
@@ -69,7 +69,7 @@ export const messages = defineMessages('homeSale', {
   },
   flippedAssumption: {
     en: 'The profit is treated as self-employment income, so it counts toward contributions and credits based on work income.',
-    fr: 'Le profit est traité comme un revenu de travail autonome : il entre dans le calcul des cotisations et des crédits liés au travail.',
+    fr: 'Le bénéfice est traité comme un revenu de travail autonome : il entre dans le calcul des cotisations et des crédits liés au travail.',
   },
   scopeAssumption: {
     en: 'Past elections, changes of use, recaptured depreciation and provincial flipping taxes are not covered.',

@@ -4,16 +4,19 @@ export const messages = defineMessages('lateFiling', {
   balance: { en: 'Balance owing', fr: 'Solde dû' },
   federalBalance: { en: 'Federal balance owing', fr: 'Solde dû au fédéral' },
   quebecBalance: { en: 'Quebec balance owing', fr: 'Solde dû au Québec' },
-  filingDate: { en: 'Date you file', fr: 'Date de production' },
+  filingDate: { en: 'Date you file', fr: 'Date de production de la déclaration' },
   paymentDate: { en: 'Date you pay', fr: 'Date du paiement' },
   paymentDateHelp: {
-    en: 'Leave it blank if you pay when you file.',
+    en: 'Leave blank if you pay when you file.',
     fr: 'Laissez vide si vous payez en produisant la déclaration.',
   },
-  selfEmployed: { en: 'You or your spouse are self-employed', fr: 'Travail autonome (vous ou votre conjoint)' },
+  selfEmployed: {
+    en: 'Self-employed, or with a self-employed spouse',
+    fr: 'Travailleur autonome ou conjoint d’un travailleur autonome',
+  },
   selfEmployedHelp: {
     en: 'You can file until %{filing}, but payment is still due %{payment}.',
-    fr: 'Vous avez jusqu’au %{filing} pour produire, mais le paiement reste dû le %{payment}.',
+    fr: 'Vous avez jusqu’au %{filing} pour produire la déclaration, mais le paiement reste dû le %{payment}.',
   },
   interestRate: { en: 'Estimated interest rate', fr: 'Taux d’intérêt estimé' },
   federalInterestRate: { en: 'Estimated CRA interest rate', fr: 'Taux d’intérêt estimé de l’ARC' },
@@ -33,7 +36,7 @@ export const messages = defineMessages('lateFiling', {
   totalOwing: { en: 'Total owing', fr: 'Total dû' },
   penaltySummary: {
     en: 'Filing by %{deadline} avoids the penalty, even if you can’t pay yet. Interest is an estimate.',
-    fr: 'Produire au plus tard le %{deadline} évite la pénalité, même sans payer. Les intérêts sont estimés.',
+    fr: 'Produire la déclaration au plus tard le %{deadline} évite la pénalité, même sans payer. Les intérêts sont estimés.',
   },
   interestSummary: {
     en: 'There is no penalty, but interest, estimated here, runs after %{deadline}.',

@@ -34,7 +34,7 @@ export const messages = defineMessages('marginalRate', {
   curveTitle: { en: 'Marginal rate by income', fr: 'Taux marginal selon le revenu' },
   you: { en: 'You', fr: 'Vous' },
   tableTitle: { en: 'Combined rates %{inProvince}', fr: 'Taux combinés %{inProvince}' },
-  incomeOver: { en: 'Income over', fr: 'Revenu de plus de' },
+  incomeOver: { en: 'Income over', fr: 'Revenu au-delà de' },
   ordinaryHeading: { en: 'Ordinary income', fr: 'Revenu ordinaire' },
   definitionAssumption: {
     en: 'As in published tables: one person with ordinary income and the basic personal amount. Surtax, low-income reductions and phase-outs are included.',

@@ -38,7 +38,7 @@ export const messages = defineMessages('medicalExpenses', {
   savingByClaimant: { en: 'Saving by who claims', fr: 'Économie selon le demandeur' },
   scopeAssumption: {
     en: 'Expenses are for you, your spouse and your minor children. Other dependants are claimed separately.',
-    fr: 'Les frais visent vous, votre conjoint et vos enfants mineurs. Ceux des autres personnes à charge se déclarent à part.',
+    fr: 'Les frais sont les vôtres et ceux de votre conjoint et de vos enfants mineurs. Ceux des autres personnes à charge se déclarent à part.',
   },
   provincialAssumption: {
     en: 'Your province or territory applies its own threshold.',

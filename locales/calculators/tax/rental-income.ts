@@ -32,10 +32,10 @@ export const messages = defineMessages('rentalIncome', {
     en: 'Your rental loss of %{loss} is deducted from your other income.',
     fr: 'Votre perte de location de %{loss} est déduite de vos autres revenus.',
   },
-  netRent: { en: 'Net rent', fr: 'Revenu net' },
+  netRent: { en: 'Net rent', fr: 'Loyers nets' },
   statement: { en: 'Rental statement', fr: 'État des loyers' },
   personalPortion: { en: 'Personal portion of these expenses', fr: 'Part personnelle de ces dépenses' },
-  whereNetRentGoes: { en: 'Where the net rent goes', fr: 'Répartition du revenu net' },
+  whereNetRentGoes: { en: 'Where the net rent goes', fr: 'Répartition des loyers nets' },
   marketRentAssumption: {
     en: 'You rent long term at a market price, without hotel-like services.',
     fr: 'Vous louez à long terme au prix du marché, sans services de type hôtelier.',

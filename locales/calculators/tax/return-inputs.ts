@@ -56,7 +56,7 @@ export const inputMessages = defineMessages('returnInput', {
     fr: 'Par exemple, des retraits de REER ou une pension alimentaire imposable.',
   },
 
-  pensionIncome: { en: 'Workplace pension', fr: 'Rente d’un régime d’employeur' },
+  pensionIncome: { en: 'Workplace pension', fr: 'Rente d’employeur' },
   rrifIncome: { en: 'RRIF, LIF and annuity income', fr: 'Revenus de FERR, de FRV et de rente' },
   pensionSplitHelp: {
     en: 'Up to %{share} of a workplace pension, and of RRIF income from age %{age}.',
@@ -112,7 +112,7 @@ export const inputMessages = defineMessages('returnInput', {
   tuitionCarriedForward: { en: 'Unused federal tuition', fr: 'Frais de scolarité inutilisés au fédéral' },
   provincialTuitionCarriedForward: {
     en: 'Unused provincial or territorial tuition',
-    fr: 'Frais inutilisés au provincial ou territorial',
+    fr: 'Frais de scolarité inutilisés (province ou territoire)',
   },
   carriedForwardHelp: { en: 'From last year’s notice of assessment.', fr: 'Selon le dernier avis de cotisation.' },
   tuitionFromChild: { en: 'Tuition transferred from a child', fr: 'Frais de scolarité transférés par un enfant' },
@@ -122,7 +122,7 @@ export const inputMessages = defineMessages('returnInput', {
     fr: 'Intérêts sur un prêt étudiant gouvernemental',
   },
 
-  age: { en: 'Age at the end of %{year}', fr: 'Âge à la fin de %{year}' },
+  age: { en: 'Age on December 31, %{year}', fr: 'Âge au 31 décembre %{year}' },
   pensionableMonths: { en: 'Months contributing to the %{plan}', fr: 'Mois de cotisation au %{plan}' },
   pensionableMonthsHelp: {
     en: 'Fewer in the year that contributions start or stop.',
@@ -135,8 +135,8 @@ export const inputMessages = defineMessages('returnInput', {
   },
   drugPlanMonths: { en: 'Months on the public drug plan', fr: 'Mois d’assurance médicaments publique' },
   drugPlanMonthsHelp: { en: 'Leave out months of free coverage.', fr: 'Excluez les mois de couverture gratuite.' },
-  hasSpouse: { en: 'I have a spouse or common-law partner', fr: 'J’ai un époux ou un conjoint de fait' },
-  livesAlone: { en: 'I lived alone all year', fr: 'J’ai vécu seul ou seule toute l’année' },
+  hasSpouse: { en: 'Married or common-law', fr: 'En couple (mariage ou union de fait)' },
+  livesAlone: { en: 'Lived alone all year', fr: 'Personne vivant seule toute l’année' },
   livesAloneHelp: { en: 'Or only with your minor children.', fr: 'Ou seulement avec vos enfants mineurs.' },
   children: { en: 'Dependent children', fr: 'Enfants à charge' },
   child: { en: 'Child', fr: 'Enfant' },
@@ -159,11 +159,11 @@ export const inputMessages = defineMessages('returnInput', {
   onlyOneSpouse: { en: 'Only one spouse can claim this.', fr: 'Un seul conjoint peut faire cette demande.' },
   exceedsCapitalGains: {
     en: 'This can’t be more than the capital gains entered.',
-    fr: 'Ce montant ne peut pas dépasser les gains en capital saisis.',
+    fr: 'Ce montant ne peut pas dépasser les gains en capital entrés.',
   },
   exceedsChildCare: {
     en: 'This can’t be more than the child care expenses entered.',
-    fr: 'Ce montant ne peut pas dépasser les frais de garde saisis.',
+    fr: 'Ce montant ne peut pas dépasser les frais de garde entrés.',
   },
   childCareNeedsChild: {
     en: 'Add a child young enough for these expenses to count.',

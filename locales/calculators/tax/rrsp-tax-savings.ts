@@ -22,7 +22,7 @@ export const messages = defineMessages('rrspTaxSavings', {
     en: 'Contributing %{contribution} costs you %{netCost} after tax, and adds about %{benefits} to your benefits.',
     fr: 'Cotiser %{contribution} vous coûte %{netCost} après impôt et hausse vos prestations d’environ %{benefits}.',
   },
-  savingRate: { en: 'Saving rate', fr: 'Économie' },
+  savingRate: { en: 'Share returned', fr: 'Part récupérée' },
   netCost: { en: 'Net cost', fr: 'Coût net' },
   deadline: { en: 'Deadline', fr: 'Date limite' },
   savingTitle: { en: 'What the contribution saves', fr: 'Ce que la cotisation fait économiser' },

@@ -14,7 +14,7 @@ export const messages = defineMessages('salesTax', {
   payingCash: { en: 'Paying cash', fr: 'Paiement comptant' },
   payingCashHelp: {
     en: 'Rounds the total to the nearest 5¢. The tax doesn’t change.',
-    fr: 'Le total est arrondi aux 5 cents près. Les taxes ne changent pas.',
+    fr: 'Le total est arrondi à 5 cents près. Les taxes ne changent pas.',
   },
   summary: {
     en: 'Sales tax comes to %{tax} %{inProvince}.',
@@ -22,7 +22,7 @@ export const messages = defineMessages('salesTax', {
   },
   combinedRate: { en: 'Total rate', fr: 'Taux total' },
   receipt: { en: 'Receipt', fr: 'Reçu' },
-  cashRounding: { en: 'Cash rounding', fr: 'Arrondissement' },
+  cashRounding: { en: 'Cash rounding', fr: 'Arrondi' },
   cashTotal: { en: 'Total in cash', fr: 'Total au comptant' },
   totalAcrossCanada: { en: 'The same purchase across Canada', fr: 'Le même achat ailleurs au Canada' },
   generalRateAssumption: {

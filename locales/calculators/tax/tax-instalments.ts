@@ -9,7 +9,7 @@ export const messages = defineMessages('taxInstalments', {
     fr: 'L’impôt, moins les retenues et les crédits remboursables, avant tout acompte.',
   },
   estimateHelp: {
-    en: 'Your estimate. Leave it blank if it will be like %{year}.',
+    en: 'Your estimate. Leave blank if it will be like %{year}.',
     fr: 'Votre estimation. Laissez vide si l’année ressemblera à %{year}.',
   },
   contributionGroup: { en: 'Contributions owed on your return', fr: 'Cotisations à payer dans la déclaration' },
@@ -20,7 +20,7 @@ export const messages = defineMessages('taxInstalments', {
   },
   method: { en: 'Method', fr: 'Méthode' },
   noCalculation: { en: 'No calculation', fr: 'Sans calcul' },
-  priorYear: { en: 'Prior year', fr: 'Année passée' },
+  priorYear: { en: 'Prior year', fr: 'Année précédente' },
   currentYear: { en: 'Current year', fr: 'Année en cours' },
   methodHelp: {
     en: '“No calculation” gives the amounts on the reminders you are sent.',

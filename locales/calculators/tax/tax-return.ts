@@ -20,25 +20,25 @@ export const messages = defineMessages('taxReturn', {
   quebecSlips: { en: 'your T4 and RL-1', fr: 'votre T4 et votre relevé 1' },
   enterWithholdingSummary: {
     en: 'Enter the tax withheld on %{slips} to see your refund or balance owing.',
-    fr: 'Saisissez l’impôt retenu selon %{slips} pour voir votre remboursement ou votre solde dû.',
+    fr: 'Entrez l’impôt retenu selon %{slips} pour voir votre remboursement ou votre solde dû.',
   },
   likelyRefundSummary: {
     en: 'You may get about %{amount} back. Enter the tax withheld on %{slips} to find out.',
-    fr: 'Vous pourriez recevoir environ %{amount}. Pour le savoir, saisissez l’impôt retenu selon %{slips}.',
+    fr: 'Vous pourriez recevoir environ %{amount}. Pour le savoir, entrez l’impôt retenu selon %{slips}.',
   },
   likelyOwingSummary: {
     en: 'You may still owe about %{amount}. Enter the tax withheld on %{slips} to find out.',
-    fr: 'Il pourrait rester environ %{amount} à payer. Pour le savoir, saisissez l’impôt retenu selon %{slips}.',
+    fr: 'Il pourrait rester environ %{amount} à payer. Pour le savoir, entrez l’impôt retenu selon %{slips}.',
   },
   spouseEstimateSummary: {
     en: 'Your spouse’s tax withheld is estimated. Enter it for your real result.',
-    fr: 'L’impôt retenu du conjoint est estimé. Saisissez-le pour obtenir le résultat réel.',
+    fr: 'L’impôt retenu du conjoint est estimé. Entrez-le pour obtenir le résultat réel.',
   },
   benefitsTitle: { en: 'Benefits this return earns', fr: 'Prestations selon cette déclaration' },
   coupleSummary: { en: 'For both of you. %{summary}', fr: 'Pour le couple. %{summary}' },
   withholdingEstimated: {
     en: 'Tax withheld is estimated from employment income. Enter the amount on each slip for your real result.',
-    fr: 'L’impôt retenu est estimé d’après le revenu d’emploi. Saisissez le montant de chaque feuillet pour connaître votre résultat réel.',
+    fr: 'L’impôt retenu est estimé d’après le revenu d’emploi. Entrez le montant de chaque feuillet pour connaître votre résultat réel.',
   },
   rrspNotice: {
     en: 'An RRSP contribution of %{amount} by %{date} would clear this balance, if you have the room.',

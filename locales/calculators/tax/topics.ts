@@ -5,7 +5,7 @@ export const topicMessages = defineMessages('taxTopic', {
   situation: { en: 'Other income and situation', fr: 'Autres revenus et situation' },
   spouseEmploymentIncome: { en: 'Spouse’s employment income', fr: 'Revenu d’emploi du conjoint' },
   spouseOtherIncome: { en: 'Spouse’s other income', fr: 'Autres revenus du conjoint' },
-  pensionIncome: { en: 'Workplace pension', fr: 'Rente d’un régime d’employeur' },
+  pensionIncome: { en: 'Workplace pension', fr: 'Rente d’employeur' },
   otherIncomeHelp: {
     en: 'Interest, CPP or QPP benefits, RRSP withdrawals and the like.',
     fr: 'Intérêts, rente du RPC ou du RRQ, retraits d’un REER, etc.',
@@ -17,7 +17,7 @@ export const topicMessages = defineMessages('taxTopic', {
     en: 'The difference between two full returns, so any surtax, abatement or income-tested credit is counted.',
     fr: 'C’est l’écart entre deux déclarations complètes : surtaxe, abattement et crédits liés au revenu sont pris en compte.',
   },
-  tax: { en: 'Added tax', fr: 'Impôt de plus' },
+  tax: { en: 'Added tax', fr: 'Impôt supplémentaire' },
   saving: { en: 'Tax saved', fr: 'Économie d’impôt' },
   netCost: { en: 'Net cost', fr: 'Coût net' },
   afterTax: { en: 'After tax', fr: 'Après impôt' },

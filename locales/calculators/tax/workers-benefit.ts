@@ -1,7 +1,7 @@
 import { defineMessages } from '@/locales/message';
 
 export const messages = defineMessages('workersBenefit', {
-  hasChildren: { en: 'A child under %{age} lives with you', fr: 'Un enfant de moins de %{age} ans vit avec vous' },
+  hasChildren: { en: 'Child under %{age} living at home', fr: 'Enfant de moins de %{age} ans vivant à la maison' },
   advances: { en: 'Advance payments received', fr: 'Versements anticipés reçus' },
   advancesHelp: { en: 'From your RC210 slip.', fr: 'Selon votre feuillet RC210.' },
   studiesAndDisability: { en: 'Studies and disability', fr: 'Études et handicap' },

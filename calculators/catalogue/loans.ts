@@ -62,7 +62,7 @@ export const loanEntries = defineEntries('loans', [
   {
     id: 'debt-payoff',
     icon: 'snow-outline',
-    title: { en: 'Debt payoff plan', fr: 'Remboursement de dettes' },
+    title: { en: 'Debt payoff plan', fr: 'Rembourser vos dettes' },
     purpose: {
       en: 'Avalanche or snowball, for all your debts',
       fr: 'Avalanche ou boule de neige, pour toutes vos dettes',

@@ -9,7 +9,7 @@ export const loanMessages = defineMessages('loans', {
   monthly: { en: 'Monthly', fr: 'Chaque mois' },
   biweekly: { en: 'Every two weeks', fr: 'Toutes les deux semaines' },
   weekly: { en: 'Weekly', fr: 'Chaque semaine' },
-  payment: { en: 'Payment', fr: 'Versement' },
+  payment: { en: 'Payment number', fr: 'Numéro du versement' },
   perMonth: { en: 'Per month', fr: 'Par mois' },
   paidOffIn: { en: 'Paid off in', fr: 'Remboursé en' },
   principal: { en: 'Principal', fr: 'Capital' },

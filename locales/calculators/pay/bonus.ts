@@ -15,7 +15,7 @@ export const messages = defineMessages('bonus', {
   finalTax: { en: 'Tax owed', fr: 'Impôt réel' },
   summary: {
     en: 'The bonus adds %{now} to your cheque of %{date}, and %{final} to your year once you file.',
-    fr: 'La prime ajoute %{now} à votre paie du %{date}. Il vous en reste %{final} une fois la déclaration produite.',
+    fr: 'La prime ajoute %{now} à votre paie du %{date}. Une fois la déclaration produite, elle vous laisse %{final} en tout.',
   },
   smallerChequeWarning: {
     en: 'Contributions are still due on the part sent to your RRSP, so this cheque will be smaller than usual.',

@@ -39,7 +39,7 @@ export const messages = defineMessages('parentalLeave', {
     en: 'This is paid over %{weeks}, before tax. The special plan pays %{otherTotal} over %{otherWeeks}.',
     fr: 'Cette somme est versée en %{weeks}, avant impôt. Le régime particulier donne %{otherTotal} en %{otherWeeks}.',
   },
-  firstWeekly: { en: 'First week', fr: 'Première semaine' },
+  firstWeekly: { en: 'First week', fr: '1re semaine' },
   maternity: { en: 'Maternity', fr: 'Maternité' },
   paternity: { en: 'Paternity', fr: 'Paternité' },
   parental: { en: 'Parental', fr: 'Congé parental' },

@@ -54,7 +54,7 @@ export const messages = defineMessages('homeSale', {
     fr: 'Une vente en %{saleYear} est estimée avec les taux d’imposition de %{taxYear}.',
   },
   exemptShare: { en: 'Exempt', fr: 'Exempté' },
-  yearsOwned: { en: 'Years owned', fr: 'Ans de propriété' },
+  yearsOwned: { en: 'Years owned', fr: 'Détention (ans)' },
   gainOnSale: { en: 'Gain on the sale', fr: 'Gain à la vente' },
   exemptGain: { en: 'Principal residence exemption', fr: 'Exemption pour résidence principale' },
   exemptionFormula: {

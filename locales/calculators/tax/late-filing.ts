@@ -11,8 +11,8 @@ export const messages = defineMessages('lateFiling', {
     fr: 'Laissez vide si vous payez en produisant la déclaration.',
   },
   selfEmployed: {
-    en: 'Self-employed, or with a self-employed spouse',
-    fr: 'Travailleur autonome ou conjoint d’un travailleur autonome',
+    en: 'Self-employed (you or your spouse)',
+    fr: 'Travail autonome (vous ou votre conjoint)',
   },
   selfEmployedHelp: {
     en: 'You can file until %{filing}, but payment is still due %{payment}.',

@@ -135,7 +135,7 @@ export const inputMessages = defineMessages('returnInput', {
   },
   drugPlanMonths: { en: 'Months on the public drug plan', fr: 'Mois d’assurance médicaments publique' },
   drugPlanMonthsHelp: { en: 'Leave out months of free coverage.', fr: 'Excluez les mois de couverture gratuite.' },
-  hasSpouse: { en: 'Married or common-law', fr: 'En couple (mariage ou union de fait)' },
+  hasSpouse: { en: 'Married or common-law', fr: 'Mariage ou union de fait' },
   livesAlone: { en: 'Lived alone all year', fr: 'Personne vivant seule toute l’année' },
   livesAloneHelp: { en: 'Or only with your minor children.', fr: 'Ou seulement avec vos enfants mineurs.' },
   children: { en: 'Dependent children', fr: 'Enfants à charge' },

@@ -72,8 +72,11 @@ describe('buildLedger', () => {
 
 describe('calculatePayoff', () => {
   test('takes 72 months for $1,000 at 19.9% paying 5%, as the Office de la protection du consommateur publishes', () => {
-    const payment = (openingBalance: Cents) => maxCents(toCents(10), multiplyCents(openingBalance, 0.05));
-    const payoff = calculatePayoff({ principal: toCents(1000), periodicRate: 0.199 / 12, payment }, 12);
+    const getMinimumPayment = (openingBalance: Cents) => maxCents(toCents(10), multiplyCents(openingBalance, 0.05));
+    const payoff = calculatePayoff(
+      { principal: toCents(1000), periodicRate: 0.199 / 12, payment: getMinimumPayment },
+      12,
+    );
     expect(payoff).toHaveProperty('rows.length', 72);
   });
 

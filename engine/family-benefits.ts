@@ -57,9 +57,9 @@ export interface FamilyAllowanceFamily extends GroceriesBenefitFamily {
   handicappedChildCount?: number;
 }
 
-export type ChildBenefit = ReturnType<typeof computeChildBenefit>;
-export type GroceriesBenefit = ReturnType<typeof computeGroceriesBenefit>;
-export type FamilyAllowance = ReturnType<typeof computeFamilyAllowance>;
+export type ChildBenefit = ReturnType<typeof calculateChildBenefit>;
+export type GroceriesBenefit = ReturnType<typeof calculateGroceriesBenefit>;
+export type FamilyAllowance = ReturnType<typeof calculateFamilyAllowance>;
 
 function applyIncomeTest(income: Cents, scale: IncomeScale, limit: Cents): IncomeTest {
   const threshold = toCents(scale.threshold);
@@ -85,7 +85,7 @@ function getChildBenefitScale(familyNetIncome: Cents, childCount: number): Incom
 }
 
 /** The Canada Child Benefit with the child disability benefit, for the table's payment period. */
-export function computeChildBenefit(family: ChildBenefitFamily) {
+export function calculateChildBenefit(family: ChildBenefitFamily) {
   const { childBenefit, childDisabilityBenefit: disability, childBenefitPayments: payments } = familyBenefitsTable;
   const { familyNetIncome, childrenUnder6, children6To17, disabledChildCount = 0 } = family;
 
@@ -119,7 +119,7 @@ export function computeChildBenefit(family: ChildBenefitFamily) {
   };
 }
 
-function computeFullGroceriesBenefit({ familyNetIncome, hasSpouse, childCount }: GroceriesBenefitFamily) {
+function calculateFullGroceriesBenefit({ familyNetIncome, hasSpouse, childCount }: GroceriesBenefitFamily) {
   const {
     perAdult,
     perChild,
@@ -143,12 +143,12 @@ function computeFullGroceriesBenefit({ familyNetIncome, hasSpouse, childCount }:
 }
 
 /** The Canada Groceries and Essentials Benefit (formerly the GST/HST credit), for the table's payment period. */
-export function computeGroceriesBenefit(family: GroceriesBenefitFamily) {
+export function calculateGroceriesBenefit(family: GroceriesBenefitFamily) {
   const { groceriesBenefitPayments: payments, proposedGroceriesSupplement } = familyBenefitsTable;
-  const fullBenefit = computeFullGroceriesBenefit(family);
+  const fullBenefit = calculateFullGroceriesBenefit(family);
   const amountForChildren = subtractCents(
     fullBenefit.yearly,
-    computeFullGroceriesBenefit({ ...family, childCount: 0 }).yearly,
+    calculateFullGroceriesBenefit({ ...family, childCount: 0 }).yearly,
   );
   const sharedCustodyReduction = getOtherParentShare(amountForChildren, family, payments.sharedCustodyShare);
   const yearly = subtractCents(fullBenefit.yearly, sharedCustodyReduction);
@@ -165,7 +165,7 @@ export function computeGroceriesBenefit(family: GroceriesBenefitFamily) {
 }
 
 /** Quebec's Family Allowance with its supplements. `familyNetIncome` is from the Quebec returns. */
-export function computeFamilyAllowance(family: FamilyAllowanceFamily) {
+export function calculateFamilyAllowance(family: FamilyAllowanceFamily) {
   const {
     quebecFamilyAllowance: allowance,
     quebecHandicappedChildSupplement,

@@ -5,7 +5,7 @@ import { addCents, type Cents, multiplyCents, ZERO_CENTS } from './money';
 import { DAYS_PER_YEAR } from './periods';
 import { findLargestInteger } from './solver';
 
-export type PenaltyScale = typeof filingTable.lateFilingPenalty.first;
+type PenaltyScale = typeof filingTable.lateFilingPenalty.first;
 
 export interface LateReturn {
   balance: Cents;
@@ -39,7 +39,7 @@ function accrueDailyInterest(
   return { principal, dayCount, amount: multiplyCents(principal, (1 + annualRate / DAYS_PER_YEAR) ** dayCount - 1) };
 }
 
-export function computeLateCharges(lateReturn: LateReturn) {
+export function calculateLateCharges(lateReturn: LateReturn) {
   const { balance, filingDeadline, filingDate, paymentDate, annualInterestRate, penaltyScale } = lateReturn;
 
   // The penalty applies only to tax that is still unpaid on the filing deadline.

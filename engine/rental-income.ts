@@ -10,10 +10,10 @@ export interface RentalProperty {
   ownershipShare: number;
 }
 
-export type RentalStatement = ReturnType<typeof computeRentalStatement>;
+export type RentalStatement = ReturnType<typeof calculateRentalStatement>;
 
 /** Form T776, before capital cost allowance. Both incomes are negative for a loss. */
-export function computeRentalStatement({
+export function calculateRentalStatement({
   rent,
   sharedExpenses,
   directExpenses,

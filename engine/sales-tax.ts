@@ -6,7 +6,7 @@ import { sumBy } from './numbers';
 
 const SALES_TAX_KINDS = ['gst', 'hst', 'pst', 'qst'] as const;
 
-export type SalesTaxKind = (typeof SALES_TAX_KINDS)[number];
+type SalesTaxKind = (typeof SALES_TAX_KINDS)[number];
 
 export interface SalesTaxRate {
   kind: SalesTaxKind;

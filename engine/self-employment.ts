@@ -36,7 +36,12 @@ function getNetTaxOwing(balance: ReturnPart | undefined): Cents {
   return balance ? subtractCents(balance.total, sumContributionsPayable(balance)) : ZERO_CENTS;
 }
 
-export function computeSelfEmploymentYear({ province, profit, salary, ...person }: SoleProprietor): SelfEmploymentYear {
+export function calculateSelfEmploymentYear({
+  province,
+  profit,
+  salary,
+  ...person
+}: SoleProprietor): SelfEmploymentYear {
   const salaryOnly = calculateReturn({ province, person: { age: person.age, employmentIncome: salary } }).person;
   const taxWithheld =
     province === 'QC'

@@ -16,7 +16,7 @@ import type { ProvinceCode } from '@/constants/provinces';
 import { calculateEmployerCost, type EmployerCost } from '@/engine/business/employer-cost';
 import { calculateRemittances, type Remittance } from '@/engine/business/remittance';
 import { addCents, divideCents, multiplyCents, sumAmounts } from '@/engine/money';
-import { computePaycheque, PAYROLL_YEAR_END, PAYROLL_YEAR_START } from '@/engine/payroll';
+import { calculatePaycheque, PAYROLL_YEAR_END, PAYROLL_YEAR_START } from '@/engine/payroll';
 import { PERIODS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asPercent } from '@/lib/figure';
 import { messages } from '@/locales/calculators/business/payroll';
@@ -85,7 +85,7 @@ export const payroll = defineCalculator({
     const extraCost = addCents(cost.total, compensationCost, benefitsCost);
     const periodsPerYear = PERIODS_PER_YEAR[frequency];
     const wages = divideCents(salary, periodsPerYear);
-    const cheque = computePaycheque({ province, periodsPerYear, isEiExempt, wages }, payDate);
+    const cheque = calculatePaycheque({ province, periodsPerYear, isEiExempt, wages }, payDate);
     const remittances = calculateRemittances(cheque, cost.payrollTax.rate);
     const headline = createMoneyLine(messages, 'yearlyCost', addCents(salary, extraCost), { role: 'total' });
 

@@ -9,7 +9,7 @@ import {
   type Tone,
   type ValuesOf,
 } from '@/calculators/model';
-import { computeBmi, getNormalWeightRange, WEIGHT_CLASSES, type WeightClass } from '@/engine/everyday/health';
+import { calculateBmi, getNormalWeightRange, WEIGHT_CLASSES, type WeightClass } from '@/engine/everyday/health';
 import { convertUnits } from '@/engine/everyday/units';
 import { asNumber, asText, type NumericFigure } from '@/lib/figure';
 import { roundToDecimals } from '@/lib/format-number';
@@ -54,7 +54,7 @@ export const bmi = defineCalculator({
     const body = readBody(values);
     if (isRejection(body)) return body;
 
-    const { bmi: index, weightClass } = computeBmi(body);
+    const { bmi: index, weightClass } = calculateBmi(body);
     const figure = asNumber(index, { decimals: 1 });
     const height = asMeasure(body.heightCm / 100, 'metre', 4);
     const weightUnit = getWeightUnit(values);

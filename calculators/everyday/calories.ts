@@ -7,7 +7,7 @@ import {
   rejectInput,
   type WorkingStep,
 } from '@/calculators/model';
-import { type Body, computeCalorieNeeds, computeCalorieTarget } from '@/engine/everyday/health';
+import { type Body, calculateCalorieNeeds, calculateCalorieTarget } from '@/engine/everyday/health';
 import { convertUnits } from '@/engine/everyday/units';
 import { asDuration, asNumber, type NumericFigure } from '@/lib/figure';
 import { activityDescriptions, messages } from '@/locales/calculators/everyday/calories';
@@ -71,10 +71,10 @@ export const calories = defineCalculator({
 
     const { sex, age, activity } = values;
     const profile = { ...body, sex, age, activity };
-    const needs = computeCalorieNeeds(profile);
+    const needs = calculateCalorieNeeds(profile);
     if (needs.resting <= 0) return rejectInput('age', messages.outsideEquation);
 
-    const goal = computeCalorieTarget(profile, GOAL_SIGNS[values.goal] * POUNDS_PER_WEEK[values.pace]);
+    const goal = calculateCalorieTarget(profile, GOAL_SIGNS[values.goal] * POUNDS_PER_WEEK[values.pace]);
     const daily = asCalories(needs.daily);
     const adjustment = goal.target - daily.value;
     const restingLine: Line = {
@@ -130,7 +130,7 @@ export const calories = defineCalculator({
           title: messages.byActivity,
           bars: ACTIVITY_LEVELS.map((level) => ({
             label: messages[level],
-            figure: asCalories(computeCalorieNeeds({ ...profile, activity: level }).daily),
+            figure: asCalories(calculateCalorieNeeds({ ...profile, activity: level }).daily),
             highlighted: level === activity,
           })),
         },
@@ -161,7 +161,7 @@ function createPaceOption<Pace extends keyof typeof POUNDS_PER_WEEK>(value: Pace
 function listRestingSteps(
   body: Body,
   age: number,
-  terms: ReturnType<typeof computeCalorieNeeds>['terms'],
+  terms: ReturnType<typeof calculateCalorieNeeds>['terms'],
 ): WorkingStep[] {
   return [
     createStep([asNumber(perKg), '×', asMeasure(body.weightKg, 'kilogram', 3)], asNumber(terms.weight)),

@@ -1,6 +1,6 @@
 import { createOptions, defineCalculator, type Report, type TimelineChart } from '@/calculators/model';
 import { countDaysBetween, type IsoDate } from '@/engine/dates';
-import { computePregnancyDates, type Pregnancy } from '@/engine/everyday/pregnancy';
+import { calculatePregnancyDates, type Pregnancy } from '@/engine/everyday/pregnancy';
 import { DAYS_PER_WEEK } from '@/engine/periods';
 import { asDate, asNumber } from '@/lib/figure';
 import { dateMessages } from '@/locales/calculators/everyday/dates';
@@ -55,7 +55,7 @@ export const dueDate = defineCalculator({
   },
   compute(values, { today }) {
     const { method } = values;
-    const pregnancy = computePregnancyDates(method, values[method], values.cycleDays);
+    const pregnancy = calculatePregnancyDates(method, values[method], values.cycleDays);
     const headline = { key: 'dueDate', label: messages.dueDate, figure: asDate(pregnancy.dueDate) };
     return {
       headline,

@@ -1,6 +1,6 @@
 import { type BarChart, defineCalculator, provinceInput } from '@/calculators/model';
 import { PROVINCE_CODES, type ProvinceCode } from '@/constants/provinces';
-import { computeApplianceEnergy, getAverageElectricityPrice } from '@/engine/everyday/energy';
+import { calculateApplianceEnergy, getAverageElectricityPrice } from '@/engine/everyday/energy';
 import { divideCents, roundToCents } from '@/engine/money';
 import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asDate, asDuration, asMoney, asNumber } from '@/lib/figure';
@@ -51,7 +51,7 @@ export const electricityCost = defineCalculator({
   },
   compute({ watts, hoursPerDay, daysPerWeek, province, electricityPrice, applianceCount }) {
     const electricity = resolveElectricityPrice(electricityPrice, province);
-    const energy = computeApplianceEnergy(watts * applianceCount, hoursPerDay, daysPerWeek);
+    const energy = calculateApplianceEnergy(watts * applianceCount, hoursPerDay, daysPerWeek);
     const yearlyCost = roundToCents(energy.yearlyKwh * electricity.price);
     const dailyKwh = asMeasure(energy.dailyKwh, 'kilowattHour', 3);
     const yearlyKwh = asMeasure(energy.yearlyKwh, 'kilowattHour');

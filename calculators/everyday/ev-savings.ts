@@ -1,6 +1,6 @@
 import { defineCalculator, type Line, type LineChart, type Link, type ValuesOf } from '@/calculators/model';
 import { getCalendarYear } from '@/engine/dates';
-import { computeDrivingEnergy } from '@/engine/everyday/energy';
+import { calculateDrivingEnergy } from '@/engine/everyday/energy';
 import { type FederalIncentive, getFederalIncentive, getQuebecIncentive } from '@/engine/everyday/ev-incentives';
 import { calculateLuxuryTax, calculateVehicleSalesTax, type VehicleSale } from '@/engine/loans/vehicle-tax';
 import { addCents, type Cents, multiplyCents, subtractCents, toCents } from '@/engine/money';
@@ -148,9 +148,9 @@ function comparePurchaseCosts(values: Values): CostComparison {
 
 function compareRunningCosts(values: Values, homePrice: number): CostComparison & { litres: number } {
   const { yearlyDistance, evConsumption, publicShare, gasUpkeep, evUpkeep } = values;
-  const fuel = computeDrivingEnergy(yearlyDistance, values.consumption, values.fuelPrice);
-  const homeCharging = computeDrivingEnergy(yearlyDistance * (1 - publicShare), evConsumption, homePrice);
-  const publicCharging = computeDrivingEnergy(yearlyDistance * publicShare, evConsumption, values.publicPrice);
+  const fuel = calculateDrivingEnergy(yearlyDistance, values.consumption, values.fuelPrice);
+  const homeCharging = calculateDrivingEnergy(yearlyDistance * (1 - publicShare), evConsumption, homePrice);
+  const publicCharging = calculateDrivingEnergy(yearlyDistance * publicShare, evConsumption, values.publicPrice);
   return {
     electric: addCents(homeCharging.cost, publicCharging.cost, evUpkeep),
     gasoline: addCents(fuel.cost, gasUpkeep),

@@ -1,6 +1,6 @@
 import { type BarChart, createOptions, defineCalculator, type Line, type Link } from '@/calculators/model';
 import { insertMarkerValue } from '@/calculators/shared/chart-values';
-import { computeDrivingEnergy, type DrivingEnergy } from '@/engine/everyday/energy';
+import { calculateDrivingEnergy, type DrivingEnergy } from '@/engine/everyday/energy';
 import { addCents, type Cents, divideCents, multiplyCents } from '@/engine/money';
 import { MONTHS_PER_YEAR, WEEKS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asNumber } from '@/lib/figure';
@@ -68,7 +68,7 @@ export const fuelCost = defineCalculator({
     const isCommute = values.mode === 'commute';
     const tripCount = isCommute ? values.daysPerWeek * values.weeksPerYear : 1;
     const legCount = tripCount * (values.roundTrip ? 2 : 1);
-    const energy = computeDrivingEnergy(distance * legCount, consumption, fuelPrice);
+    const energy = calculateDrivingEnergy(distance * legCount, consumption, fuelPrice);
     const extras = multiplyCents(values.extras, tripCount);
     const total = addCents(energy.cost, extras);
 
@@ -98,7 +98,7 @@ export const fuelCost = defineCalculator({
           : {
               key: 'costPer100Km',
               label: messages.per100Km,
-              figure: asMoney(computeDrivingEnergy(100, consumption, fuelPrice).cost),
+              figure: asMoney(calculateDrivingEnergy(100, consumption, fuelPrice).cost),
             },
         litres,
         emissionLine,
@@ -153,7 +153,7 @@ function createConsumptionChart({ distance, consumptionPer100Km, centsPerUnit }:
     title: messages.otherVehicles,
     bars: ratings.map((rating) => ({
       label: reportMessages.verbatim({ value: asMeasure(rating, 'litresPer100Km') }),
-      figure: asMoney(computeDrivingEnergy(distance, rating, centsPerUnit).cost),
+      figure: asMoney(calculateDrivingEnergy(distance, rating, centsPerUnit).cost),
       highlighted: rating === consumptionPer100Km,
     })),
   };

@@ -54,12 +54,12 @@ test('the highest price passes the stress test, and a price 1,000 higher does no
     fc.property(applicantArbitrary, (applicant) => {
       const { maxPrice } = calculateValues(ID, applicant);
       fc.pre(maxPrice !== undefined);
-      const passesAt = (price: number) =>
+      const passesStressTest = (price: number) =>
         [applicant.amortizationYears, Math.min(25, applicant.amortizationYears)].some((amortizationYears) => {
           const application = { ...applicant, price, amortizationYears, downPayment: `$${applicant.downPayment}` };
           return calculate('stress-test', application).values.result === 'pass';
         });
-      expect([passesAt(maxPrice), passesAt(maxPrice + 1000)]).toEqual([true, false]);
+      expect([passesStressTest(maxPrice), passesStressTest(maxPrice + 1000)]).toEqual([true, false]);
     }),
   );
 });

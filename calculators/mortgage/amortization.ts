@@ -15,12 +15,12 @@ import {
   rateInput,
   standaloneRateTypeInputs,
 } from './shared/loan-inputs';
+import { createSchedule } from './shared/repayment-details';
 import {
   createLifetimeSection,
   createPaymentLine,
   createPaymentsSection,
   createPayoffTimeLine,
-  createSchedule,
   createTotalInterestFigure,
 } from './shared/repayment-report';
 

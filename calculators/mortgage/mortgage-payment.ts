@@ -1,12 +1,10 @@
 import {
-  createOptions,
   defineCalculator,
-  defineInputs,
   type LabelledFigure,
   type Line,
   type Link,
-  type Rejection,
   rejectInput,
+  type Rejection,
   type Report,
   type Table,
   type ValuesOf,
@@ -32,84 +30,27 @@ import { messages } from '@/locales/calculators/mortgage/mortgage-payment';
 import { purchaseMessages } from '@/locales/calculators/mortgage/purchase';
 import { frequencyNames, repaymentMessages } from '@/locales/calculators/mortgage/repayment';
 
+import { mortgagePaymentInputs } from './mortgage-payment-inputs';
 import { createQualifyingRateLine } from './shared/assessment-report';
 import { createClosingBadge, createFinancingLines, createMinimumDownLine } from './shared/financing-report';
 import { createLink } from './shared/links';
+import { amortizationInput, getCompounding } from './shared/loan-inputs';
+import { resolvePurchase, validatePurchase } from './shared/purchase-inputs';
+import { createBalanceChart, createNearbyRatesTable, createSchedule } from './shared/repayment-details';
 import {
-  amortizationInput,
-  balanceInput,
-  frequencyInput,
-  getCompounding,
-  rateInput,
-  rateTypeInputs,
-  termInput,
-} from './shared/loan-inputs';
-import {
-  buyerInputs,
-  closingDateInput,
-  priceInputs,
-  resolvePurchase,
-  validatePurchase,
-} from './shared/purchase-inputs';
-import {
-  createBalanceChart,
   createLifetimeSection,
-  createNearbyRatesTable,
   createPaymentLine,
   createPaymentsSection,
   createSavingsSection,
-  createSchedule,
   createTermSection,
   createTotalInterestFigure,
 } from './shared/repayment-report';
 
-const purchaseOnly = { showWhen: { basis: 'price' } } as const;
-const prepaymentInput = { type: 'money', group: repaymentMessages.prepayments } as const;
-
-const inputs = defineInputs({
-  basis: {
-    type: 'choice',
-    label: messages.basis,
-    options: createOptions(['price', 'loan'], messages),
-    default: 'price',
-  },
-  price: { ...priceInputs.price, ...purchaseOnly },
-  downPayment: { ...priceInputs.downPayment, ...purchaseOnly },
-  loanAmount: { ...balanceInput, label: repaymentMessages.principal, showWhen: { basis: 'loan' } },
-  rate: rateInput,
-  amortizationYears: amortizationInput,
-  frequency: { ...frequencyInput, group: repaymentMessages.termsGroup },
-  termYears: termInput,
-  ...rateTypeInputs,
-  closingDate: {
-    ...closingDateInput,
-    variants: [{ when: { basis: 'loan' }, label: repaymentMessages.startDate, help: repaymentMessages.startDateHelp }],
-    group: repaymentMessages.termsGroup,
-  },
-  buyer: { ...buyerInputs.buyer, ...purchaseOnly },
-  newBuild: { ...buyerInputs.newBuild, ...purchaseOnly },
-  borrowedDownPayment: { ...buyerInputs.borrowedDownPayment, ...purchaseOnly },
-  province: { ...buyerInputs.province, ...purchaseOnly },
-  extraPerPayment: { ...prepaymentInput, label: repaymentMessages.extraPerPayment },
-  annualLumpSum: { ...prepaymentInput, label: repaymentMessages.annualLumpSum },
-  lumpSum: { ...prepaymentInput, label: repaymentMessages.lumpSum },
-  lumpSumYear: {
-    type: 'integer',
-    label: messages.lumpSumYear,
-    unit: 'years',
-    max: amortizationInput.max,
-    default: 1,
-    step: 1,
-    showWhen: { lumpSum: { atLeast: 1 } },
-    group: repaymentMessages.prepayments,
-  },
-});
-
-type Values = ValuesOf<typeof inputs>;
+type Values = ValuesOf<typeof mortgagePaymentInputs>;
 
 export const mortgagePayment = defineCalculator({
   id: 'mortgage-payment',
-  inputs,
+  inputs: mortgagePaymentInputs,
   compute(values, { today }) {
     if (values.lumpSum > 0 && values.lumpSumYear >= values.amortizationYears) {
       return rejectInput(

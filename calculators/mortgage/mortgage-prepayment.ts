@@ -13,14 +13,13 @@ import {
   rateInput,
   rateTypeInputs,
 } from './shared/loan-inputs';
+import { createBalanceChart, createSchedule } from './shared/repayment-details';
 import {
   calculateSavings,
-  createBalanceChart,
   createLifetimeSection,
   createPaymentLine,
   createPaymentsSection,
   createSavingsSection,
-  createSchedule,
 } from './shared/repayment-report';
 
 export const mortgagePrepayment = defineCalculator({

@@ -17,12 +17,8 @@ import {
   rateTypeInputs,
   termInput,
 } from './shared/loan-inputs';
-import {
-  createNearbyRatesTable,
-  createPaymentLine,
-  createSchedule,
-  createTermSection,
-} from './shared/repayment-report';
+import { createNearbyRatesTable, createSchedule } from './shared/repayment-details';
+import { createPaymentLine, createTermSection } from './shared/repayment-report';
 
 export const mortgageRenewal = defineCalculator({
   id: 'mortgage-renewal',

@@ -141,7 +141,7 @@ function getVerdict({ purpose }: Values, { passes }: Assessment): Verdict {
 function createSummary(verdict: Verdict, assessment: Assessment): Message {
   if (verdict === 'exempt') return messages.exemptSummary;
   const ratio = messages[assessment.binding.name];
-  const amount = asMoney(getMagnitude(assessment.binding.headroom));
+  const amount = asMoney(getMagnitude(assessment.binding.margin));
   if (verdict === 'pass') return messages.passSummary({ amount, ratio });
   return messages.failSummary({ amount, ratio, income: asShortMoney(calculateRequiredIncome(assessment)) });
 }

@@ -12,8 +12,8 @@ import { joinKey } from '@/calculators/shared/return-lines';
 import { addCents, type Cents, multiplyCents, subtractCents } from '@/engine/money';
 import {
   type BonusEffect,
-  computeBonusEffect,
-  computeExtraPay,
+  calculateBonusEffect,
+  calculateExtraPay,
   CONTRIBUTION_KINDS,
   type Job,
   listPayDates,
@@ -27,7 +27,7 @@ import { messages } from '@/locales/calculators/pay/bonus';
 import { payMessages } from '@/locales/calculators/pay/common';
 
 import { getDeductionLabels } from './shared/deduction-labels';
-import { createMoneyStep, createRefundLine, OPTIONAL_DEDUCTION, withSteps } from './shared/lines';
+import { createMoneyStep, createRefundLine, createWorkingOption, OPTIONAL_DEDUCTION } from './shared/lines';
 import {
   firstPayDateInput,
   jobInputs,
@@ -64,7 +64,7 @@ export const bonus = defineCalculator({
       return rejectInput('bonusRrsp', payMessages.rrspExceedsPayment({ amount: asShortMoney(amount) }));
     const job = toJob(values, salary);
     const payDates = listPayDates(PAYROLL_YEAR, frequency, firstPayDate);
-    const effect = computeBonusEffect(toPayTerms(job, payDates.length), payDates, values.bonusDate, {
+    const effect = calculateBonusEffect(toPayTerms(job, payDates.length), payDates, values.bonusDate, {
       bonus: amount,
       bonusRrsp,
     });
@@ -72,7 +72,7 @@ export const bonus = defineCalculator({
     if (regularCheque.netPay < 0)
       return rejectNegativePay('salary', salary, multiplyCents(regularCheque.netPay, payDates.length));
 
-    const change = computeExtraPay(job, amount, bonusRrsp);
+    const change = calculateExtraPay(job, amount, bonusRrsp);
     const bonusLine = createMoneyLine(messages, 'bonus', amount);
     const netNowLine = createMoneyLine(messages, 'netNow', netNow);
     const netFinalLine = createMoneyLine(messages, 'netFinal', change.netChange, { role: 'total' });
@@ -122,7 +122,7 @@ function createChequeSection({ regularCheque, bonusCheque }: BonusEffect, bonusL
       label: labels[kind],
       figure: asMoney(subtractCents(withBonus[kind].amount, withoutBonus[kind].amount)),
       ...OPTIONAL_DEDUCTION,
-      ...withSteps(
+      ...createWorkingOption(
         createMoneyStep(messages.withBonus, withBonus[kind].amount),
         createMoneyStep(messages.withoutBonus, withoutBonus[kind].amount),
       ),
@@ -135,7 +135,7 @@ function createChequeSection({ regularCheque, bonusCheque }: BonusEffect, bonusL
 function createRrspChart(job: Job, amount: Cents, chosenRrsp: Cents): BarChart {
   const bars = CHARTED_RRSP_SHARES.map((share) => {
     const rrsp = multiplyCents(amount, share);
-    const kept = addCents(computeExtraPay(job, amount, rrsp).netChange, rrsp);
+    const kept = addCents(calculateExtraPay(job, amount, rrsp).netChange, rrsp);
     return {
       label: messages.shareToRrsp({ share: asRate(share) }),
       figure: asMoney(kept),

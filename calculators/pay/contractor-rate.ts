@@ -4,7 +4,7 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createChargeLines } from '@/calculators/shared/return-charges';
 import { calculateReturn } from '@/engine/income-tax';
 import { addCents, ceilToCents, type Cents, divideCents, subtractCents } from '@/engine/money';
-import { computeTakeHome, createJob, findGrossForNet } from '@/engine/payroll';
+import { calculateTakeHome, createJob, findGrossForNet } from '@/engine/payroll';
 import { WEEKS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asRate, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
@@ -12,7 +12,7 @@ import { messages } from '@/locales/calculators/pay/contractor-rate';
 import { messages as businessMessages } from '@/locales/calculators/pay/self-employment';
 
 import { getDrugPlanMonths, selfEmploymentInputs } from './self-employment/inputs';
-import { createQuotientStep, OPTIONAL_DEDUCTION, withSteps } from './shared/lines';
+import { createQuotientStep, createWorkingOption, OPTIONAL_DEDUCTION } from './shared/lines';
 import { hoursPerWeekInput, jobInputs, salaryInput } from './shared/pay-inputs';
 import { asHours } from './shared/standards';
 import { createTakeHomeLines } from './shared/take-home-report';
@@ -59,25 +59,25 @@ export const contractorRate = defineCalculator({
   compute(values) {
     const { province, salary, hoursPerWeek, billableShare, expenses, insurance, privateDrugPlan } = values;
     const employerRrsp = resolveAmount(values.employerRrsp, salary);
-    const employee = computeTakeHome(createJob({ province, salary, employerRrsp }));
+    const employee = calculateTakeHome(createJob({ province, salary, employerRrsp }));
     const drugPlanMonths = getDrugPlanMonths(values);
-    const computeReturn = (selfEmploymentIncome: Cents) =>
+    const calculateContractorReturn = (selfEmploymentIncome: Cents) =>
       calculateReturn({ province, person: { selfEmploymentIncome, rrspDeduction: employerRrsp, drugPlanMonths } })
         .person;
     const profit = findGrossForNet(
       addCents(employee.netPay, employerRrsp, insurance),
-      (candidate) => computeReturn(candidate).afterTaxIncome,
+      (candidate) => calculateContractorReturn(candidate).afterTaxIncome,
     );
     if (profit === null) return rejectInput('salary', messages.unreachable);
 
-    const taxReturn = computeReturn(profit);
+    const taxReturn = calculateContractorReturn(profit);
     const revenue = addCents(profit, expenses);
     const workedHours = hoursPerWeek * (WEEKS_PER_YEAR - values.weeksOff);
     const billedHours = asHours(workedHours * billableShare);
     const hourlyRate = ceilToCents(revenue / billedHours.value);
     const rateLine = createMoneyLine(messages, 'hourlyRate', hourlyRate, {
       role: 'info',
-      ...withSteps(createQuotientStep(revenue, billedHours, hourlyRate)),
+      ...createWorkingOption(createQuotientStep(revenue, billedHours, hourlyRate)),
     });
     const contractorLines = [
       rateLine,

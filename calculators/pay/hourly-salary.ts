@@ -11,13 +11,13 @@ import {
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getMinimumWage } from '@/engine/employment-standards/minimum-wage';
 import { type Cents, divideCents, multiplyCents } from '@/engine/money';
-import { computeTakeHome, createJob, PAYROLL_YEAR_END } from '@/engine/payroll';
+import { calculateTakeHome, createJob, PAYROLL_YEAR_END } from '@/engine/payroll';
 import { HOURS_PER_DAY, WEEKS_PER_YEAR } from '@/engine/periods';
 import { asDate, asDuration, asMoney, asNumber } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/hourly-salary';
 
-import { createMoneyStep, createProductStep, createQuotientStep, withSteps } from './shared/lines';
+import { createMoneyStep, createProductStep, createQuotientStep, createWorkingOption } from './shared/lines';
 import { hourlyRateInput, hoursPerWeekInput } from './shared/pay-inputs';
 import { asHours, createMinimumWageNotices } from './shared/standards';
 import { listJobAssumptions, PERIOD_COUNTS } from './shared/take-home-report';
@@ -60,14 +60,14 @@ export const hourlySalary = defineCalculator({
       hour: paidWeeks * hoursPerWeek,
     };
     const salary = multiplyCents(amount, counts[period]);
-    const { job, netPay } = computeTakeHome(createJob({ province, salary }));
+    const { job, netPay } = calculateTakeHome(createJob({ province, salary }));
 
     const yearlyStep = createProductStep(asNumber(counts[period]), amount, salary);
     const createPeriodLine = (target: Period): Line => {
       const pay = divideCents(salary, counts[target]);
       const step = target === 'year' ? yearlyStep : createQuotientStep(salary, asNumber(counts[target]), pay);
       const line: Line = { key: RESULT_KEYS[target], label: payMessages[target], figure: asMoney(pay), role: 'info' };
-      return target === period ? line : { ...line, ...withSteps(step) };
+      return target === period ? line : { ...line, ...createWorkingOption(step) };
     };
     const minimumWage = getMinimumWage(province, PAYROLL_YEAR_END);
     const minimumWageLine = createMoneyLine(messages, 'minimumWage', minimumWage, {

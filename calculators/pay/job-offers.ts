@@ -11,7 +11,7 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createChargeLines } from '@/calculators/shared/return-charges';
 import type { ProvinceCode } from '@/constants/provinces';
 import { addCents, type Cents, divideCents, subtractCents } from '@/engine/money';
-import { computeTakeHome, createJob, type TakeHome } from '@/engine/payroll';
+import { calculateTakeHome, createJob, type TakeHome } from '@/engine/payroll';
 import { WEEKS_PER_YEAR } from '@/engine/periods';
 import { asMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
@@ -147,7 +147,7 @@ export const jobOffers = defineCalculator({
 function evaluateOffer(letter: Letter, terms: OfferTerms): Offer {
   const { province, salary, bonus, costs, hoursPerWeek, vacationWeeks } = terms;
   const employerRrsp = resolveAmount(terms.employerRrsp, salary);
-  const takeHome = computeTakeHome(createJob({ province, salary: addCents(salary, bonus), employerRrsp }));
+  const takeHome = calculateTakeHome(createJob({ province, salary: addCents(salary, bonus), employerRrsp }));
   const value = subtractCents(addCents(takeHome.netPay, employerRrsp), costs);
   const valuePerHour = divideCents(value, hoursPerWeek * (WEEKS_PER_YEAR - vacationWeeks));
   return { ...takeHome, letter, name: messages.offer({ letter }), costs, value, valuePerHour };

@@ -1,7 +1,7 @@
 import { createOptions, defineCalculator, provinceInput, rejectInput } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { divideCents, getRatio, multiplyCents } from '@/engine/money';
-import { computeTakeHome, findGrossForNet } from '@/engine/payroll';
+import { calculateTakeHome, findGrossForNet } from '@/engine/payroll';
 import { WEEKS_PER_YEAR } from '@/engine/periods';
 import { asPercent, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
@@ -42,9 +42,9 @@ export const netToGross = defineCalculator({
   compute(values) {
     const { province } = values;
     const targetNet = multiplyCents(values.netPay, PERIOD_COUNTS[values.period]);
-    const salary = findGrossForNet(targetNet, (candidate) => computeTakeHome(toJob(values, candidate)).netPay);
+    const salary = findGrossForNet(targetNet, (candidate) => calculateTakeHome(toJob(values, candidate)).netPay);
     if (salary === null) return rejectInput('netPay', messages.unreachable);
-    const takeHome = computeTakeHome(toJob(values, salary));
+    const takeHome = calculateTakeHome(toJob(values, salary));
 
     return {
       headline: createMoneyLine(messages, 'salary', salary),

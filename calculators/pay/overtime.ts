@@ -1,14 +1,14 @@
 import { type BarChart, defineCalculator, type Notice } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import {
-  computeOvertimePay,
+  calculateOvertimePay,
   getOvertimeRule,
   type OvertimePay,
   type WorkWeek,
 } from '@/engine/employment-standards/overtime';
 import { roundHours } from '@/engine/employment-standards/paid-hours';
 import { multiplyCents, subtractCents } from '@/engine/money';
-import { computeExtraPay, createJob, PAYROLL_YEAR, PAYROLL_YEAR_END } from '@/engine/payroll';
+import { calculateExtraPay, createJob, PAYROLL_YEAR, PAYROLL_YEAR_END } from '@/engine/payroll';
 import { HOURS_PER_WEEK, WEEKS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asNumber, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
@@ -84,9 +84,9 @@ export const overtime = defineCalculator({
       contractWeeklyHours: values.contractWeeklyHours,
       contractMultiplier: values.contractMultiplier,
     };
-    const pay = computeOvertimePay(week);
+    const pay = calculateOvertimePay(week);
     const salary = values.salary ?? multiplyCents(pay.regular.amount, WEEKS_PER_YEAR);
-    const change = computeExtraPay(createJob({ province, salary }), subtractCents(pay.total, pay.regular.amount));
+    const change = calculateExtraPay(createJob({ province, salary }), subtractCents(pay.total, pay.regular.amount));
 
     const overtimePayLine = createMoneyLine(messages, 'overtimePay', change.grossChange);
     const weekTotalLine = createMoneyLine(messages, 'weekTotal', pay.total, { role: 'total' });
@@ -149,7 +149,7 @@ function createJurisdictionChart({
 }: WorkWeek): BarChart {
   const bars = JURISDICTIONS.map((jurisdiction) => ({
     label: getJurisdictionName(jurisdiction),
-    figure: asMoney(computeOvertimePay({ jurisdiction, date, hourlyRate, hoursByDay, isCompressed }).total),
+    figure: asMoney(calculateOvertimePay({ jurisdiction, date, hourlyRate, hoursByDay, isCompressed }).total),
     highlighted: jurisdiction === ownJurisdiction,
   }));
   return { type: 'bars', title: messages.acrossCanada, bars: bars.sort((a, b) => b.figure.value - a.figure.value) };

@@ -4,13 +4,13 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { payFrequencyInput } from '@/calculators/shared/pay-frequency';
 import { toTodaysDollars } from '@/engine/growth';
 import { addCents, divideCents, getRatio, multiplyCents, subtractCents } from '@/engine/money';
-import { computePayChange, computeTakeHome } from '@/engine/payroll';
+import { calculatePayChange, calculateTakeHome } from '@/engine/payroll';
 import { PERIODS_PER_YEAR } from '@/engine/periods';
 import { asMoney, asPercent, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/raise';
 
-import { createMoneyStep, createQuotientStep, withSteps } from './shared/lines';
+import { createMoneyStep, createQuotientStep, createWorkingOption } from './shared/lines';
 import { jobInputs, pickJobValues, rejectNegativePay, salaryInput, toJob } from './shared/pay-inputs';
 import { createPayChangeLines, listJobAssumptions } from './shared/take-home-report';
 
@@ -32,26 +32,26 @@ export const raise = defineCalculator({
   },
   compute(values) {
     const { salary, inflation, frequency } = values;
-    const before = computeTakeHome(toJob(values, salary));
+    const before = calculateTakeHome(toJob(values, salary));
     if (before.netPay < 0) return rejectNegativePay('salary', salary, before.netPay);
     const newSalary = addCents(salary, resolveAmount(values.raise, salary));
-    const change = computePayChange(before.job, toJob(values, newSalary));
+    const change = calculatePayChange(before.job, toJob(values, newSalary));
     const { grossChange, netChange } = change;
     const periodsPerYear = PERIODS_PER_YEAR[frequency];
     const perCheque = divideCents(netChange, periodsPerYear);
     // Deflating the salary before taxing it treats brackets and ceilings as rising with prices.
-    const real = computeTakeHome(toJob(values, toTodaysDollars(newSalary, inflation, 1)));
+    const real = calculateTakeHome(toJob(values, toTodaysDollars(newSalary, inflation, 1)));
     const realGain = subtractCents(real.netPay, before.netPay);
     const raiseToKeepPace = multiplyCents(salary, inflation);
 
     const keptLine = createMoneyLine(messages, 'keptYearly', netChange, { role: 'total' });
     const perChequeLine = createMoneyLine(messages, 'keptPerCheque', perCheque, {
       role: 'info',
-      ...withSteps(createQuotientStep(netChange, periodsPerYear, perCheque)),
+      ...createWorkingOption(createQuotientStep(netChange, periodsPerYear, perCheque)),
     });
     const realGainLine = createMoneyLine(messages, 'realGain', realGain, {
       role: 'info',
-      ...withSteps(
+      ...createWorkingOption(
         createMoneyStep(messages.realSalary, real.job.salary),
         createMoneyStep(messages.realNet, real.netPay),
         createMoneyStep(messages.netBefore, before.netPay),
@@ -59,7 +59,7 @@ export const raise = defineCalculator({
     });
     const paceLine = createMoneyLine(messages, 'raiseToKeepPace', raiseToKeepPace, {
       role: 'info',
-      ...withSteps(createRateStep(inflation, salary, raiseToKeepPace)),
+      ...createWorkingOption(createRateStep(inflation, salary, raiseToKeepPace)),
     });
     const bars = [
       { label: messages.netBefore, figure: asMoney(before.netPay) },

@@ -16,7 +16,7 @@ import {
   ZERO_CENTS,
 } from '@/engine/money';
 import { type Claim, listPayDates, PAYROLL_YEAR } from '@/engine/payroll';
-import { computeReturnFromSlips, computeYearSlip, WITHHELD_KINDS, type YearSlip } from '@/engine/payroll/two-jobs';
+import { calculateReturnFromSlips, calculateYearSlip, WITHHELD_KINDS, type YearSlip } from '@/engine/payroll/two-jobs';
 import { asMoney, asNumber } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/second-job';
@@ -24,7 +24,7 @@ import { returnLineNames } from '@/locales/calculators/return-lines';
 import { reportMessages } from '@/locales/report';
 
 import { getDeductionLabels } from './shared/deduction-labels';
-import { createMoneyStep, createQuotientStep, withSteps } from './shared/lines';
+import { createMoneyStep, createQuotientStep, createWorkingOption } from './shared/lines';
 import { salaryInput } from './shared/pay-inputs';
 
 interface ExtraTax {
@@ -65,9 +65,9 @@ export const secondJob = defineCalculator({
   compute({ salary, secondSalary, province, frequency, claimsBasicTwice, paysLeft, rrspDeduction }) {
     const payDates = listPayDates(PAYROLL_YEAR, frequency, DEFAULT_PAY_DATE);
     const secondClaim: Claim = claimsBasicTwice ? { kind: 'basic' } : { kind: 'amount', amount: ZERO_CENTS };
-    const mainSlip = computeYearSlip(province, salary, payDates, { kind: 'basic' });
-    const secondSlip = computeYearSlip(province, secondSalary, payDates, secondClaim);
-    const taxReturn = computeReturnFromSlips(province, mainSlip, secondSlip, rrspDeduction);
+    const mainSlip = calculateYearSlip(province, salary, payDates, { kind: 'basic' });
+    const secondSlip = calculateYearSlip(province, secondSalary, payDates, secondClaim);
+    const taxReturn = calculateReturnFromSlips(province, mainSlip, secondSlip, rrspDeduction);
     const { balanceOwing, netCharges } = taxReturn;
     const payCount = paysLeft ?? payDates.length;
     const extraTaxes = listExtraTaxes(taxReturn, payCount);
@@ -105,7 +105,7 @@ export const secondJob = defineCalculator({
           lines: extraTaxes.map(({ key, shortfall, amount }) =>
             createMoneyLine(messages, key, amount, {
               hideWhenZero: true,
-              ...withSteps(createQuotientStep(shortfall, payCount, amount)),
+              ...createWorkingOption(createQuotientStep(shortfall, payCount, amount)),
             }),
           ),
         },
@@ -124,13 +124,13 @@ export const secondJob = defineCalculator({
 
 /** A Quebec resident settles with each government separately, through its own form. */
 function listExtraTaxes({ balance, quebec }: TaxReturn, payCount: number): ExtraTax[] {
-  const spreadBalance = (key: ExtraTax['key'], total: Cents): ExtraTax => {
+  const calculateExtraTax = (key: ExtraTax['key'], total: Cents): ExtraTax => {
     const shortfall = floorAtZero(total);
     return { key, shortfall, amount: ceilToCents(shortfall / payCount) };
   };
   return [
-    spreadBalance('extraOnTd1', balance.total),
-    ...(quebec ? [spreadBalance('extraOnQuebecForm', quebec.balance.total)] : []),
+    calculateExtraTax('extraOnTd1', balance.total),
+    ...(quebec ? [calculateExtraTax('extraOnQuebecForm', quebec.balance.total)] : []),
   ];
 }
 

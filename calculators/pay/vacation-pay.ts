@@ -2,7 +2,7 @@ import { createRateStep, defineCalculator, rejectInput, type Table } from '@/cal
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getVacationTier, listVacationTiers, type VacationTier } from '@/engine/employment-standards/vacation';
 import { addCents, multiplyCents, subtractCents } from '@/engine/money';
-import { computeExtraPay, createJob } from '@/engine/payroll';
+import { calculateExtraPay, createJob } from '@/engine/payroll';
 import { asDuration, asMoney, asPercent } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { standardsMessages } from '@/locales/calculators/pay/standards';
@@ -10,7 +10,7 @@ import { messages } from '@/locales/calculators/pay/vacation-pay';
 import { reportMessages } from '@/locales/report';
 import { employmentStandardsTable } from '@/rates/employment-standards';
 
-import { OPTIONAL_DEDUCTION, withSteps } from './shared/lines';
+import { createWorkingOption, OPTIONAL_DEDUCTION } from './shared/lines';
 import { salaryInput } from './shared/pay-inputs';
 import {
   createFormerRuleInput,
@@ -56,7 +56,7 @@ export const vacationPay = defineCalculator({
       return rejectInput('alreadyPaid', messages.paidExceedsEarned({ amount: asMoney(earned) }));
     const owed = subtractCents(earned, alreadyPaid);
     const salary = values.salary ?? addCents(wages, alreadyPaid);
-    const change = computeExtraPay(createJob({ province, salary }), owed);
+    const change = calculateExtraPay(createJob({ province, salary }), owed);
 
     const owedLine = createMoneyLine(messages, 'vacationPay', owed);
     const afterTaxLine = createMoneyLine(payMessages, 'afterTax', change.netChange, { role: 'total' });
@@ -81,7 +81,7 @@ export const vacationPay = defineCalculator({
         {
           title: reportMessages.breakdown,
           lines: [
-            createMoneyLine(messages, 'earned', earned, withSteps(createRateStep(rate, wages, earned))),
+            createMoneyLine(messages, 'earned', earned, createWorkingOption(createRateStep(rate, wages, earned))),
             createMoneyLine(messages, 'alreadyPaid', alreadyPaid, OPTIONAL_DEDUCTION),
             ...createPayChangeLines(change),
             afterTaxLine,

@@ -5,7 +5,7 @@ import { createWithheldLine } from '@/calculators/shared/plan-withholding-lines'
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
 import { addAmounts, compareReturns } from '@/engine/income-tax';
 import { getRatio, negateCents, subtractCents } from '@/engine/money';
-import { computeLumpSumWithholding } from '@/engine/payroll/lump-sum';
+import { calculateLumpSumWithholding } from '@/engine/payroll/lump-sum';
 import { asMoney, asPercent, asShortMoney } from '@/lib/figure';
 import { withholdingMessages } from '@/locales/calculators/plan-withholding';
 import { messages } from '@/locales/calculators/registered/rrsp-withdrawal';
@@ -46,7 +46,7 @@ export const rrspWithdrawal = defineCalculator({
     const household = { province, person };
     const comparison = compareReturns(household, addAmounts(household, { otherIncome: amount }));
     const taxOwed = comparison.change.netCharges;
-    const withholding = computeLumpSumWithholding(amount, province, 'registeredPlan');
+    const withholding = calculateLumpSumWithholding(amount, province, 'registeredPlan');
     const withheldLine = createWithheldLine(withholding, amount);
     const cashReceived = subtractCents(amount, withholding.total);
     const balanceOwing = subtractCents(taxOwed, withholding.total);

@@ -51,7 +51,9 @@ export const cppStartAge = defineCalculator({
     const later = createOption(laterAge);
     const [winner, loser] = later.lifetimeValue > earlier.lifetimeValue ? [later, earlier] : [earlier, later];
     const options = listStartAges(plan).map(createOption);
-    const best = options.reduce((leader, option) => (option.lifetimeValue > leader.lifetimeValue ? option : leader));
+    const best = options.reduce((bestOption, option) =>
+      option.lifetimeValue > bestOption.lifetimeValue ? option : bestOption,
+    );
     const breakEvenAge = findBreakEvenAge(earlier, later, realReturn);
 
     return {

@@ -11,7 +11,7 @@ import { createWithheldLine } from '@/calculators/shared/plan-withholding-lines'
 import type { ProvinceCode } from '@/constants/provinces';
 import type { GrowthProjection } from '@/engine/growth';
 import { type Cents, divideCents, maxCents, subtractCents } from '@/engine/money';
-import { computeLumpSumWithholding } from '@/engine/payroll/lump-sum';
+import { calculateLumpSumWithholding } from '@/engine/payroll/lump-sum';
 import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { calculateRrifMinimum, getRrifFactor, projectRrif, type RrifPlan } from '@/engine/retirement/rrif';
 import { asMoney, asNumber, asPercent } from '@/lib/figure';
@@ -86,7 +86,7 @@ export const rrifMinimum = defineCalculator({
 
 function createExcessLines(withdrawal: Cents, minimum: Cents, province: ProvinceCode): Line[] {
   const excess = subtractCents(withdrawal, minimum);
-  const withholding = computeLumpSumWithholding(excess, province, 'registeredPlan');
+  const withholding = calculateLumpSumWithholding(excess, province, 'registeredPlan');
   return [
     { key: 'excess', label: messages.excess, figure: asMoney(excess) },
     createWithheldLine(withholding, excess),

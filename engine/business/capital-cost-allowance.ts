@@ -1,18 +1,9 @@
-import {
-  addCents,
-  type Cents,
-  getExcess,
-  minCents,
-  multiplyCents,
-  subtractCents,
-  toCents,
-  ZERO_CENTS,
-} from '@/engine/money';
 import { automobileTable } from '@/rates/automobile';
 import { capitalCostAllowanceTable } from '@/rates/capital-cost-allowance';
 
+import { addCents, type Cents, getExcess, minCents, multiplyCents, subtractCents, toCents, ZERO_CENTS } from '../money';
 import { sumAmounts } from '../money';
-import { createRatedAmount, type RatedAmount } from './rated-amount';
+import { createRatedAmount, type RatedAmount } from '../rated-amount';
 
 const { classes, halfYearRule, acceleratedIncentive, fullWriteOff, proposedWriteOff } = capitalCostAllowanceTable;
 

@@ -1,20 +1,11 @@
 import type { ProvinceCode } from '@/constants/provinces';
-import { addCalendarMonths, countDaysBetween, createIsoDate, type IsoDate } from '@/engine/dates';
-import {
-  addCents,
-  type Cents,
-  getExcess,
-  minCents,
-  multiplyCents,
-  toCents,
-  toDollars,
-  ZERO_CENTS,
-} from '@/engine/money';
 import { corporateTaxTable } from '@/rates/corporate-tax';
 
+import { addCalendarMonths, countDaysBetween, createIsoDate, type IsoDate } from '../dates';
+import { addCents, type Cents, getExcess, minCents, multiplyCents, toCents, toDollars, ZERO_CENTS } from '../money';
 import { sumAmounts } from '../money';
 import { MONTHS_PER_YEAR } from '../periods';
-import { createRatedAmount, type RatedAmount } from './rated-amount';
+import { createRatedAmount, type RatedAmount } from '../rated-amount';
 
 export const CALENDAR_YEAR_START = createIsoDate(corporateTaxTable.taxYear, 1, 1);
 

@@ -1,19 +1,10 @@
 import type { ProvinceCode } from '@/constants/provinces';
-import { calculateEmployerContributions } from '@/engine/contributions';
-import {
-  addCents,
-  type Cents,
-  getExcess,
-  minCents,
-  subtractCents,
-  toCents,
-  toDollars,
-  ZERO_CENTS,
-} from '@/engine/money';
-import { findTier } from '@/engine/payroll/tiers';
 import { employerTaxTable } from '@/rates/employer-taxes';
 
-import { createRatedAmount, type RatedAmount } from './rated-amount';
+import { calculateEmployerContributions } from '../contributions';
+import { addCents, type Cents, getExcess, minCents, subtractCents, toCents, toDollars, ZERO_CENTS } from '../money';
+import { findTier } from '../payroll/tiers';
+import { createRatedAmount, type RatedAmount } from '../rated-amount';
 
 const NO_TAX = createRatedAmount(0, ZERO_CENTS);
 const BASIS_POINTS_PER_UNIT = 10_000;

@@ -1,7 +1,6 @@
-import { type Cents, getExcess, minCents } from '@/engine/money';
-
+import { type Cents, getExcess, minCents } from '../money';
 import { HOURS_PER_WEEK } from '../periods';
-import { createRatedAmount, type RatedAmount } from './rated-amount';
+import { createRatedAmount, type RatedAmount } from '../rated-amount';
 
 interface WorkSpace {
   workArea: number;

@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { toCents, ZERO_CENTS } from '@/engine/money';
-
+import { toCents, ZERO_CENTS } from '../money';
 import { calculateOwnerPay } from './owner-pay';
 
 test('only income taxed at the general rate pays eligible dividends', () => {

@@ -1,11 +1,10 @@
-import { calculateReturn, type TaxReturn } from '@/engine/income-tax';
-import { type Cents, getExcess, minCents, subtractCents, ZERO_CENTS } from '@/engine/money';
-import { computeTerritorialPayrollTax } from '@/engine/payroll';
-import { findLargestInteger } from '@/engine/solver';
-
+import { calculateReturn, type TaxReturn } from '../income-tax';
+import { type Cents, getExcess, minCents, subtractCents, ZERO_CENTS } from '../money';
+import { calculateTerritorialPayrollTax } from '../payroll';
+import type { RatedAmount } from '../rated-amount';
+import { findLargestInteger } from '../solver';
 import { calculateCorporateTax, type CorporateTax, type Corporation } from './corporate-tax';
 import { calculateEmployerCost } from './employer-cost';
-import type { RatedAmount } from './rated-amount';
 
 /** A corporation whose only shareholder is also its only employee. */
 interface OwnerCompany extends Pick<Corporation, 'province' | 'paidHours'> {
@@ -57,7 +56,7 @@ export function calculateOwnerPay(
       nonEligibleDividends: getExcess(dividends, corporateTax.eligibleDividendRoom),
     },
   });
-  const territorialPayrollTax = computeTerritorialPayrollTax(province, salary);
+  const territorialPayrollTax = calculateTerritorialPayrollTax(province, salary);
   const kept = subtractCents(personalReturn.afterTaxIncome, territorialPayrollTax.amount);
   return { salary, employerCost, corporateTax, surplus, personalReturn, territorialPayrollTax, kept };
 }

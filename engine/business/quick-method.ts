@@ -1,10 +1,10 @@
 import type { ProvinceCode } from '@/constants/provinces';
-import { addCents, type Cents, minCents, subtractCents, sumCents, toCents } from '@/engine/money';
 import { quickMethodTable } from '@/rates/quick-method';
 import { salesTaxTable } from '@/rates/sales-tax';
 
+import { addCents, type Cents, minCents, subtractCents, sumCents, toCents } from '../money';
 import { sumAmounts } from '../money';
-import { createRatedAmount, type RatedAmount } from './rated-amount';
+import { createRatedAmount, type RatedAmount } from '../rated-amount';
 
 /** Amounts are for the year, before tax. */
 interface Registrant {

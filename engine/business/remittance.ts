@@ -1,7 +1,6 @@
-import { addCents, type Cents, multiplyCents } from '@/engine/money';
-import { computeEmployerShares, type Paycheque } from '@/engine/payroll';
-
+import { addCents, type Cents, multiplyCents } from '../money';
 import { sumAmounts } from '../money';
+import { calculateEmployerShares, type Paycheque } from '../payroll';
 
 type RemittedItem = 'federalTax' | 'provincialTax' | 'cpp' | 'ei' | 'qpip' | 'healthFund' | 'territorialPayrollTax';
 
@@ -14,7 +13,7 @@ export interface Remittance {
 /** What the employer sends to each government for one cheque: the amounts withheld, plus its own shares. */
 export function calculateRemittances(cheque: Paycheque, healthFundRate: number): Remittance[] {
   const { cpp, cpp2, ei, qpip } = cheque.contributions;
-  const employer = computeEmployerShares(cheque);
+  const employer = calculateEmployerShares(cheque);
   const amounts: Record<RemittedItem, Cents> = {
     federalTax: cheque.federalTax.amount,
     provincialTax: cheque.provincialTax.amount,

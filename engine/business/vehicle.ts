@@ -1,9 +1,9 @@
 import type { ProvinceCode } from '@/constants/provinces';
-import { type Cents, getRatio, minCents, multiplyCents, toCents } from '@/engine/money';
-import { getCombinedRate, getSalesTaxRates } from '@/engine/sales-tax';
 import { automobileTable } from '@/rates/automobile';
 
+import { type Cents, getRatio, minCents, multiplyCents, toCents } from '../money';
 import { DAYS_PER_YEAR } from '../periods';
+import { getCombinedRate, getSalesTaxRates } from '../sales-tax';
 
 const TERRITORIES: readonly ProvinceCode[] = ['NT', 'NU', 'YT'];
 

@@ -37,7 +37,7 @@ function roundToDollar(fractionalCents: number): Cents {
 }
 
 /** `weeklyEarnings` is in unrounded cents. The year in which the claim starts fixes the ceiling. */
-export function computeEiWeeklyBenefit(
+export function calculateEiWeeklyBenefit(
   weeklyEarnings: number,
   startDate: IsoDate,
   rate = eiBenefitsTable.rates.standard,
@@ -61,7 +61,7 @@ function getWaitingWeeks(startDate: IsoDate): number {
   return startDate <= waitingWeekWaiver.lastClaimDate ? 0 : claim.waitingWeeks;
 }
 
-export function computeClaimDuration(claim: Claim): ClaimDuration {
+export function calculateClaimDuration(claim: Claim): ClaimDuration {
   const { regular, special, temporaryMeasures } = eiBenefitsTable;
   const region = regular.regions.find(
     ({ unemploymentUpTo }) => claim.unemploymentRate <= (unemploymentUpTo ?? Infinity),
@@ -90,7 +90,7 @@ export interface EarningsDeduction {
 }
 
 /** What a week's earnings while on claim take off the benefit. */
-export function computeEarningsDeduction(benefit: WeeklyBenefit, earnings: Cents): EarningsDeduction {
+export function calculateEarningsDeduction(benefit: WeeklyBenefit, earnings: Cents): EarningsDeduction {
   const { earningsDeductionRate: rate, earningsThresholdRate } = eiBenefitsTable.claim;
   const threshold = multiplyCents(benefit.insuredEarnings, earningsThresholdRate);
   const earningsUpToThreshold = minCents(earnings, threshold);

@@ -18,7 +18,7 @@ export interface LeaveYear {
 }
 
 /** Refundable credits are left out, because they depend on the whole family's situation. */
-function computeBenefitTax(province: ProvinceCode, employmentIncome: Cents, benefits: Cents): Cents {
+function calculateBenefitTax(province: ProvinceCode, employmentIncome: Cents, benefits: Cents): Cents {
   const household = { province, person: { employmentIncome } };
   const { change } = compareReturns(household, addAmounts(household, { eiOtherBenefits: benefits }));
   return addCents(change.totalTax, change.healthFund);
@@ -45,7 +45,7 @@ export function listLeaveYears(
       if (ownPayments.length === 0) return [];
       const benefits = sumAmounts(ownPayments);
       const pay = multiplyCents(family.annualEarnings[parent], 1 - ownPayments.length / WEEKS_PER_YEAR);
-      return [{ parent, year, benefits, tax: computeBenefitTax(province, pay, benefits) }];
+      return [{ parent, year, benefits, tax: calculateBenefitTax(province, pay, benefits) }];
     }),
   );
 }

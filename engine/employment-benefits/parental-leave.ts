@@ -6,7 +6,7 @@ import { type Cents, divideCents, minCents, multiplyCents, sumCents, toCents, ZE
 import { sumBy } from '../numbers';
 import { QPIP_RATES } from '../payroll';
 import { WEEKS_PER_YEAR } from '../periods';
-import { computeEiWeeklyBenefit, type WeeklyBenefit } from './ei-claim';
+import { calculateEiWeeklyBenefit, type WeeklyBenefit } from './ei-claim';
 
 /** The first parent is the one who gives birth or, in an adoption, takes leave first. */
 export type Parent = 'first' | 'second';
@@ -44,11 +44,11 @@ function sumWeeks(blocks: readonly { weeks: number }[]): number {
 
 function createPlan(
   allotments: readonly Allotment[],
-  computeWeekly: (parent: Parent, rate: number) => WeeklyBenefit,
+  calculateWeekly: (parent: Parent, rate: number) => WeeklyBenefit,
 ): LeavePlan {
   const blocks = allotments
     .map(({ rate, ...block }) => {
-      const weekly = computeWeekly(block.parent, rate);
+      const weekly = calculateWeekly(block.parent, rate);
       return { ...block, weekly, total: multiplyCents(weekly.amount, block.weeks) };
     })
     .filter(({ total }) => total > 0);
@@ -74,7 +74,8 @@ export function planEiLeave(family: Family, option: 'standard' | 'extended', sta
       { parent: 'first', kind: 'parental', weeks: Math.min(oneParentWeeks, sharedWeeks - secondWeeks), rate },
       { parent: 'second', kind: 'parental', weeks: secondWeeks, rate },
     ],
-    (parent, blockRate) => computeEiWeeklyBenefit(family.annualEarnings[parent] / WEEKS_PER_YEAR, startDate, blockRate),
+    (parent, blockRate) =>
+      calculateEiWeeklyBenefit(family.annualEarnings[parent] / WEEKS_PER_YEAR, startDate, blockRate),
   );
 }
 
@@ -87,7 +88,7 @@ function getQpipCeiling(year: number): Cents {
   throw new RangeError(`no table has the QPIP maximum insurable earnings for year ${year}`);
 }
 
-function computeQpipWeeklyBenefit(annualEarnings: Cents, startDate: IsoDate, rate: number): WeeklyBenefit {
+function calculateQpipWeeklyBenefit(annualEarnings: Cents, startDate: IsoDate, rate: number): WeeklyBenefit {
   const ceiling = getQpipCeiling(getCalendarYear(startDate));
   const isEligible = annualEarnings >= toCents(qpipBenefitsTable.plans.minEarnings);
   const insuredEarnings = isEligible ? minCents(annualEarnings, ceiling) : ZERO_CENTS;
@@ -140,7 +141,7 @@ function allotQpipExclusiveWeeks({ arrival, isSoleParent }: Family, option: Qpip
 export function planQpipLeave(family: Family, option: QpipOption, startDate: IsoDate): LeavePlan {
   return createPlan(
     [...allotQpipExclusiveWeeks(family, option), ...allotQpipParentalWeeks(family, option)],
-    (parent, rate) => computeQpipWeeklyBenefit(family.annualEarnings[parent], startDate, rate),
+    (parent, rate) => calculateQpipWeeklyBenefit(family.annualEarnings[parent], startDate, rate),
   );
 }
 

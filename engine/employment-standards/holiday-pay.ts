@@ -3,7 +3,7 @@ import { employmentStandardsTable, type HolidayPayRule } from '@/rates/employmen
 import type { IsoDate } from '../dates';
 import { addCents, type Cents, getRatio, multiplyCents, roundToCents, ZERO_CENTS } from '../money';
 import { getVersionInForce, type Jurisdiction } from './jurisdiction';
-import { computePaidHours, type PaidHours, roundHours, sumHoursAbove } from './paid-hours';
+import { calculatePaidHours, type PaidHours, roundHours, sumHoursAbove } from './paid-hours';
 
 interface HolidayInput {
   hourlyRate: Cents;
@@ -33,32 +33,32 @@ export function getHolidayPayRule(jurisdiction: Jurisdiction, date: IsoDate): Ho
   return getVersionInForce<HolidayPayRule>(employmentStandardsTable.holidayPay[jurisdiction], date);
 }
 
-function computeDayPay(rule: HolidayPayRule, input: HolidayInput): DayPay {
+function calculateDayPay(rule: HolidayPayRule, input: HolidayInput): DayPay {
   const { lookbackWages: wages, normalDayHours } = input;
-  const average = (divisor: number): DayPay => ({
+  const calculateAverageDayPay = (divisor: number): DayPay => ({
     method: 'average',
     wages,
     divisor,
     amount: roundToCents(getRatio(wages, divisor)),
   });
-  if (rule.commission && input.isPaidByCommission) return average(rule.commission.divisor);
+  if (rule.commission && input.isPaidByCommission) return calculateAverageDayPay(rule.commission.divisor);
   if (rule.paysNormalDay && normalDayHours !== null) {
-    return { method: 'normalDay', ...computePaidHours(normalDayHours, input.hourlyRate) };
+    return { method: 'normalDay', ...calculatePaidHours(normalDayHours, input.hourlyRate) };
   }
-  if (rule.shareOfWages === null) return average(input.lookbackDaysWorked);
+  if (rule.shareOfWages === null) return calculateAverageDayPay(input.lookbackDaysWorked);
   return { method: 'share', wages, share: rule.shareOfWages, amount: multiplyCents(wages, rule.shareOfWages) };
 }
 
-export function computeHolidayPay(rule: HolidayPayRule, input: HolidayInput): HolidayPay {
+export function calculateHolidayPay(rule: HolidayPayRule, input: HolidayInput): HolidayPay {
   const { hourlyRate, hoursWorkedOnHoliday } = input;
-  const dayPay = computeDayPay(rule, input);
+  const dayPay = calculateDayPay(rule, input);
   const doubleTimeHours = sumHoursAbove([hoursWorkedOnHoliday], rule.doubleTime?.afterHours ?? Infinity);
   const hours = roundHours(hoursWorkedOnHoliday - doubleTimeHours);
   // Where the premium replaces holiday pay, a shift shorter than usual earns straight time plus holiday pay instead.
   const isShortShift = !rule.isAlsoPaidWhenWorked && hours * hourlyRate < dayPay.amount;
 
-  const worked = computePaidHours(hours, hourlyRate, isShortShift ? 1 : rule.workedMultiplier);
-  const doubleTime = computePaidHours(doubleTimeHours, hourlyRate, rule.doubleTime?.multiplier);
+  const worked = calculatePaidHours(hours, hourlyRate, isShortShift ? 1 : rule.workedMultiplier);
+  const doubleTime = calculatePaidHours(doubleTimeHours, hourlyRate, rule.doubleTime?.multiplier);
   const holidayPay = rule.isAlsoPaidWhenWorked || isShortShift ? dayPay.amount : ZERO_CENTS;
   return { dayPay, holidayPay, worked, doubleTime, total: addCents(holidayPay, worked.amount, doubleTime.amount) };
 }

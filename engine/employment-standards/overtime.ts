@@ -4,7 +4,7 @@ import type { IsoDate } from '../dates';
 import { addCents, type Cents, maxCents, multiplyCents } from '../money';
 import { getVersionInForce, type Jurisdiction } from './jurisdiction';
 import { getMinimumWage } from './minimum-wage';
-import { computePaidHours, type PaidHours, roundHours, sumHoursAbove } from './paid-hours';
+import { calculatePaidHours, type PaidHours, roundHours, sumHoursAbove } from './paid-hours';
 
 export interface WorkWeek {
   jurisdiction: Jurisdiction;
@@ -32,17 +32,20 @@ export function getOvertimeRule(jurisdiction: Jurisdiction, date: IsoDate): Over
   return getVersionInForce<OvertimeRule>(employmentStandardsTable.overtime[jurisdiction], date);
 }
 
-function computeOvertimeHours(hours: number, week: WorkWeek, rule: OvertimeRule): PaidHours {
+function calculateOvertimeHours(hours: number, week: WorkWeek, rule: OvertimeRule): PaidHours {
   const { jurisdiction, date, hourlyRate, contractMultiplier } = week;
   const statutory = rule.isBasedOnMinimumWage
-    ? computePaidHours(hours, maxCents(hourlyRate, multiplyCents(getMinimumWage(jurisdiction, date), rule.multiplier)))
-    : computePaidHours(hours, hourlyRate, rule.multiplier);
-  const contractual = computePaidHours(hours, hourlyRate, contractMultiplier ?? 1);
+    ? calculatePaidHours(
+        hours,
+        maxCents(hourlyRate, multiplyCents(getMinimumWage(jurisdiction, date), rule.multiplier)),
+      )
+    : calculatePaidHours(hours, hourlyRate, rule.multiplier);
+  const contractual = calculatePaidHours(hours, hourlyRate, contractMultiplier ?? 1);
   return contractual.amount > statutory.amount ? contractual : statutory;
 }
 
 /** An hour counts once: the week's overtime is the greater of the daily and the weekly excess. */
-export function computeOvertimePay(week: WorkWeek): OvertimePay {
+export function calculateOvertimePay(week: WorkWeek): OvertimePay {
   const { hoursByDay, hourlyRate } = week;
   const rule = getOvertimeRule(week.jurisdiction, week.date);
   const dailyThreshold = (week.isCompressed ? rule.compressedDailyHours : undefined) ?? rule.dailyHours;
@@ -53,9 +56,9 @@ export function computeOvertimePay(week: WorkWeek): OvertimePay {
   const doubleTimeHours = sumHoursAbove(hoursByDay, rule.doubleTime?.afterHours ?? Infinity);
   const doubleTimeMultiplier = Math.max(rule.doubleTime?.multiplier ?? 1, week.contractMultiplier ?? 1);
 
-  const regular = computePaidHours(roundHours(totalHours - excessHours), hourlyRate);
-  const overtime = computeOvertimeHours(roundHours(excessHours - doubleTimeHours), week, rule);
-  const doubleTime = computePaidHours(doubleTimeHours, hourlyRate, doubleTimeMultiplier);
+  const regular = calculatePaidHours(roundHours(totalHours - excessHours), hourlyRate);
+  const overtime = calculateOvertimeHours(roundHours(excessHours - doubleTimeHours), week, rule);
+  const doubleTime = calculatePaidHours(doubleTimeHours, hourlyRate, doubleTimeMultiplier);
   const total = addCents(regular.amount, overtime.amount, doubleTime.amount);
   return { rule, dailyThreshold, weeklyThreshold, totalHours, regular, overtime, doubleTime, total };
 }

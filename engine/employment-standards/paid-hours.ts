@@ -8,7 +8,7 @@ export interface PaidHours {
   amount: Cents;
 }
 
-export function computePaidHours(hours: number, baseRate: Cents, multiplier = 1): PaidHours {
+export function calculatePaidHours(hours: number, baseRate: Cents, multiplier = 1): PaidHours {
   return { hours, baseRate, multiplier, amount: roundToCents(hours * baseRate * multiplier) };
 }
 

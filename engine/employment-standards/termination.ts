@@ -37,7 +37,7 @@ function getSeveranceWeeks({ jurisdiction, isLargeEmployer }: Employment, servic
   return 0;
 }
 
-export function computeTerminationEntitlement(employment: Employment): TerminationEntitlement {
+export function calculateTerminationEntitlement(employment: Employment): TerminationEntitlement {
   const { jurisdiction, startDate, endDate } = employment;
   const serviceEnd = addCalendarDays(endDate, 1);
   const serviceMonths = differenceInMonths(toUtcDate(serviceEnd), toUtcDate(startDate));

@@ -23,7 +23,7 @@ export function getAverageElectricityPrice(province: ProvinceCode): number {
   return shiftDecimalPoint(energyTable.electricity.dollarsPerKwh[province], 2);
 }
 
-export function computeDrivingEnergy(
+export function calculateDrivingEnergy(
   distance: number,
   consumptionPer100Km: number,
   centsPerUnit: number,
@@ -32,12 +32,12 @@ export function computeDrivingEnergy(
   return { distance, consumptionPer100Km, quantity, centsPerUnit, cost: roundToCents(quantity * centsPerUnit) };
 }
 
-export function computeEmissions(litres: number, fuel: Fuel) {
+export function calculateEmissions(litres: number, fuel: Fuel) {
   const { kgPerLitre } = energyTable.emissions[fuel];
   return { kgPerLitre, kilograms: litres * kgPerLitre };
 }
 
-export function computeApplianceEnergy(watts: number, hoursPerDay: number, daysPerWeek: number) {
+export function calculateApplianceEnergy(watts: number, hoursPerDay: number, daysPerWeek: number) {
   const kilowatts = watts / 1000;
   const dailyKwh = kilowatts * hoursPerDay;
   const daysPerYear = daysPerWeek * EXACT_WEEKS_PER_YEAR;

@@ -33,7 +33,7 @@ function getWeightClass(bmi: number): WeightClass {
 }
 
 /** `bmi` has one decimal, and is never rounded up into the next class: 24.96 gives 24.9. */
-export function computeBmi({ heightCm, weightKg }: Body) {
+export function calculateBmi({ heightCm, weightKg }: Body) {
   const exactBmi = roundToDecimals(weightKg / (heightCm / 100) ** 2, 10);
   const weightClass = getWeightClass(exactBmi);
   const nearestTenth = roundToDecimals(exactBmi, 1);
@@ -49,7 +49,7 @@ export function getNormalWeightRange(heightCm: number, unit: WeightUnit) {
 }
 
 /** The Mifflin–St Jeor equation, in kilocalories a day. */
-export function computeCalorieNeeds({ heightCm, weightKg, sex, age, activity }: CalorieProfile) {
+export function calculateCalorieNeeds({ heightCm, weightKg, sex, age, activity }: CalorieProfile) {
   const { perKg, perCm, perYearOfAge, constant, activityFactors } = healthTable.calories;
   const terms = { weight: perKg * weightKg, height: perCm * heightCm, age: perYearOfAge * age, sex: constant[sex] };
   const resting = terms.weight + terms.height + terms.age + terms.sex;
@@ -58,11 +58,11 @@ export function computeCalorieNeeds({ heightCm, weightKg, sex, age, activity }: 
 }
 
 /** Never below the daily minimum, and never a deficit for someone who is underweight. */
-export function computeCalorieTarget(profile: CalorieProfile, poundsPerWeek: number) {
+export function calculateCalorieTarget(profile: CalorieProfile, poundsPerWeek: number) {
   const { minimumPerDay, dailyCaloriesPerWeeklyPound } = healthTable.calorieGoals;
-  const isDeficitRefused = poundsPerWeek < 0 && computeBmi(profile).weightClass === 'underweight';
+  const isDeficitRefused = poundsPerWeek < 0 && calculateBmi(profile).weightClass === 'underweight';
   const adjustment = isDeficitRefused ? 0 : poundsPerWeek * dailyCaloriesPerWeeklyPound;
-  const requested = Math.round(computeCalorieNeeds(profile).daily) + adjustment;
+  const requested = Math.round(calculateCalorieNeeds(profile).daily) + adjustment;
   const minimum = minimumPerDay[profile.sex];
   return { target: Math.max(minimum, requested), isDeficitRefused, isRaisedToMinimum: requested < minimum };
 }

@@ -8,9 +8,9 @@ const { secondFromWeek, thirdFromWeek } = healthTable.trimesters;
 
 const DAYS_TO_DUE_DATE = { lastPeriod: daysFromLastPeriod, conception: daysFromConception, knownDueDate: 0 };
 
-export type Pregnancy = ReturnType<typeof computePregnancyDates>;
+export type Pregnancy = ReturnType<typeof calculatePregnancyDates>;
 
-export function computePregnancyDates(method: keyof typeof DAYS_TO_DUE_DATE, date: IsoDate, cycleDays: number) {
+export function calculatePregnancyDates(method: keyof typeof DAYS_TO_DUE_DATE, date: IsoDate, cycleDays: number) {
   const standardDays = DAYS_TO_DUE_DATE[method];
   const cycleAdjustment = method === 'lastPeriod' ? cycleDays - assumedCycleDays : 0;
   const dueDate = addCalendarDays(date, standardDays + cycleAdjustment);

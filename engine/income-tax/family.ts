@@ -87,7 +87,7 @@ export function getFamilyType(adultCount: number, hasChildren: boolean): FamilyT
   return hasChildren ? 'singleParent' : 'single';
 }
 
-function startIncome(household: Household, taxpayer: Taxpayer, spouse: Taxpayer | undefined, round: Rounder) {
+function createIncomeLedgers(household: Household, taxpayer: Taxpayer, spouse: Taxpayer | undefined, round: Rounder) {
   const contributions = calculateContributions(household.province, taxpayer, round);
   const total = createTotalIncome(taxpayer, getPensionSplit(spouse), round);
   const net = openNetIncome(total, round);
@@ -98,7 +98,7 @@ function startIncome(household: Household, taxpayer: Taxpayer, spouse: Taxpayer 
 }
 
 function completeIncome(
-  { taxpayer, contributions, total, net, childCareDeduction }: ReturnType<typeof startIncome>,
+  { taxpayer, contributions, total, net, childCareDeduction }: ReturnType<typeof createIncomeLedgers>,
   round: Rounder,
 ): Filer {
   const {
@@ -138,7 +138,7 @@ function completeIncome(
 export function createFamily(household: Household, round: Rounder): Family {
   const { person, spouse, children = [], childCareExpenses } = household;
   const drafts = mapAdults(spouse ? [person, spouse] : [person], (own, other) =>
-    startIncome(household, own, other, round),
+    createIncomeLedgers(household, own, other, round),
   );
   if (childCareExpenses) {
     const claimant = selectAdult(drafts, (draft) => -draft.net.total);

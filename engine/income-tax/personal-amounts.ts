@@ -120,28 +120,28 @@ export function listPersonalAmounts(rates: CreditRates, family: Family, filer: F
   const spouse = findSpouse(family, filer);
   const basic = calculateBasicAmount(rates.basicAmount, netIncome);
   const amounts: CreditAmount[] = [];
-  const claimAmount = (id: LineId, value: Derivation) => amounts.push({ id, value });
+  const addCreditAmount = (id: LineId, value: Derivation) => amounts.push({ id, value });
 
-  claimAmount('basicCredit', basic);
+  addCreditAmount('basicCredit', basic);
   if (isSenior(taxpayer)) {
-    claimAmount(
+    addCreditAmount(
       'ageCredit',
       applyPhaseOut(createTerm('ageAmount', toCents(rates.ageAmount.max)), netIncome, rates.ageAmount),
     );
-    claimAmount('seniorSupplementCredit', createAmount(toCents(rates.seniorSupplement?.amount ?? 0)));
+    addCreditAmount('seniorSupplementCredit', createAmount(toCents(rates.seniorSupplement?.amount ?? 0)));
   }
   // Only one spouse may claim the other.
   if (spouse && filer === selectAdult(family.filers, (adult) => adult.netIncome)) {
-    claimAmount('spouseCredit', calculateSpouseAmount(rates, basic.amount, spouse.netIncome));
+    addCreditAmount('spouseCredit', calculateSpouseAmount(rates, basic.amount, spouse.netIncome));
   }
-  if (hasEligibleDependant(family)) claimAmount('dependantCredit', calculateSpouseAmount(rates, basic.amount, 0));
-  claimAmount('payrollCredits', calculatePayrollAmount(rates, filer));
+  if (hasEligibleDependant(family)) addCreditAmount('dependantCredit', calculateSpouseAmount(rates, basic.amount, 0));
+  addCreditAmount('payrollCredits', calculatePayrollAmount(rates, filer));
   if (taxpayer.isFirstHomeBuyer)
-    claimAmount('homeBuyersCredit', createAmount(toCents(rates.homeBuyersAmount?.max ?? 0)));
-  claimAmount(
+    addCreditAmount('homeBuyersCredit', createAmount(toCents(rates.homeBuyersAmount?.max ?? 0)));
+  addCreditAmount(
     'pensionCredit',
     createAmount(Math.min(getQualifyingPension(filer, spouse), toCents(rates.pensionAmount.max))),
   );
-  if (taxpayer.hasDisability) claimAmount('disabilityCredit', createAmount(toCents(rates.disabilityAmount.amount)));
+  if (taxpayer.hasDisability) addCreditAmount('disabilityCredit', createAmount(toCents(rates.disabilityAmount.amount)));
   return family.children.length > 0 ? amounts.concat(listChildAmounts(rates, family, filer)) : amounts;
 }

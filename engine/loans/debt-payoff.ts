@@ -1,6 +1,5 @@
-import { type LedgerRow, sumLedgerRows } from '@/engine/amortization';
-import { addCents, type Cents, multiplyCents } from '@/engine/money';
-
+import { type LedgerRow, sumLedgerRows } from '../amortization';
+import { addCents, type Cents, multiplyCents } from '../money';
 import { roundToCents } from '../money';
 import { MONTHS_PER_YEAR } from '../periods';
 import type { TermLoan } from './term-loan';

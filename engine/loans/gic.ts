@@ -1,6 +1,5 @@
-import { projectGrowth } from '@/engine/growth';
-import { type Cents, multiplyCents, subtractCents } from '@/engine/money';
-
+import { projectGrowth } from '../growth';
+import { type Cents, multiplyCents, subtractCents } from '../money';
 import { MONTHS_PER_YEAR } from '../periods';
 
 interface GicTerms {

@@ -1,6 +1,5 @@
-import { calculatePayment } from '@/engine/amortization';
-import type { Cents } from '@/engine/money';
-
+import { calculatePayment } from '../amortization';
+import type { Cents } from '../money';
 import { roundToCents } from '../money';
 import { MONTHS_PER_YEAR } from '../periods';
 

@@ -1,6 +1,5 @@
-import { countDaysBetween, type IsoDate } from '@/engine/dates';
-import type { Cents } from '@/engine/money';
-
+import { countDaysBetween, type IsoDate } from '../dates';
+import type { Cents } from '../money';
 import { DAYS_PER_YEAR } from '../periods';
 import { findSmallestRate } from './rate-search';
 

@@ -1,4 +1,4 @@
-import { findSmallestInteger } from '@/engine/solver';
+import { findSmallestInteger } from '../solver';
 
 const STEPS_PER_UNIT = 1e8;
 

@@ -1,6 +1,6 @@
-import { type GrowthPlan, projectGrowth } from '@/engine/growth';
-import { ceilToCents, type Cents, getExcess, ZERO_CENTS } from '@/engine/money';
-import { findSmallestInteger } from '@/engine/solver';
+import { type GrowthPlan, projectGrowth } from '../growth';
+import { ceilToCents, type Cents, getExcess, ZERO_CENTS } from '../money';
+import { findSmallestInteger } from '../solver';
 
 /** The smallest regular deposit that reaches `goal`. `plan.annualRate` must not be negative. */
 export function findRequiredDeposit(plan: Omit<GrowthPlan, 'cashFlow'>, goal: Cents): Cents {

@@ -1,8 +1,8 @@
 import type { ProvinceCode } from '@/constants/provinces';
-import type { LedgerRow } from '@/engine/amortization';
-import { type Cents, sumCents, ZERO_CENTS } from '@/engine/money';
 import { loansTable } from '@/rates/loans';
 
+import type { LedgerRow } from '../amortization';
+import { type Cents, sumCents, ZERO_CENTS } from '../money';
 import type { TermLoan } from './term-loan';
 
 export function getProvincialStudentLoanRate(province: ProvinceCode, primeRate: number): number {

@@ -1,6 +1,5 @@
-import { buildLedger, calculatePayment, type Ledger, type LedgerRow } from '@/engine/amortization';
-import { addCents, type Cents, ZERO_CENTS } from '@/engine/money';
-
+import { buildLedger, calculatePayment, type Ledger, type LedgerRow } from '../amortization';
+import { addCents, type Cents, ZERO_CENTS } from '../money';
 import { MONTHS_PER_YEAR, PERIODS_PER_YEAR } from '../periods';
 import { findSmallestRate } from './rate-search';
 

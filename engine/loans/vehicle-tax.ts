@@ -1,16 +1,8 @@
 import type { ProvinceCode } from '@/constants/provinces';
-import {
-  addCents,
-  type Cents,
-  getExcess,
-  minCents,
-  multiplyCents,
-  sumCents,
-  toCents,
-  ZERO_CENTS,
-} from '@/engine/money';
-import { addSalesTax, getSalesTaxRates, GST_ONLY_RATES, type TaxedPurchase } from '@/engine/sales-tax';
 import { vehicleTaxTable } from '@/rates/vehicle-taxes';
+
+import { addCents, type Cents, getExcess, minCents, multiplyCents, sumCents, toCents, ZERO_CENTS } from '../money';
+import { addSalesTax, getSalesTaxRates, GST_ONLY_RATES, type TaxedPurchase } from '../sales-tax';
 
 const BC_BANDS = {
   passenger: vehicleTaxTable.bcPassenger,

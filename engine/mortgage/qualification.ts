@@ -39,7 +39,7 @@ export interface DebtServiceRatio {
   /** The monthly costs that the limit allows. */
   allowance: Cents;
   /** Negative when the limit is exceeded. */
-  headroom: Cents;
+  margin: Cents;
 }
 
 export interface Assessment {
@@ -52,7 +52,7 @@ export interface Assessment {
   revolvingPayment: Cents;
   gds: DebtServiceRatio;
   tds: DebtServiceRatio;
-  /** The ratio with less headroom. */
+  /** The ratio with the smaller margin. */
   binding: DebtServiceRatio;
   passes: boolean;
 }
@@ -72,7 +72,7 @@ function measureRatio(name: DebtServiceRatio['name'], monthlyCosts: Cents, annua
   const limit = name === 'gds' ? debtService.maxGds : debtService.maxTds;
   const allowance = floorToCents((annualIncome * limit) / MONTHS_PER_YEAR);
   const ratio = getRatio(monthlyCosts * MONTHS_PER_YEAR, annualIncome);
-  return { name, monthlyCosts, ratio, limit, allowance, headroom: subtractCents(allowance, monthlyCosts) };
+  return { name, monthlyCosts, ratio, limit, allowance, margin: subtractCents(allowance, monthlyCosts) };
 }
 
 /** Tests both ratios at the rate in `terms`. */
@@ -92,7 +92,7 @@ export function assessDebtService(terms: MonthlyTerms, household: Household): As
 
   const gds = measureRatio('gds', housingCosts, household.annualIncome);
   const tds = measureRatio('tds', totalCosts, household.annualIncome);
-  const binding = tds.headroom < gds.headroom ? tds : gds;
+  const binding = tds.margin < gds.margin ? tds : gds;
   return {
     household,
     plan,
@@ -103,7 +103,7 @@ export function assessDebtService(terms: MonthlyTerms, household: Household): As
     gds,
     tds,
     binding,
-    passes: binding.headroom >= 0,
+    passes: binding.margin >= 0,
   };
 }
 
@@ -118,7 +118,7 @@ export function calculateRequiredIncome({ gds, tds }: Assessment): Cents {
 
 /** Each reduction passes on its own. Empty when none is needed, or when housing costs alone fail. */
 export function listDebtReductions({ passes, household, revolvingPayment, gds, tds }: Assessment): DebtReduction[] {
-  if (passes || gds.headroom < 0) return [];
+  if (passes || gds.margin < 0) return [];
   const { monthlyDebtPayments, revolvingBalances } = household;
   const excess = subtractCents(tds.monthlyCosts, tds.allowance);
   const reductions: DebtReduction[] = [];
@@ -135,7 +135,7 @@ export function listDebtReductions({ passes, household, revolvingPayment, gds, t
 
 /** The largest principal up to `loanLimit`, in whole dollars, that passes. Null when other costs leave no room. */
 export function calculateMaxPrincipal({ plan, binding }: Assessment, loanLimit: Cents): Cents | null {
-  const maxPayment = addCents(plan.payment, binding.headroom);
+  const maxPayment = addCents(plan.payment, binding.margin);
   if (maxPayment <= 0) return null;
   const presentValue = calculatePresentValue(maxPayment, plan.periodicRate, plan.periodCount);
   return floorToDollars(Math.min(presentValue, loanLimit));

@@ -49,7 +49,7 @@ export function compareTenures(scenario: TenureScenario): TenureComparison {
       renting: multiplyCents(scenario.monthlyRent, (1 + scenario.rentGrowth) ** yearIndex),
     };
   });
-  const invest = (openingBalance: Cents, deposits: readonly Cents[]) =>
+  const projectInvestments = (openingBalance: Cents, deposits: readonly Cents[]) =>
     projectGrowth({
       openingBalance,
       annualRate: scenario.annualReturn,
@@ -57,11 +57,11 @@ export function compareTenures(scenario: TenureScenario): TenureComparison {
       periodCount: deposits.length,
       cashFlow: ({ periodIndex }) => ({ deposit: deposits[periodIndex] }),
     });
-  const renter = invest(
+  const renter = projectInvestments(
     scenario.cashNeeded,
     monthlyCosts.map(({ owning, renting }) => getExcess(owning, renting)),
   );
-  const owner = invest(
+  const owner = projectInvestments(
     ZERO_CENTS,
     monthlyCosts.map(({ owning, renting }) => getExcess(renting, owning)),
   );

@@ -23,7 +23,7 @@ export const PAYMENT_FREQUENCIES = [
 ] as const;
 export const COMPOUNDING_RULES = ['monthly', 'semiAnnual', 'everyPayment'] as const;
 
-export type PaymentFrequency = (typeof PAYMENT_FREQUENCIES)[number];
+type PaymentFrequency = (typeof PAYMENT_FREQUENCIES)[number];
 export type Compounding = (typeof COMPOUNDING_RULES)[number];
 
 /** An accelerated payment is the monthly payment divided by `monthlyDivisor`. */

@@ -72,7 +72,7 @@ function getClaimAmount(claim: Claim, formula: WithholdingFormula, netIncome: Ce
 }
 
 /** S: Ontario's and British Columbia's reductions of `tax`. */
-function computeReduction(formula: WithholdingFormula, tax: Cents, basis: AnnualBasis): Cents {
+function calculateReduction(formula: WithholdingFormula, tax: Cents, basis: AnnualBasis): Cents {
   const { familyReduction, lowIncomeReduction } = formula;
   if (familyReduction) {
     const { basic, perDependant, multiple } = familyReduction;
@@ -89,7 +89,7 @@ function applyRateAbove(cents: number, { threshold, rate }: { threshold: number;
 }
 
 /** K1, K2, K4 and K5. */
-function computeCredits(formula: WithholdingFormula, claimAmount: Cents, basis: AnnualBasis) {
+function calculateCredits(formula: WithholdingFormula, claimAmount: Cents, basis: AnnualBasis) {
   const { creditRate, employmentAmount, supplementalCredit } = formula;
   const personal = multiplyCents(claimAmount, creditRate);
   const contribution = roundToCents(
@@ -109,7 +109,7 @@ function computeCredits(formula: WithholdingFormula, claimAmount: Cents, basis: 
 }
 
 /** T1 for the federal formula, T2 for a provincial one, and Y for Quebec's. */
-export function computeAnnualTax(
+export function calculateAnnualTax(
   formula: WithholdingFormula,
   claim: Claim,
   basis: AnnualBasis,
@@ -119,11 +119,11 @@ export function computeAnnualTax(
   const taxAtRate = multiplyCents(basis.taxableIncome, rate);
   const bracketConstant = toCents(constant);
   const claimAmount = getClaimAmount(claim, formula, basis.netIncome);
-  const credits = computeCredits(formula, claimAmount, basis);
+  const credits = calculateCredits(formula, claimAmount, basis);
 
   const basicTax = claim.kind === 'exempt' ? ZERO_CENTS : floorAtZero(taxAtRate - bracketConstant - credits.total);
   const surtax = floorAtZero(sumBy(formula.surtaxes ?? [], (tier) => applyRateAbove(basicTax, tier)));
-  const reduction = computeReduction(formula, roundToCents(basicTax + surtax), basis);
+  const reduction = calculateReduction(formula, roundToCents(basicTax + surtax), basis);
   const abatement = floorAtZero(basicTax * abatementRate);
   const fund = formula.labourFundCredit;
   const labourFundCredit = floorAtZero(fund ? Math.min(toCents(fund.max), basis.labourFundPurchases * fund.rate) : 0);

@@ -19,7 +19,7 @@ function sumIncomeTaxes({ federalTax, provincialTax }: Paycheque): Cents {
 }
 
 /** The bonus goes on the first cheque dated `bonusDate` or later, or else on the last one. */
-export function computeBonusEffect(
+export function calculateBonusEffect(
   terms: PayTerms,
   payDates: readonly IsoDate[],
   bonusDate: IsoDate,

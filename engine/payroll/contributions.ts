@@ -99,7 +99,7 @@ function getPeriodExemption({ periodsPerYear }: PayInput, pension: PensionRates)
 }
 
 /** C: the first-tier contribution on `pensionable`. */
-export function computeFirstTier(pensionable: Cents, input: PayInput, pension: PensionRates): Contribution {
+export function calculateFirstTier(pensionable: Cents, input: PayInput, pension: PensionRates): Contribution {
   if (input.isCppExempt) return NO_CONTRIBUTION;
   return createContribution(
     getExcess(pensionable, getPeriodExemption(input, pension)),
@@ -110,7 +110,7 @@ export function computeFirstTier(pensionable: Cents, input: PayInput, pension: P
 }
 
 /** C2: applies to the part of this cheque that takes the year's earnings past `ceiling`. */
-function computeSecondTier(pensionable: Cents, ceiling: Cents, input: PayInput, pension: PensionRates): Contribution {
+function calculateSecondTier(pensionable: Cents, ceiling: Cents, input: PayInput, pension: PensionRates): Contribution {
   if (input.isCppExempt) return NO_CONTRIBUTION;
   const { yearToDate } = input;
   return createContribution(
@@ -121,15 +121,15 @@ function computeSecondTier(pensionable: Cents, ceiling: Cents, input: PayInput, 
   );
 }
 
-export function computeEiPremium(insurable: Cents, input: PayInput, ei: PremiumRates): Contribution {
+export function calculateEiPremium(insurable: Cents, input: PayInput, ei: PremiumRates): Contribution {
   return input.isEiExempt ? NO_CONTRIBUTION : createContribution(insurable, ei, input.yearToDate.ei, multiplyCents);
 }
 
-export function computeContributions(input: PayInput, { pension, ei, qpip }: ContributionRates): Contributions {
+export function calculateChequeContributions(input: PayInput, { pension, ei, qpip }: ContributionRates): Contributions {
   const pensionable = addCents(getRegularPensionableIncome(input), getPensionableBonus(input));
   const insurable = addCents(input.wages, input.bonus);
   const pensionCeiling = prorateByPensionableMonths(pension.ceiling, input);
-  const computeQpip = (rates: PremiumRates | undefined, paidToDate: Cents) =>
+  const calculateQpip = (rates: PremiumRates | undefined, paidToDate: Cents) =>
     rates && !input.isQpipExempt
       ? createContribution(insurable, rates, paidToDate, multiplyWithMinimumCent)
       : NO_CONTRIBUTION;
@@ -139,11 +139,11 @@ export function computeContributions(input: PayInput, { pension, ei, qpip }: Con
     insurable,
     exemption: getPeriodExemption(input, pension),
     pensionCeiling,
-    cpp: computeFirstTier(pensionable, input, pension),
-    cpp2: computeSecondTier(pensionable, pensionCeiling, input, pension),
-    ei: computeEiPremium(insurable, input, ei),
-    qpip: computeQpip(qpip?.employee, input.yearToDate.qpip),
-    employerQpip: computeQpip(qpip?.employer, input.yearToDate.employerQpip),
+    cpp: calculateFirstTier(pensionable, input, pension),
+    cpp2: calculateSecondTier(pensionable, pensionCeiling, input, pension),
+    ei: calculateEiPremium(insurable, input, ei),
+    qpip: calculateQpip(qpip?.employee, input.yearToDate.qpip),
+    employerQpip: calculateQpip(qpip?.employer, input.yearToDate.employerQpip),
   };
 }
 

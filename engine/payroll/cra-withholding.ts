@@ -9,11 +9,12 @@ import {
   sumCents,
   ZERO_CENTS,
 } from '../money';
+import { createRatedAmount } from '../rated-amount';
 import type { AnnualBasis, AnnualTax } from './annual-tax';
 import type { ContributionRates, PensionRates, PremiumRates } from './contribution-rates';
 import {
-  computeEiPremium,
-  computeFirstTier,
+  calculateEiPremium,
+  calculateFirstTier,
   getPensionableBonus,
   getRegularIncome,
   getRegularPensionableIncome,
@@ -48,7 +49,7 @@ function annualizeBasePension(input: PayInput, pension: PensionRates, bonuses: r
   if (yearToDate.pensionable + income >= prorateByPensionableMonths(pension.ceiling, input)) return maximum;
 
   const baseShare = pension.baseRate / pension.rate;
-  const contribution = computeFirstTier(income, input, pension).amount;
+  const contribution = calculateFirstTier(income, input, pension).amount;
   // The bonus method rounds each period's share, where regular pay rounds the year's.
   const annualized =
     bonuses.length === 0
@@ -66,7 +67,7 @@ function annualizeEiPremium(input: PayInput, ei: PremiumRates, bonuses: readonly
   if (yearToDate.insurable + wages >= ei.ceiling) return ei.maximum;
   const annualized =
     bonuses.length === 0
-      ? periodsPerYear * computeEiPremium(wages, input, ei).amount
+      ? periodsPerYear * calculateEiPremium(wages, input, ei).amount
       : (periodsPerYear * wages + sumCents(bonuses)) * ei.rate;
   return roundToCents(Math.min(Math.max(annualized, yearToDate.ei), ei.maximum));
 }
@@ -121,7 +122,7 @@ export function createAnnualBases(input: PayInput, rates: ContributionRates, ded
 }
 
 export function applyBonusRate(base: Cents, rate: number): BonusTax {
-  return { method: 'rate', rate, base, amount: multiplyCents(base, rate) };
+  return { method: 'rate', ...createRatedAmount(rate, base) };
 }
 
 export function createWithholding(annual: AnnualTax, onRegularPay: Cents, onBonus: BonusTax | null): TaxWithholding {
@@ -134,21 +135,21 @@ function divideAmongPeriods(annualTax: Cents, periodsPerYear: number): Cents {
 }
 
 /** `flatBonusRate` replaces the bonus method when it is not null. */
-export function computeCraWithholding(
+export function calculateCraWithholding(
   input: PayInput,
   { regular, bonus }: AnnualBases,
-  computeTax: (basis: AnnualBasis) => AnnualTax,
+  calculateTax: (basis: AnnualBasis) => AnnualTax,
   flatBonusRate: number | null,
 ): TaxWithholding {
-  const annual = computeTax(regular);
+  const annual = calculateTax(regular);
   const onRegularPay = divideAmongPeriods(annual.total, input.periodsPerYear);
   if (!bonus) return createWithholding(annual, onRegularPay, null);
   if (flatBonusRate !== null) {
     const taxableBonus = getExcess(input.bonus, input.bonusRrsp);
     return createWithholding(annual, onRegularPay, applyBonusRate(taxableBonus, flatBonusRate));
   }
-  const annualTaxWith = computeTax(bonus.with).total;
-  const annualTaxWithout = computeTax(bonus.without).total;
+  const annualTaxWith = calculateTax(bonus.with).total;
+  const annualTaxWithout = calculateTax(bonus.without).total;
   const amount = getExcess(annualTaxWith, annualTaxWithout);
   return createWithholding(annual, onRegularPay, { method: 'difference', annualTaxWith, annualTaxWithout, amount });
 }

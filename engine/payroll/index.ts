@@ -8,6 +8,6 @@ export * from './pay-dates';
 export * from './pay-input';
 export * from './pay-year';
 export * from './paycheque';
-export { computeWorkersDeduction } from './quebec-withholding';
+export { calculateWorkersDeduction } from './quebec-withholding';
 export * from './take-home';
 export * from './territorial-tax';

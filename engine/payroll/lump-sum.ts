@@ -20,19 +20,19 @@ export interface LumpSumWithholding {
 }
 
 /** One rate applies to the whole payment. No CPP, QPP, EI or QPIP is due. */
-export function computeLumpSumWithholding(
+export function calculateLumpSumWithholding(
   payment: Cents,
   province: ProvinceCode,
   kind: LumpSumKind,
 ): LumpSumWithholding {
   const { federalLumpSum, quebecLumpSum } = payrollRulesTable;
-  const withhold = (rate: number) => ({ rate, amount: multiplyCents(payment, rate) });
+  const calculateFlatTax = (rate: number) => ({ rate, amount: multiplyCents(payment, rate) });
   if (province !== 'QC') {
-    const federal = withhold(findTier(federalLumpSum.outsideQuebec, payment).rate);
+    const federal = calculateFlatTax(findTier(federalLumpSum.outsideQuebec, payment).rate);
     return { federal, quebec: null, total: federal.amount };
   }
-  const federal = withhold(findTier(federalLumpSum.inQuebec, payment).rate);
-  const quebec = withhold(
+  const federal = calculateFlatTax(findTier(federalLumpSum.inQuebec, payment).rate);
+  const quebec = calculateFlatTax(
     kind === 'registeredPlan' ? quebecLumpSum.registeredPlanRate : findTier(quebecLumpSum.otherPayments, payment).rate,
   );
   return { federal, quebec, total: addCents(federal.amount, quebec.amount) };

@@ -1,10 +1,10 @@
 import type { IsoDate } from '../dates';
 import { type Cents, sumCents, ZERO_CENTS } from '../money';
-import { advanceYearToDate, computeContributions } from './contributions';
+import { advanceYearToDate, calculateChequeContributions } from './contributions';
 import { getEdition } from './editions';
 import { countEarlierCheques } from './pay-dates';
 import { createPayInput, EMPTY_YEAR_TO_DATE, type PayInput, type PayTerms, type YearToDate } from './pay-input';
-import { computePaycheque, type Paycheque } from './paycheque';
+import { calculatePaycheque, type Paycheque } from './paycheque';
 
 export const CONTRIBUTION_KINDS = ['cpp', 'cpp2', 'ei', 'qpip'] as const;
 
@@ -18,7 +18,7 @@ export function projectPayYear(
 ): Paycheque[] {
   let yearToDate = terms.yearToDate ?? EMPTY_YEAR_TO_DATE;
   return payDates.map((payDate, index) => {
-    const cheque = computePaycheque({ ...terms, ...changesByIndex[index], yearToDate }, payDate);
+    const cheque = calculatePaycheque({ ...terms, ...changesByIndex[index], yearToDate }, payDate);
     yearToDate = advanceYearToDate(yearToDate, cheque.contributions);
     return cheque;
   });
@@ -46,7 +46,10 @@ export function estimateYearToDate(terms: PayTerms, payDate: IsoDate, hireDate?:
   const missedChequeCount = hireDate ? countEarlierCheques(hireDate, input.periodsPerYear) : 0;
   let yearToDate = EMPTY_YEAR_TO_DATE;
   for (let count = countEarlierCheques(payDate, input.periodsPerYear); count > missedChequeCount; count--) {
-    yearToDate = advanceYearToDate(yearToDate, computeContributions({ ...input, yearToDate }, contributionRates));
+    yearToDate = advanceYearToDate(
+      yearToDate,
+      calculateChequeContributions({ ...input, yearToDate }, contributionRates),
+    );
   }
   return yearToDate;
 }

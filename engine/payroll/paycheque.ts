@@ -6,19 +6,19 @@ import { provincialTaxTable } from '@/rates/provincial-tax';
 import type { IsoDate } from '../dates';
 import { applyCappedTiers } from '../derivation';
 import { addCents, type Cents, multiplyCents, roundToCents, toCents, ZERO_CENTS } from '../money';
-import { type AnnualBasis, computeAnnualTax } from './annual-tax';
+import { type AnnualBasis, calculateAnnualTax } from './annual-tax';
 import { EMPLOYER_EI_MULTIPLE } from './contribution-rates';
 import {
-  computeContributions,
+  calculateChequeContributions,
   type Contributions,
   type PensionDeduction,
   splitPensionDeduction,
 } from './contributions';
-import { computeCraWithholding, createAnnualBases, type TaxWithholding } from './cra-withholding';
+import { calculateCraWithholding, createAnnualBases, type TaxWithholding } from './cra-withholding';
 import { type Edition, getEdition } from './editions';
 import { createPayInput, type PayInput, type PayTerms } from './pay-input';
-import { computeQuebecWithholding } from './quebec-withholding';
-import { computeTerritorialPayrollTax, type TerritorialPayrollTax } from './territorial-tax';
+import { calculateQuebecWithholding } from './quebec-withholding';
+import { calculateTerritorialPayrollTax, type TerritorialPayrollTax } from './territorial-tax';
 
 export interface Paycheque {
   payDate: IsoDate;
@@ -42,47 +42,47 @@ interface EmployerShares {
   total: Cents;
 }
 
-function computeHealthPremium(province: ProvinceCode, taxableIncome: Cents): Cents {
+function calculateHealthPremium(province: ProvinceCode, taxableIncome: Cents): Cents {
   const premium = province === 'QC' ? undefined : provincialTaxTable.provinces[province].healthPremium;
   return premium ? roundToCents(applyCappedTiers(taxableIncome, premium.tiers).amount) : ZERO_CENTS;
 }
 
-function computeIncomeTaxes(input: PayInput, edition: Edition, pensionDeduction: PensionDeduction) {
+function calculateIncomeTaxes(input: PayInput, edition: Edition, pensionDeduction: PensionDeduction) {
   const { province, federalClaim, provincialClaim } = input;
   const { annualIncomeUpTo, combinedRate, federalRate } = payrollRulesTable.smallBonus;
   const bases = createAnnualBases(input, edition.contributionRates, pensionDeduction);
   const usesFlatBonusRate = bases.bonus !== null && bases.bonus.with.taxableIncome <= toCents(annualIncomeUpTo);
 
   const abatementRate = province === 'QC' ? federalTaxTable.quebecAbatement.rate : 0;
-  const computeFederalTax = (basis: AnnualBasis) =>
-    computeAnnualTax(edition.federal, federalClaim, basis, { abatementRate });
-  const computeProvincialTax = (basis: AnnualBasis) =>
-    computeAnnualTax(edition.provincial, provincialClaim, basis, {
-      healthPremium: computeHealthPremium(province, basis.taxableIncome),
+  const calculateFederalTax = (basis: AnnualBasis) =>
+    calculateAnnualTax(edition.federal, federalClaim, basis, { abatementRate });
+  const calculateProvincialTax = (basis: AnnualBasis) =>
+    calculateAnnualTax(edition.provincial, provincialClaim, basis, {
+      healthPremium: calculateHealthPremium(province, basis.taxableIncome),
     });
 
   return {
-    federalTax: computeCraWithholding(input, bases, computeFederalTax, usesFlatBonusRate ? federalRate : null),
+    federalTax: calculateCraWithholding(input, bases, calculateFederalTax, usesFlatBonusRate ? federalRate : null),
     provincialTax:
       province === 'QC'
-        ? computeQuebecWithholding(input, pensionDeduction)
-        : computeCraWithholding(
+        ? calculateQuebecWithholding(input, pensionDeduction)
+        : calculateCraWithholding(
             input,
             bases,
-            computeProvincialTax,
+            calculateProvincialTax,
             usesFlatBonusRate ? combinedRate - federalRate : null,
           ),
   };
 }
 
 /** Throws when no edition covers `payDate`; see `findEdition`. */
-export function computePaycheque(terms: PayTerms, payDate: IsoDate): Paycheque {
+export function calculatePaycheque(terms: PayTerms, payDate: IsoDate): Paycheque {
   const input = createPayInput(terms);
   const edition = getEdition(input.province, payDate);
-  const contributions = computeContributions(input, edition.contributionRates);
+  const contributions = calculateChequeContributions(input, edition.contributionRates);
   const pensionDeduction = splitPensionDeduction(contributions, input, edition.contributionRates.pension);
-  const { federalTax, provincialTax } = computeIncomeTaxes(input, edition, pensionDeduction);
-  const payrollTax = computeTerritorialPayrollTax(input.province, contributions.pensionable);
+  const { federalTax, provincialTax } = calculateIncomeTaxes(input, edition, pensionDeduction);
+  const payrollTax = calculateTerritorialPayrollTax(input.province, contributions.pensionable);
 
   const { cpp, cpp2, ei, qpip } = contributions;
   const taxes = federalTax.amount + provincialTax.amount + payrollTax.amount + input.additionalTax;
@@ -104,7 +104,7 @@ export function computePaycheque(terms: PayTerms, payDate: IsoDate): Paycheque {
   };
 }
 
-export function computeEmployerShares({ contributions }: Paycheque): EmployerShares {
+export function calculateEmployerShares({ contributions }: Paycheque): EmployerShares {
   const shares = {
     cpp: contributions.cpp.amount,
     cpp2: contributions.cpp2.amount,

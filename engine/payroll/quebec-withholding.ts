@@ -4,7 +4,7 @@ import { quebecTaxTable } from '@/rates/quebec-tax';
 import type { WithholdingFormula } from '@/rates/withholding';
 
 import { addCents, type Cents, divideCents, floorAtZero, getExcess, roundToCents, toCents, ZERO_CENTS } from '../money';
-import { computeAnnualTax } from './annual-tax';
+import { calculateAnnualTax } from './annual-tax';
 import { getPensionableBonus, getRegularPensionableIncome, type PensionDeduction } from './contributions';
 import { applyBonusRate, type BonusTax, createWithholding, type TaxWithholding } from './cra-withholding';
 import type { PayInput } from './pay-input';
@@ -24,13 +24,13 @@ export const QUEBEC_FORMULA: WithholdingFormula = {
 };
 
 /** H */
-export function computeWorkersDeduction(input: PayInput): Cents {
+export function calculateWorkersDeduction(input: PayInput): Cents {
   const { rate, max } = quebecTaxTable.workersDeduction;
   return roundToCents(Math.min(rate * getRegularPensionableIncome(input), toCents(max) / input.periodsPerYear));
 }
 
 /** The guide's second method: the rate of the bracket that the year's income reaches with the bonus. */
-function computeBonusTax(input: PayInput, taxableIncome: Cents, pensionDeduction: Cents): BonusTax | null {
+function calculateBonusTax(input: PayInput, taxableIncome: Cents, pensionDeduction: Cents): BonusTax | null {
   const { bonusRrsp, earlierBonuses, earlierBonusDeductions } = input;
   const bonus = getPensionableBonus(input);
   if (bonus === 0) return null;
@@ -44,14 +44,14 @@ function computeBonusTax(input: PayInput, taxableIncome: Cents, pensionDeduction
 }
 
 /** Union dues do not lower Quebec withholding, and contributions earn no credit. */
-export function computeQuebecWithholding(input: PayInput, pensionDeduction: PensionDeduction): TaxWithholding {
+export function calculateQuebecWithholding(input: PayInput, pensionDeduction: PensionDeduction): TaxWithholding {
   const periodDeductions =
-    input.planContributions + input.employerRrsp + computeWorkersDeduction(input) + pensionDeduction.regular;
+    input.planContributions + input.employerRrsp + calculateWorkersDeduction(input) + pensionDeduction.regular;
   const annualDeductions = input.annualNorthernDeduction + input.annualAuthorizedDeductions;
   const taxableIncome = floorAtZero(
     input.periodsPerYear * (getRegularPensionableIncome(input) - periodDeductions) - annualDeductions,
   );
-  const annual = computeAnnualTax(QUEBEC_FORMULA, input.provincialClaim, {
+  const annual = calculateAnnualTax(QUEBEC_FORMULA, input.provincialClaim, {
     taxableIncome,
     netIncome: taxableIncome,
     employmentIncome: ZERO_CENTS,
@@ -59,6 +59,6 @@ export function computeQuebecWithholding(input: PayInput, pensionDeduction: Pens
     labourFundPurchases: input.annualLabourFundPurchases,
     dependantCount: 0,
   });
-  const onBonus = computeBonusTax(input, taxableIncome, pensionDeduction.bonus);
+  const onBonus = calculateBonusTax(input, taxableIncome, pensionDeduction.bonus);
   return createWithholding(annual, divideCents(annual.total, input.periodsPerYear), onBonus);
 }

@@ -3,7 +3,7 @@ import { type Cents, getMagnitude, roundToCents, sumCents, toCents, ZERO_CENTS }
 import { findEdition, getEdition } from './editions';
 import { findAlternatePeriodCount } from './pay-dates';
 import { CONTRIBUTION_KINDS, type ContributionKind } from './pay-year';
-import { computePaycheque, type Paycheque } from './paycheque';
+import { calculatePaycheque, type Paycheque } from './paycheque';
 
 const TAX_LINES = ['federalTax', 'provincialTax'] as const;
 
@@ -91,15 +91,15 @@ function listAlternatives({ input, payDate }: Paycheque): Alternative[] {
   const alternatives: Alternative[] = [];
   const previousDate = addCalendarDays(getEdition(input.province, payDate).firstPayDate, -1);
   if (findEdition(input.province, previousDate)) {
-    alternatives.push({ cause: { kind: 'previousEdition' }, cheque: computePaycheque(input, previousDate) });
+    alternatives.push({ cause: { kind: 'previousEdition' }, cheque: calculatePaycheque(input, previousDate) });
   }
   const periodsPerYear = findAlternatePeriodCount(input.periodsPerYear);
   if (periodsPerYear) {
-    const cheque = computePaycheque({ ...input, periodsPerYear }, payDate);
+    const cheque = calculatePaycheque({ ...input, periodsPerYear }, payDate);
     alternatives.push({ cause: { kind: 'otherPeriodCount', periodsPerYear }, cheque });
   }
   const claim = { kind: 'amount', amount: ZERO_CENTS } as const;
-  const cheque = computePaycheque({ ...input, federalClaim: claim, provincialClaim: claim }, payDate);
+  const cheque = calculatePaycheque({ ...input, federalClaim: claim, provincialClaim: claim }, payDate);
   return [...alternatives, { cause: { kind: 'noClaim' }, cheque }];
 }
 

@@ -6,7 +6,7 @@ import { calculateReturn, compareReturns, type Household, type ReturnComparison,
 import { addCents, type Cents, divideCents, roundToCents, subtractCents, toCents, ZERO_CENTS } from '../money';
 import { findSmallestInteger } from '../solver';
 import type { PayTerms } from './pay-input';
-import { computeTerritorialPayrollTax, type TerritorialPayrollTax } from './territorial-tax';
+import { calculateTerritorialPayrollTax, type TerritorialPayrollTax } from './territorial-tax';
 
 /** Amounts are for the year. */
 export interface Job {
@@ -78,26 +78,26 @@ function toHousehold(job: Job): Household {
   };
 }
 
-export function computeTakeHome(job: Job): TakeHome {
+export function calculateTakeHome(job: Job): TakeHome {
   const taxReturn = calculateReturn(toHousehold(job)).person;
-  const payrollTax = computeTerritorialPayrollTax(job.province, getEmploymentIncome(job));
+  const payrollTax = calculateTerritorialPayrollTax(job.province, getEmploymentIncome(job));
   const netPay = subtractCents(job.salary, taxReturn.netCharges, payrollTax.amount, sumOwnDeductions(job));
   return { job, taxReturn, payrollTax, netPay };
 }
 
 /** Both jobs must be in the same province. */
-export function computePayChange(before: Job, after: Job): PayChange {
+export function calculatePayChange(before: Job, after: Job): PayChange {
   const comparison = compareReturns(toHousehold(before), toHousehold(after));
   const grossChange = subtractCents(after.salary, before.salary);
   const incomeChange = subtractCents(getEmploymentIncome(after), getEmploymentIncome(before));
-  const payrollTax = computeTerritorialPayrollTax(after.province, incomeChange);
+  const payrollTax = calculateTerritorialPayrollTax(after.province, incomeChange);
   const deductionChange = subtractCents(sumOwnDeductions(after), sumOwnDeductions(before));
   const netChange = subtractCents(grossChange, comparison.change.netCharges, payrollTax.amount, deductionChange);
   return { comparison, grossChange, payrollTax, deductionChange, netChange };
 }
 
-export function computeExtraPay(job: Job, extraPay: Cents, sentToRrsp = ZERO_CENTS): PayChange {
-  return computePayChange(job, {
+export function calculateExtraPay(job: Job, extraPay: Cents, sentToRrsp = ZERO_CENTS): PayChange {
+  return calculatePayChange(job, {
     ...job,
     salary: addCents(job.salary, extraPay),
     rrsp: addCents(job.rrsp, sentToRrsp),
@@ -120,16 +120,16 @@ export function findGrossForNet(targetNet: Cents, getNet: (gross: Cents) => Cent
 /** Spreads the job evenly over the year's cheques. */
 export function toPayTerms(job: Job, periodsPerYear: number): PayTerms {
   const { firstAge, lastAge } = getPensionPlan(job.province);
-  const perPeriod = (amount: Cents) => divideCents(amount, periodsPerYear);
+  const toPeriodAmount = (amount: Cents) => divideCents(amount, periodsPerYear);
   return {
     province: job.province,
     periodsPerYear,
-    wages: perPeriod(job.salary),
-    nonCashBenefits: perPeriod(job.nonCashBenefits),
-    employerRrsp: perPeriod(job.employerRrsp),
-    planContributions: addCents(perPeriod(job.rrsp), perPeriod(job.rpp)),
-    unionDues: perPeriod(job.unionDues),
-    afterTaxDeductions: perPeriod(job.afterTaxDeductions),
+    wages: toPeriodAmount(job.salary),
+    nonCashBenefits: toPeriodAmount(job.nonCashBenefits),
+    employerRrsp: toPeriodAmount(job.employerRrsp),
+    planContributions: addCents(toPeriodAmount(job.rrsp), toPeriodAmount(job.rpp)),
+    unionDues: toPeriodAmount(job.unionDues),
+    afterTaxDeductions: toPeriodAmount(job.afterTaxDeductions),
     isCppExempt: job.age !== null && (job.age < firstAge || job.age > lastAge),
   };
 }

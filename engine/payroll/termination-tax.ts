@@ -5,13 +5,14 @@ import { countDaysBetween, createIsoDate, getCalendarYear, type IsoDate } from '
 import { addAmounts, compareReturns, type ReturnComparison } from '../income-tax';
 import { addCents, type Cents, multiplyCents, subtractCents } from '../money';
 import { PERIODS_PER_YEAR } from '../periods';
+import { createRatedAmount, type RatedAmount } from '../rated-amount';
 import { toPayrollYear } from './editions';
-import { computeLumpSumWithholding } from './lump-sum';
+import { calculateLumpSumWithholding } from './lump-sum';
 import { countDaysInYear } from './pay-dates';
 import { estimateYearToDate } from './pay-year';
-import { computePaycheque, type Paycheque } from './paycheque';
+import { calculatePaycheque, type Paycheque } from './paycheque';
 import { createJob, toPayTerms } from './take-home';
-import { computeTerritorialPayrollTax, type TerritorialPayrollTax } from './territorial-tax';
+import { calculateTerritorialPayrollTax, type TerritorialPayrollTax } from './territorial-tax';
 
 interface TerminationPay {
   province: ProvinceCode;
@@ -28,17 +29,11 @@ interface TerminationPay {
   otherIncome: Cents;
 }
 
-export interface FlatTax {
-  rate: number;
-  base: Cents;
-  amount: Cents;
-}
-
 export interface TerminationTax {
   regularCheque: Paycheque;
   chequeWithPayInLieu: Paycheque;
   /** Withheld besides the deductions of `chequeWithPayInLieu`. */
-  flatTaxes: Record<'onPayInLieu' | 'onAllowance', FlatTax[]>;
+  flatTaxes: Record<'onPayInLieu' | 'onAllowance', RatedAmount[]>;
   comparison: ReturnComparison;
   payrollTax: TerritorialPayrollTax;
 }
@@ -50,16 +45,15 @@ export function prorateSalary(salary: Cents, startDate: IsoDate, endDate: IsoDat
   return multiplyCents(salary, (countDaysBetween(firstDay, endDate) + 1) / countDaysInYear(year));
 }
 
-function computeFlatTaxes(pay: TerminationPay): TerminationTax['flatTaxes'] {
+function calculateFlatTaxes(pay: TerminationPay): TerminationTax['flatTaxes'] {
   const { province, payInLieu } = pay;
   const allowanceInCash = subtractCents(pay.retiringAllowance, pay.sentToRrsp);
-  const withhold = (rate: number, base: Cents): FlatTax => ({ rate, base, amount: multiplyCents(base, rate) });
-  const { federal } = computeLumpSumWithholding(allowanceInCash, province, 'retiringAllowance');
+  const { federal } = calculateLumpSumWithholding(allowanceInCash, province, 'retiringAllowance');
   // Both parts form one payment for Quebec, so their sum selects its rate.
-  const { quebec } = computeLumpSumWithholding(addCents(payInLieu, allowanceInCash), province, 'retiringAllowance');
+  const { quebec } = calculateLumpSumWithholding(addCents(payInLieu, allowanceInCash), province, 'retiringAllowance');
   return {
-    onPayInLieu: quebec ? [withhold(quebec.rate, payInLieu)] : [],
-    onAllowance: (quebec ? [federal, quebec] : [federal]).map(({ rate }) => withhold(rate, allowanceInCash)),
+    onPayInLieu: quebec ? [createRatedAmount(quebec.rate, payInLieu)] : [],
+    onAllowance: (quebec ? [federal, quebec] : [federal]).map(({ rate }) => createRatedAmount(rate, allowanceInCash)),
   };
 }
 
@@ -78,17 +72,17 @@ function compareTerminationReturns(pay: TerminationPay): ReturnComparison {
 }
 
 /** Always uses the payroll year's rates: an `endDate` in another year is moved to the same day of that one. */
-export function computeTerminationTax(pay: TerminationPay): TerminationTax {
+export function calculateTerminationTax(pay: TerminationPay): TerminationTax {
   const { province, payInLieu } = pay;
   const payDate = toPayrollYear(pay.endDate);
   const terms = toPayTerms(createJob({ province, salary: pay.salary }), PERIODS_PER_YEAR.biweekly);
   const wasHiredThatYear = getCalendarYear(pay.startDate) === getCalendarYear(pay.endDate);
   const yearToDate = estimateYearToDate(terms, payDate, wasHiredThatYear ? pay.startDate : undefined);
   return {
-    regularCheque: computePaycheque({ ...terms, yearToDate }, payDate),
-    chequeWithPayInLieu: computePaycheque({ ...terms, yearToDate, bonus: payInLieu, isPayInLieu: true }, payDate),
-    flatTaxes: computeFlatTaxes(pay),
+    regularCheque: calculatePaycheque({ ...terms, yearToDate }, payDate),
+    chequeWithPayInLieu: calculatePaycheque({ ...terms, yearToDate, bonus: payInLieu, isPayInLieu: true }, payDate),
+    flatTaxes: calculateFlatTaxes(pay),
     comparison: compareTerminationReturns(pay),
-    payrollTax: computeTerritorialPayrollTax(province, payInLieu),
+    payrollTax: calculateTerritorialPayrollTax(province, payInLieu),
   };
 }

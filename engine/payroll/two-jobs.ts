@@ -11,7 +11,7 @@ export const WITHHELD_KINDS = ['federalTax', 'provincialTax', 'cpp', 'ei', 'qpip
 /** One employer's totals for the year, as on a T4. `cpp` covers both tiers. */
 export type YearSlip = Record<(typeof WITHHELD_KINDS)[number] | 'salary', Cents>;
 
-export function computeYearSlip(
+export function calculateYearSlip(
   province: ProvinceCode,
   salary: Cents,
   payDates: readonly IsoDate[],
@@ -34,7 +34,7 @@ export function computeYearSlip(
 }
 
 /** Each employer starts the contribution maximums from zero, so the return refunds any excess. */
-export function computeReturnFromSlips(
+export function calculateReturnFromSlips(
   province: ProvinceCode,
   first: YearSlip,
   second: YearSlip,

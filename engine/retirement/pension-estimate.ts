@@ -10,7 +10,7 @@ const { cppFormula, cppTiming, qpp } = publicPensionsTable;
 const { firstEnhancement, secondEnhancement } = cppFormula;
 
 /** Level earnings over `yearsWorked` consecutive years that end at `retirementAge`. */
-export interface Career {
+interface Career {
   province: ProvinceCode;
   birthYear: number;
   /** Yearly, in today's dollars. */

@@ -5,15 +5,15 @@ import { findPiecewiseMinimum } from './piecewise-minimum';
 
 const GRID = [0, 1000, 2000, 3000, 4000, 5000];
 
-test('finds a single kink anywhere in the range', () => {
+test('finds a single breakpoint anywhere in the range', () => {
   fc.assert(
-    fc.property(fc.integer({ min: 0, max: 5000 }), (kinkX) => {
-      expect(findPiecewiseMinimum((x) => Math.max(3 * (kinkX - x), x - kinkX), GRID, 1)).toBe(kinkX);
+    fc.property(fc.integer({ min: 0, max: 5000 }), (breakpointX) => {
+      expect(findPiecewiseMinimum((x) => Math.max(3 * (breakpointX - x), x - breakpointX), GRID, 1)).toBe(breakpointX);
     }),
   );
 });
 
-test('resolves an interior kink in three evaluations beyond the grid', () => {
+test('resolves an interior breakpoint in three evaluations beyond the grid', () => {
   const getCost = vi.fn((x: number) => Math.abs(x - 2700));
   findPiecewiseMinimum(getCost, GRID, 1);
   expect(getCost).toHaveBeenCalledTimes(GRID.length + 3);

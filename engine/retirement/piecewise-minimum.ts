@@ -49,12 +49,13 @@ function selectProbe(samples: readonly Sample[], index: number, direction: -1 | 
   const [firstStep, lastStep] = [Math.floor(low) + 1, Math.ceil(high) - 1];
   if (firstStep > lastStep) return null;
 
-  // With one kink between the two samples, the lines on either side cross at it. An end of the range counts as a kink.
-  const kinkX = behind ? beyond && intersectLines([behind, minimum], [neighbour, beyond]) : minimum.x;
-  const isKinkUsable =
-    kinkX !== undefined &&
-    (Math.abs(kinkX - minimum.x) <= resolution || (kinkX >= firstStep * resolution && kinkX <= lastStep * resolution));
-  const step = Math.round(isKinkUsable ? kinkX / resolution : (low + high) / 2);
+  // With one breakpoint between the two samples, the lines on either side cross at it. An end of the range counts as a breakpoint.
+  const breakpointX = behind ? beyond && intersectLines([behind, minimum], [neighbour, beyond]) : minimum.x;
+  const isBreakpointUsable =
+    breakpointX !== undefined &&
+    (Math.abs(breakpointX - minimum.x) <= resolution ||
+      (breakpointX >= firstStep * resolution && breakpointX <= lastStep * resolution));
+  const step = Math.round(isBreakpointUsable ? breakpointX / resolution : (low + high) / 2);
   return Math.min(lastStep, Math.max(firstStep, step)) * resolution;
 }
 

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
 import { PROVINCE_CODES } from '@/constants/provinces';
-import { MONTHS_PER_YEAR } from '@/engine/periods';
 
 import { createGroupSchema, createTableSchema } from './common';
 
 const monthDaysSchema = z.record(
   z.string(),
-  z.strictObject({ month: z.int().min(1).max(MONTHS_PER_YEAR), day: z.int().min(1).max(31) }),
+  z.strictObject({ month: z.int().min(1).max(12), day: z.int().min(1).max(31) }),
 );
 
 export const tableSchema = createTableSchema({

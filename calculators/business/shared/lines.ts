@@ -1,7 +1,7 @@
 import { createRateStep, type Line } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
-import type { RatedAmount } from '@/engine/business/rated-amount';
 import { sumAmounts } from '@/engine/money';
+import type { RatedAmount } from '@/engine/rated-amount';
 import type { Message } from '@/locales/message';
 
 /** A money line for the sum of `parts`, with each "rate × base" as its working. */

@@ -1,6 +1,5 @@
 import type { LabelledFigure, Line, Report } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
-import { createRatedAmount } from '@/engine/business/rated-amount';
 import {
   calculateAllowanceTiers,
   calculateCompanyCarBenefit,
@@ -10,6 +9,7 @@ import {
   limitYearlyLease,
 } from '@/engine/business/vehicle';
 import { addCents, type Cents, subtractCents } from '@/engine/money';
+import { createRatedAmount } from '@/engine/rated-amount';
 import { asMoney, asNumber, asPercent, asUnitPrice } from '@/lib/figure';
 import { messages } from '@/locales/calculators/business/vehicle-expenses';
 import type { Message } from '@/locales/message';

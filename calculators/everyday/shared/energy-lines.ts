@@ -1,6 +1,11 @@
 import type { Line, Notice, WorkingStep } from '@/calculators/model';
 import type { ProvinceCode } from '@/constants/provinces';
-import { computeEmissions, type DrivingEnergy, type Fuel, getAverageElectricityPrice } from '@/engine/everyday/energy';
+import {
+  calculateEmissions,
+  type DrivingEnergy,
+  type Fuel,
+  getAverageElectricityPrice,
+} from '@/engine/everyday/energy';
 import { asDate, asMoney, asNumber } from '@/lib/figure';
 import { energyMessages } from '@/locales/calculators/everyday/energy';
 import type { Message } from '@/locales/message';
@@ -35,7 +40,7 @@ export function createDrivingCostLine(
 }
 
 export function createEmissionLine(label: Message, litres: number, fuel: Fuel): Line {
-  const { kgPerLitre, kilograms } = computeEmissions(litres, fuel);
+  const { kgPerLitre, kilograms } = calculateEmissions(litres, fuel);
   const figure = asMeasure(kilograms, 'kilogram', kilograms < 100 ? 1 : 0);
   return createWorkedLine({ key: 'co2', label, figure }, [asMeasure(litres, 'litre'), '×', asNumber(kgPerLitre)]);
 }

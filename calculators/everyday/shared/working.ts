@@ -11,7 +11,7 @@ const OPERATION_MESSAGES = {
 };
 
 /** A nested left operand is printed without parentheses, so it must bind at least as tightly as `operator`. */
-export type Expression = [left: Figure | Expression, operator: keyof typeof OPERATION_MESSAGES, right: Figure];
+type Expression = [left: Figure | Expression, operator: keyof typeof OPERATION_MESSAGES, right: Figure];
 
 function describeExpression([left, operator, right]: Expression): Message {
   return OPERATION_MESSAGES[operator]({ left: Array.isArray(left) ? describeExpression(left) : left, right });

@@ -124,7 +124,7 @@ export function createRatiosSection({ household, monthlyIncome, gds, tds }: Asse
   };
 }
 
-export function createRatioGauge({ name, ratio, limit, headroom }: DebtServiceRatio): GaugeChart {
+export function createRatioGauge({ name, ratio, limit, margin }: DebtServiceRatio): GaugeChart {
   return {
     type: 'gauge',
     title: messages[`${name}Name`],
@@ -134,6 +134,6 @@ export function createRatioGauge({ name, ratio, limit, headroom }: DebtServiceRa
       { upTo: limit, label: messages.withinLimit({ limit: asRate(limit) }), tone: 'success' },
       { upTo: GAUGE_MAX_RATIO, label: messages.overLimit({ limit: asRate(limit) }), tone: 'danger' },
     ],
-    activeBandIndex: headroom < 0 ? 1 : 0,
+    activeBandIndex: margin < 0 ? 1 : 0,
   };
 }

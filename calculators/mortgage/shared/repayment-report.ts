@@ -1,24 +1,17 @@
-import type { LabelledFigure, Line, LineChart, Schedule, Section, Table, WorkingStep } from '@/calculators/model';
+import type { LabelledFigure, Line, Section, WorkingStep } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { IsoDate } from '@/engine/dates';
 import { type Cents, subtractCents, ZERO_CENTS } from '@/engine/money';
 import {
-  amortizeMortgage,
   countMonthsToPayoff,
   getPaymentDate,
-  getYearEndBalance,
-  type MortgageTerms,
   type PaymentPlan,
   type Repayment,
   sumFirstYears,
 } from '@/engine/mortgage/repayment';
-import { listIntegers } from '@/engine/numbers';
-import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { asDate, asDuration, asMoney, asNumber, asPercent, asRate, asShortMoney, asYearsAndMonths } from '@/lib/figure';
 import { paymentLabels, repaymentMessages as messages } from '@/locales/calculators/mortgage/repayment';
 import { reportMessages } from '@/locales/report';
-
-const RATE_OFFSETS = [-0.01, -0.005, -0.0025, 0, 0.0025, 0.005, 0.01, 0.02];
 
 export function createPaymentSteps(plan: PaymentPlan): WorkingStep[] {
   const { principal, rate, payment, acceleration } = plan;
@@ -151,56 +144,5 @@ export function createSavingsSection(repayment: Repayment, baseline: Repayment):
       createMoneyLine(messages, 'interestSaved', interestSaved, { role: 'total' }),
       { key: 'monthsSaved', label: messages.timeSaved, figure: asYearsAndMonths(monthsSaved), role: 'info' },
     ],
-  };
-}
-
-/** `baseline` is the same mortgage without prepayments. */
-export function createBalanceChart(repayment: Repayment, baseline: Repayment | null, termYears?: number): LineChart {
-  const yearCount = Math.ceil(countMonthsToPayoff(baseline ?? repayment) / MONTHS_PER_YEAR);
-  const years = listIntegers(0, yearCount);
-  const listBalances = (ledger: Repayment) => years.map((year) => getYearEndBalance(ledger, year));
-  return {
-    type: 'line',
-    title: messages.balanceByYear,
-    xAxis: { unit: 'number', label: reportMessages.year },
-    yUnit: 'money',
-    xValues: years,
-    series: [
-      { label: messages.balance, values: listBalances(repayment) },
-      ...(baseline ? [{ label: messages.withoutPrepayments, values: listBalances(baseline) }] : []),
-    ],
-    marker: termYears !== undefined && termYears < yearCount ? { x: termYears, label: messages.termEnd } : undefined,
-  };
-}
-
-export function createNearbyRatesTable(terms: MortgageTerms, payment: Cents): Table {
-  const rows = RATE_OFFSETS.filter((offset) => terms.rate + offset >= 0).map((offset) => {
-    const alternative = amortizeMortgage({ ...terms, rate: terms.rate + offset });
-    return {
-      label: asRate(alternative.rate),
-      cells: [
-        asMoney(alternative.payment),
-        asMoney(subtractCents(alternative.payment, payment), { signed: true, decimals: 0 }),
-        asMoney(alternative.totalInterest, { decimals: 0 }),
-      ],
-      highlighted: offset === 0,
-    };
-  });
-  return {
-    title: messages.nearbyRates,
-    headings: [messages.shortRate, messages.payment, messages.change, messages.totalInterest],
-    rows,
-  };
-}
-
-/** Rows are dated only when the user gave a start date. */
-export function createSchedule(
-  { rows, periodsPerYear, frequency }: Repayment,
-  startDate: IsoDate | null = null,
-): Schedule {
-  if (startDate === null) return { periodsPerYear, rows };
-  return {
-    periodsPerYear,
-    rows: rows.map((row, index) => ({ ...row, date: getPaymentDate(startDate, frequency, index + 1) })),
   };
 }

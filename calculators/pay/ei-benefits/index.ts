@@ -2,10 +2,10 @@ import { createRateStep, defineCalculator, type Line, type LineChart, type Notic
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getCalendarYear } from '@/engine/dates';
 import {
+  calculateClaimDuration,
+  calculateEarningsDeduction,
+  calculateEiWeeklyBenefit,
   type ClaimDuration,
-  computeClaimDuration,
-  computeEarningsDeduction,
-  computeEiWeeklyBenefit,
   type EarningsDeduction,
   type WeeklyBenefit,
 } from '@/engine/employment-benefits/ei-claim';
@@ -15,7 +15,7 @@ import { asDate, asDuration, asMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/pay/ei-benefits';
 import { eiBenefitsTable } from '@/rates/ei-benefits';
 
-import { createMoneyStep, createProductStep, OPTIONAL_DEDUCTION, withSteps } from '../shared/lines';
+import { createMoneyStep, createProductStep, createWorkingOption, OPTIONAL_DEDUCTION } from '../shared/lines';
 import { asHours } from '../shared/standards';
 import { eiBenefitInputs, type EiBenefitValues } from './inputs';
 import { createTaxSection } from './tax-section';
@@ -40,8 +40,8 @@ export const eiBenefits = defineCalculator({
     }
 
     const usualWeeklyEarnings = values.earningsVary ? values.weeklyEarnings : values.salary / WEEKS_PER_YEAR;
-    const benefit = computeEiWeeklyBenefit(usualWeeklyEarnings, values.claimDate);
-    const deduction = computeEarningsDeduction(benefit, values.earningsOnClaim);
+    const benefit = calculateEiWeeklyBenefit(usualWeeklyEarnings, values.claimDate);
+    const deduction = calculateEarningsDeduction(benefit, values.earningsOnClaim);
     const weeklyPayment = subtractCents(benefit.amount, deduction.amount);
     const total = multiplyCents(weeklyPayment, weeks);
     const tax = createTaxSection(values, { weeklyPayment, weeks, waitingWeeks, usualWeeklyEarnings });
@@ -51,7 +51,7 @@ export const eiBenefits = defineCalculator({
       messages,
       'total',
       total,
-      withSteps(createProductStep(weeksLine.figure, weeklyPayment, total)),
+      createWorkingOption(createProductStep(weeksLine.figure, weeklyPayment, total)),
     );
     const waitingLine: Line = {
       key: 'waitingWeeks',
@@ -88,7 +88,7 @@ function getDuration({
   unemploymentRate,
   longTenured,
 }: EiBenefitValues): ClaimDuration {
-  return computeClaimDuration({
+  return calculateClaimDuration({
     kind,
     startDate: claimDate,
     insurableHours,
@@ -125,7 +125,7 @@ function createBenefitLines(
     }),
     createMoneyLine(messages, 'earningsDeduction', deduction.amount, {
       ...OPTIONAL_DEDUCTION,
-      ...withSteps(
+      ...createWorkingOption(
         createRateStep(deduction.rate, deduction.earningsUpToThreshold, deduction.partialDeduction),
         createMoneyStep(messages.deductedInFull, deduction.earningsAboveThreshold),
       ),

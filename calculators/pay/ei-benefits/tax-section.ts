@@ -11,7 +11,7 @@ import { asDuration, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/ei-benefits';
 
-import { createProductStep, withSteps } from '../shared/lines';
+import { createProductStep, createWorkingOption } from '../shared/lines';
 import type { EiBenefitValues } from './inputs';
 
 interface Payments {
@@ -45,7 +45,7 @@ export function createTaxSection(
         messages,
         'benefitsInYear',
         benefits,
-        withSteps(createProductStep(asDuration(weeks, 'weeks'), weeklyPayment, benefits)),
+        createWorkingOption(createProductStep(asDuration(weeks, 'weeks'), weeklyPayment, benefits)),
       ),
       ...createDifferenceLines(comparison, { direction: 'cost', role: 'subtract' }),
       createMoneyLine(payMessages, 'afterTax', subtractCents(benefits, comparison.change.netCharges), {

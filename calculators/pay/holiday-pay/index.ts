@@ -1,8 +1,8 @@
 import { createRateStep, defineCalculator, type Line, rejectInput } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
-import { computeHolidayPay, type DayPay, getHolidayPayRule } from '@/engine/employment-standards/holiday-pay';
+import { calculateHolidayPay, type DayPay, getHolidayPayRule } from '@/engine/employment-standards/holiday-pay';
 import { addCents, type Cents, multiplyCents } from '@/engine/money';
-import { computeExtraPay, createJob, PAYROLL_YEAR } from '@/engine/payroll';
+import { calculateExtraPay, createJob, PAYROLL_YEAR } from '@/engine/payroll';
 import { DAYS_PER_WEEK, WEEKS_PER_YEAR, WORKDAYS_PER_WEEK } from '@/engine/periods';
 import { asMoney, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
@@ -12,7 +12,7 @@ import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
 import type { HolidayPayRule } from '@/rates/employment-standards';
 
-import { createQuotientStep, withSteps } from '../shared/lines';
+import { createQuotientStep, createWorkingOption } from '../shared/lines';
 import { asHours, createPaidHoursLine, getInJurisdiction, getJurisdiction, getRuleDate } from '../shared/standards';
 import { createPayChangeLines } from '../shared/take-home-report';
 import { getLookbackDays, holidayPayInputs, type HolidayPayValues } from './inputs';
@@ -26,7 +26,7 @@ export const holidayPay = defineCalculator({
     const rule = getHolidayPayRule(jurisdiction, getRuleDate(values.formerRule));
     if (daysWorked > rule.lookbackDays)
       return rejectInput('daysWorked', messages.tooManyDays({ days: rule.lookbackDays }));
-    const pay = computeHolidayPay(rule, {
+    const pay = calculateHolidayPay(rule, {
       hourlyRate: values.hourlyRate,
       normalDayHours: values.steadyHours ? values.normalDayHours : null,
       lookbackWages: addCents(values.wages, values.overtimePay),
@@ -36,7 +36,7 @@ export const holidayPay = defineCalculator({
     });
 
     const salary = values.salary ?? estimateSalary(rule, values, pay.dayPay);
-    const change = computeExtraPay(createJob({ province: values.province, salary }), pay.total);
+    const change = calculateExtraPay(createJob({ province: values.province, salary }), pay.total);
 
     const afterTaxLine = createMoneyLine(payMessages, 'afterTax', change.netChange, { role: 'total' });
     const inJurisdiction = getInJurisdiction(jurisdiction);
@@ -98,7 +98,7 @@ function createDayPayLine(dayPay: DayPay): Line {
     dayPay.method === 'share'
       ? createRateStep(dayPay.share, wages, amount)
       : createQuotientStep(wages, dayPay.divisor, amount);
-  return createMoneyLine(messages, 'holidayPay', amount, { note, ...withSteps(step) });
+  return createMoneyLine(messages, 'holidayPay', amount, { note, ...createWorkingOption(step) });
 }
 
 function listWageInstructions({ endsBeforeHolidayWeek, includesVacationPay }: HolidayPayRule): Message[] {

@@ -31,7 +31,7 @@ import { reportMessages } from '@/locales/report';
 import { eiBenefitsTable } from '@/rates/ei-benefits';
 import { qpipBenefitsTable } from '@/rates/qpip-benefits';
 
-import { createMoneyStep, createProductStep, withSteps } from '../shared/lines';
+import { createMoneyStep, createProductStep, createWorkingOption } from '../shared/lines';
 import { parentalLeaveInputs, type ParentalLeaveValues } from './inputs';
 
 interface NamedPlan extends LeavePlan {
@@ -111,7 +111,7 @@ function createBlockLine({ parent, kind, weeks, weekly, total }: LeaveBlock, ind
     label: parent === 'first' ? messages[kind] : messages.forOtherParent({ kind: messages[kind] }),
     figure: asMoney(total),
     note: messages.weeksAt({ weeks: duration, weekly: asShortMoney(weekly.amount) }),
-    ...withSteps(
+    ...createWorkingOption(
       {
         label: weekly.isCapped ? eiMessages.atMaximum : eiMessages.insuredEarnings,
         figure: asMoney(weekly.insuredEarnings),
@@ -127,7 +127,10 @@ function createTaxLine({ years, tax }: NamedPlan): Line {
     const label = messages.taxInYear({ benefits: asShortMoney(benefits), year });
     return createMoneyStep(parent === 'first' ? label : messages.forOtherParent({ kind: label }), yearTax);
   });
-  return createMoneyLine(messages, 'tax', tax, { role: 'subtract', ...(steps.length > 0 ? withSteps(...steps) : {}) });
+  return createMoneyLine(messages, 'tax', tax, {
+    role: 'subtract',
+    ...(steps.length > 0 ? createWorkingOption(...steps) : {}),
+  });
 }
 
 function createPlanSection(plan: NamedPlan): Section {

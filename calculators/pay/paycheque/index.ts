@@ -10,7 +10,7 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { clampDate, getCalendarYear } from '@/engine/dates';
 import { type Cents, multiplyCents } from '@/engine/money';
 import {
-  computePaycheque,
+  calculatePaycheque,
   type Edition,
   estimateYearToDate,
   findEdition,
@@ -49,7 +49,7 @@ export const paycheque = defineCalculator({
     if (rejection) return rejection;
 
     const yearToDate = samePaySinceJanuary ? estimateYearToDate(input, payDate) : input.yearToDate;
-    const cheque = computePaycheque({ ...input, yearToDate }, payDate);
+    const cheque = calculatePaycheque({ ...input, yearToDate }, payDate);
     if (cheque.netPay < 0) return rejectNegativePay('grossPay', cheque.grossPay, cheque.netPay);
     return createReport(cheque, edition, values);
   },
@@ -91,7 +91,7 @@ function hasYearToDate({ input }: Paycheque): boolean {
 function needsYearToDate(cheque: Paycheque): boolean {
   const { input, payDate } = cheque;
   if (hasYearToDate(cheque)) return false;
-  const steadyCheque = computePaycheque({ ...input, yearToDate: estimateYearToDate(input, payDate) }, payDate);
+  const steadyCheque = calculatePaycheque({ ...input, yearToDate: estimateYearToDate(input, payDate) }, payDate);
   return getChequeShares(steadyCheque).contributions !== getChequeShares(cheque).contributions;
 }
 
@@ -107,18 +107,18 @@ function createLinks({ input }: Paycheque, values: PaychequeValues): Link[] {
   const frequency = findPayFrequency(input.periodsPerYear);
   if (!frequency) return [];
   const { province, payDate, bonus, bonusRrsp } = values;
-  const annualize = (amount: Cents) => multiplyCents(amount, input.periodsPerYear);
+  const toAnnualAmount = (amount: Cents) => multiplyCents(amount, input.periodsPerYear);
   // Dividing a salary among cheques drops fractions of a cent, which rounding to the dollar restores.
   const salary = multiplyCents(multiplyCents(input.wages, input.periodsPerYear / 100), 100);
   const [firstPayDate = payDate] = listPayDates(PAYROLL_YEAR, frequency, payDate);
   const schedule = { province, salary, frequency, firstPayDate };
   const deductions = {
-    rrsp: { mode: 'amount', value: annualize(values.rrsp) },
-    rpp: { mode: 'amount', value: annualize(values.rpp) },
-    employerRrsp: { mode: 'amount', value: annualize(values.employerRrsp) },
-    unionDues: annualize(values.unionDues),
-    nonCashBenefits: annualize(values.nonCashBenefits),
-    afterTaxDeductions: annualize(values.afterTaxDeductions),
+    rrsp: { mode: 'amount', value: toAnnualAmount(values.rrsp) },
+    rpp: { mode: 'amount', value: toAnnualAmount(values.rpp) },
+    employerRrsp: { mode: 'amount', value: toAnnualAmount(values.employerRrsp) },
+    unionDues: toAnnualAmount(values.unionDues),
+    nonCashBenefits: toAnnualAmount(values.nonCashBenefits),
+    afterTaxDeductions: toAnnualAmount(values.afterTaxDeductions),
   } as const;
   return [
     { calculatorId: 'take-home-pay', values: { ...schedule, ...deductions }, label: messages.wholeYearLink },

@@ -4,7 +4,7 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addCents } from '@/engine/money';
 import {
   advanceYearToDate,
-  computeEmployerShares,
+  calculateEmployerShares,
   CONTRIBUTION_KINDS,
   EMPLOYER_EI_MULTIPLE,
   type Paycheque,
@@ -72,7 +72,7 @@ export function createYearToDateSection({ input, contributions }: Paycheque): Se
 export function createEmployerSection(cheque: Paycheque): Section {
   const { ei, employerQpip } = cheque.contributions;
   const labels = getDeductionLabels(cheque.input.province);
-  const shares = computeEmployerShares(cheque);
+  const shares = calculateEmployerShares(cheque);
   const lines: Line[] = [
     createMoneyLine(labels, 'cpp', shares.cpp, { note: messages.sameAsYours }),
     createMoneyLine(labels, 'cpp2', shares.cpp2, { note: messages.sameAsYours, hideWhenZero: true }),

@@ -5,7 +5,7 @@ import { roundToCents } from '@/engine/money';
 import {
   type AnnualTax,
   type BonusTax,
-  computeWorkersDeduction,
+  calculateWorkersDeduction,
   type Contribution,
   type ContributionKind,
   type Paycheque,
@@ -85,7 +85,7 @@ export function createTaxWorking(kind: 'federalTax' | 'provincialTax', cheque: P
   const isQuebecTax = kind === 'provincialTax' && input.province === 'QC';
   const steps = [
     ...createStepUnlessZero(messages.enhancedDeduction({ plan }), pensionDeduction.regular),
-    ...createStepUnlessZero(messages.workersDeduction, isQuebecTax ? computeWorkersDeduction(input) : 0),
+    ...createStepUnlessZero(messages.workersDeduction, isQuebecTax ? calculateWorkersDeduction(input) : 0),
     createMoneyStep(messages.annualizedIncome({ total: input.periodsPerYear }), annual.taxableIncome),
     ...(claim.kind === 'exempt' ? [{ label: messages.exemptClaim }] : createBasicTaxSteps(annual, input.province)),
     ...createStepUnlessZero(getLineLabel('healthPremium', input.province), annual.healthPremium),

@@ -8,7 +8,7 @@ import type { TaxReturn } from '@/engine/income-tax';
 import { addCents, ceilToCents, type Cents, floorAtZero, getExcess, getRatio, subtractCents } from '@/engine/money';
 import { PAYROLL_YEAR } from '@/engine/payroll';
 import { MONTHS_PER_YEAR } from '@/engine/periods';
-import { computeSelfEmploymentYear, type SelfEmploymentYear } from '@/engine/self-employment';
+import { calculateSelfEmploymentYear, type SelfEmploymentYear } from '@/engine/self-employment';
 import { asMoney, asPercent, type Figure } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/self-employment';
@@ -17,7 +17,7 @@ import { taxAuthorityNames } from '@/locales/calculators/tax/tax-authorities';
 import type { Message } from '@/locales/message';
 import { filingTable } from '@/rates/filing';
 
-import { createMoneyStep, OPTIONAL_DEDUCTION, withSteps } from '../shared/lines';
+import { createMoneyStep, createWorkingOption, OPTIONAL_DEDUCTION } from '../shared/lines';
 import { getDrugPlanMonths, selfEmploymentInputs, type SelfEmploymentValues } from './inputs';
 import { createInvoiceSection, createRegistrationNotices } from './invoice';
 
@@ -28,7 +28,7 @@ export const selfEmployment = defineCalculator({
     const { province, revenue, expenses, salary, otherIncome, rrspDeduction, age } = values;
     const profit = subtractCents(revenue, expenses);
     const drugPlanMonths = getDrugPlanMonths(values);
-    const year = computeSelfEmploymentYear({
+    const year = calculateSelfEmploymentYear({
       province,
       profit,
       salary,
@@ -78,7 +78,7 @@ function createOwingSection(
   { taxReturn, withheld }: SelfEmploymentYear,
   { instalments }: SelfEmploymentValues,
 ): Section {
-  const withheldWorking = withSteps(
+  const withheldWorking = createWorkingOption(
     createMoneyStep(payMessages.incomeTax, withheld.tax),
     createMoneyStep(payMessages.contributions, withheld.contributions),
   );

@@ -7,17 +7,17 @@ import { asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/pay/self-employment';
 import { salesTaxTable } from '@/rates/sales-tax';
 
-import { OPTIONAL_DEDUCTION, withSteps } from '../shared/lines';
+import { createWorkingOption, OPTIONAL_DEDUCTION } from '../shared/lines';
 import type { SelfEmploymentValues } from './inputs';
 
 const SMALL_SUPPLIER_THRESHOLD = toCents(salesTaxTable.smallSupplier.threshold);
 
-function mustRegister({ revenue, salesTaxStatus }: SelfEmploymentValues): boolean {
+function isRegistrationRequired({ revenue, salesTaxStatus }: SelfEmploymentValues): boolean {
   return salesTaxStatus === 'ifRequired' && revenue > SMALL_SUPPLIER_THRESHOLD;
 }
 
 export function createRegistrationNotices(values: SelfEmploymentValues): Notice[] {
-  if (!mustRegister(values)) return [];
+  if (!isRegistrationRequired(values)) return [];
   const taxes = values.province === 'QC' ? messages.gstAndQst : messages.gstOrHst;
   return [
     { tone: 'warning', message: messages.mustRegister({ taxes, threshold: asShortMoney(SMALL_SUPPLIER_THRESHOLD) }) },
@@ -29,7 +29,7 @@ export function createInvoiceSection(values: SelfEmploymentValues, setAsideShare
   const allRates = getSalesTaxRates(province);
   // Whether PST applies depends on what is sold, not on GST registration.
   const valueAddedRates = allRates.filter(({ kind }) => kind !== 'pst');
-  const chargesSalesTax = values.salesTaxStatus === 'registered' || mustRegister(values);
+  const chargesSalesTax = values.salesTaxStatus === 'registered' || isRegistrationRequired(values);
   const billed = addSalesTax(invoice, chargesSalesTax ? valueAddedRates : []);
   const setAside = multiplyCents(invoice, setAsideShare);
   return {
@@ -41,7 +41,7 @@ export function createInvoiceSection(values: SelfEmploymentValues, setAsideShare
       createMoneyLine(messages, 'salesTaxToRemit', billed.totalTax, OPTIONAL_DEDUCTION),
       createMoneyLine(messages, 'invoiceSetAside', setAside, {
         role: 'subtract',
-        ...withSteps(createRateStep(setAsideShare, invoice, setAside)),
+        ...createWorkingOption(createRateStep(setAsideShare, invoice, setAside)),
       }),
       createMoneyLine(messages, 'invoiceKept', subtractCents(invoice, setAside), { role: 'total' }),
     ],

@@ -2,13 +2,13 @@ import { defineCalculator, type Line, type Notice, rejectInput, type Section, ty
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getCalendarYear } from '@/engine/dates';
 import {
-  computeTerminationEntitlement,
+  calculateTerminationEntitlement,
   getNoticeRule,
   type TerminationEntitlement,
 } from '@/engine/employment-standards/termination';
 import { addCents, type Cents, maxCents, multiplyCents, subtractCents } from '@/engine/money';
 import { PAYROLL_YEAR } from '@/engine/payroll';
-import { computeTerminationTax, prorateSalary } from '@/engine/payroll/termination-tax';
+import { calculateTerminationTax, prorateSalary } from '@/engine/payroll/termination-tax';
 import { WEEKS_PER_YEAR } from '@/engine/periods';
 import { asDuration, asMoney, asShortMoney, asYearsAndMonths } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
@@ -16,7 +16,7 @@ import { messages } from '@/locales/calculators/pay/severance';
 import { standardsMessages } from '@/locales/calculators/pay/standards';
 import { isProvisional } from '@/rates/provenance';
 
-import { createMoneyStep, withSteps } from '../shared/lines';
+import { createMoneyStep, createWorkingOption } from '../shared/lines';
 import { getInJurisdiction, getJurisdiction } from '../shared/standards';
 import { severanceInputs, type SeveranceValues } from './inputs';
 import { createTaxSections } from './tax-sections';
@@ -34,7 +34,7 @@ export const severance = defineCalculator({
   compute(values) {
     const { province, salary, startDate, endDate, sentToRrsp } = values;
     if (startDate > endDate) return rejectInput('startDate', messages.startAfterEnd);
-    const minimum = computeLegalMinimum(values);
+    const minimum = calculateLegalMinimum(values);
     const { payInLieu, noticeWeeks } = minimum;
     const payment = maxCents(minimum.total, values.offer ?? minimum.total);
     const retiringAllowance = subtractCents(payment, payInLieu);
@@ -42,7 +42,7 @@ export const severance = defineCalculator({
       return rejectInput('sentToRrsp', messages.rrspExceedsAllowance({ amount: asShortMoney(retiringAllowance) }));
     }
     const employmentIncome = values.employmentIncome ?? prorateSalary(salary, startDate, endDate);
-    const tax = computeTerminationTax({ ...values, payInLieu, retiringAllowance, employmentIncome });
+    const tax = calculateTerminationTax({ ...values, payInLieu, retiringAllowance, employmentIncome });
     const { totals, sections } = createTaxSections(tax, payment, sentToRrsp);
 
     return {
@@ -74,10 +74,10 @@ export const severance = defineCalculator({
   },
 });
 
-function computeLegalMinimum(values: SeveranceValues): LegalMinimum {
+function calculateLegalMinimum(values: SeveranceValues): LegalMinimum {
   const { salary, startDate, endDate, largeEmployer, noticeGiven } = values;
   const jurisdiction = getJurisdiction(values);
-  const entitlement = computeTerminationEntitlement({
+  const entitlement = calculateTerminationEntitlement({
     jurisdiction,
     startDate,
     endDate,
@@ -95,7 +95,7 @@ function createMinimumSection(minimum: LegalMinimum, salary: Cents): Section {
     const formula = messages.weeksOfSalary({ weeks, salary: asShortMoney(salary), total: WEEKS_PER_YEAR });
     return createMoneyLine(messages, key, minimum[key], {
       hideWhenZero: key === 'severancePay',
-      ...withSteps(createMoneyStep(formula, minimum[key])),
+      ...createWorkingOption(createMoneyStep(formula, minimum[key])),
     });
   };
   return {
@@ -117,7 +117,7 @@ function createNotices(values: SeveranceValues, minimum: LegalMinimum): Notice[]
       message: messages.offerBelowMinimum({ amount: asMoney(subtractCents(minimum.total, offer)) }),
     });
   }
-  const fromLargeEmployer = computeLegalMinimum({ ...values, largeEmployer: true }).severancePay;
+  const fromLargeEmployer = calculateLegalMinimum({ ...values, largeEmployer: true }).severancePay;
   if (fromLargeEmployer > minimum.severancePay) {
     notices.push({ tone: 'warning', message: messages.largeEmployerNotice({ amount: asMoney(fromLargeEmployer) }) });
   }

@@ -2,17 +2,14 @@ import { createRateStep, type Line, type Section, type WorkingStep } from '@/cal
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
 import { addCents, type Cents, subtractCents, sumAmounts } from '@/engine/money';
-import type { FlatTax, TerminationTax } from '@/engine/payroll/termination-tax';
+import type { TerminationTax } from '@/engine/payroll/termination-tax';
+import type { RatedAmount } from '@/engine/rated-amount';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/severance';
 
-import { createMoneyStep, createPayrollTaxLine, OPTIONAL_DEDUCTION, withSteps } from '../shared/lines';
+import { createMoneyStep, createPayrollTaxLine, createWorkingOption, OPTIONAL_DEDUCTION } from '../shared/lines';
 
-function sumFlatTaxes(taxes: readonly FlatTax[]): Cents {
-  return sumAmounts(taxes);
-}
-
-function createFlatTaxSteps(taxes: readonly FlatTax[]): WorkingStep[] {
+function createFlatTaxSteps(taxes: readonly RatedAmount[]): WorkingStep[] {
   return taxes.map(({ rate, base, amount }) => createRateStep(rate, base, amount));
 }
 
@@ -24,8 +21,8 @@ export function createTaxSections(
 ): { totals: Line[]; sections: Section[] } {
   const { regularCheque, chequeWithPayInLieu, flatTaxes, comparison, payrollTax } = tax;
   const addedDeductions = subtractCents(chequeWithPayInLieu.totalDeductions, regularCheque.totalDeductions);
-  const withheldOnNotice = addCents(addedDeductions, sumFlatTaxes(flatTaxes.onPayInLieu));
-  const withheldOnAllowance = sumFlatTaxes(flatTaxes.onAllowance);
+  const withheldOnNotice = addCents(addedDeductions, sumAmounts(flatTaxes.onPayInLieu));
+  const withheldOnAllowance = sumAmounts(flatTaxes.onAllowance);
   const netNow = subtractCents(payment, withheldOnNotice, withheldOnAllowance, sentToRrsp);
   const netFinal = subtractCents(payment, comparison.change.netCharges, payrollTax.amount, sentToRrsp);
 
@@ -36,7 +33,7 @@ export function createTaxSections(
   const withheldLines = [
     createMoneyLine(messages, 'withheldOnNotice', withheldOnNotice, {
       ...OPTIONAL_DEDUCTION,
-      ...withSteps(
+      ...createWorkingOption(
         createMoneyStep(messages.deductionsWith, chequeWithPayInLieu.totalDeductions),
         createMoneyStep(messages.deductionsWithout, regularCheque.totalDeductions),
         ...createFlatTaxSteps(flatTaxes.onPayInLieu),

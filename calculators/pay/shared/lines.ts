@@ -23,7 +23,7 @@ export function createQuotientStep(dividend: Cents, divisor: Figure | number, qu
 }
 
 /** Line options for a working that links to no rate group. */
-export function withSteps(...steps: WorkingStep[]): { working: Working } {
+export function createWorkingOption(...steps: WorkingStep[]): { working: Working } {
   return { working: { steps } };
 }
 

@@ -15,7 +15,7 @@ import { provinceNames } from '@/locales/provinces';
 import { reportMessages } from '@/locales/report';
 import { employmentStandardsTable } from '@/rates/employment-standards';
 
-import { createMoneyStep, withSteps } from './lines';
+import { createMoneyStep, createWorkingOption } from './lines';
 
 export const JURISDICTIONS: readonly Jurisdiction[] = [...PROVINCE_CODES, 'FED'];
 
@@ -98,5 +98,11 @@ export function createPaidHoursLine(
   const straightTime = reportMessages.product({ left: asHours(hours), right: asMoney(baseRate) });
   const formula =
     multiplier === 1 ? straightTime : reportMessages.product({ left: straightTime, right: asNumber(multiplier) });
-  return { key, label, figure: asMoney(amount), hideWhenZero: true, ...withSteps(createMoneyStep(formula, amount)) };
+  return {
+    key,
+    label,
+    figure: asMoney(amount),
+    hideWhenZero: true,
+    ...createWorkingOption(createMoneyStep(formula, amount)),
+  };
 }

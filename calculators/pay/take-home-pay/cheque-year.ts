@@ -3,7 +3,7 @@ import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { IsoDate } from '@/engine/dates';
 import { type Cents, multiplyCents, subtractCents } from '@/engine/money';
 import {
-  computePaycheque,
+  calculatePaycheque,
   CONTRIBUTION_KINDS,
   type ContributionKind,
   findFinalContributionCheque,
@@ -20,7 +20,7 @@ import type { Message } from '@/locales/message';
 
 import { getChequeShares } from '../shared/cheque-shares';
 import { getDeductionLabels } from '../shared/deduction-labels';
-import { createMoneyStep, createProductStep, createRefundLine, withSteps } from '../shared/lines';
+import { createMoneyStep, createProductStep, createRefundLine, createWorkingOption } from '../shared/lines';
 import { getPayShareLabel, PAY_SHARE_KEYS } from '../shared/take-home-report';
 
 export interface ChequeYear {
@@ -45,7 +45,7 @@ export function createChequeYear(job: Job, payDates: readonly IsoDate[]): Cheque
 
 export function explainAverage({ first, last, stops }: ChequeYear, averageCheque: Cents): Message {
   const amounts = { first: asMoney(first.netPay), average: asMoney(averageCheque) };
-  const doRatesChange = computePaycheque(first.input, last.payDate).netPay !== first.netPay;
+  const doRatesChange = calculatePaycheque(first.input, last.payDate).netPay !== first.netPay;
   if (stops.length === 0) return doRatesChange ? messages.ratesChange(amounts) : messages.chequesAreEqual(amounts);
   const params = { ...amounts, plan: getDeductionLabels(first.input.province).cpp };
   return doRatesChange ? messages.contributionsStopAndRatesChange(params) : messages.contributionsStop(params);
@@ -63,7 +63,7 @@ function createStopLine(kind: ContributionKind, { cheques, first, stops }: Chequ
     ...line,
     figure: asDate(cheque.payDate, 'short'),
     note: messages.chequeNumber({ number: cheques.indexOf(cheque) + 1, total: cheques.length }),
-    ...withSteps(
+    ...createWorkingOption(
       createMoneyStep(messages.takenBefore, cheque.input.yearToDate[kind]),
       createMoneyStep(messages.takenThatDay, cheque.contributions[kind].amount),
       createMoneyStep(messages.yearlyMaximum, annualMaximum),
@@ -95,7 +95,7 @@ export function createReconciliationSection({ cheques, first }: ChequeYear, netY
         messages,
         'atJanuaryRate',
         atJanuaryRate,
-        withSteps(createProductStep(cheques.length, first.netPay, atJanuaryRate)),
+        createWorkingOption(createProductStep(cheques.length, first.netPay, atJanuaryRate)),
       ),
       createMoneyLine(payMessages, 'laterCheques', subtractCents(chequeTotal, atJanuaryRate)),
       createMoneyLine(messages, 'chequeTotal', chequeTotal, { role: 'total' }),

@@ -9,7 +9,7 @@ import {
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { payFrequencyInput } from '@/calculators/shared/pay-frequency';
 import { divideCents, getRatio, multiplyCents } from '@/engine/money';
-import { computeTakeHome, listPayDates, type Paycheque, PAYROLL_YEAR, type TakeHome } from '@/engine/payroll';
+import { calculateTakeHome, listPayDates, type Paycheque, PAYROLL_YEAR, type TakeHome } from '@/engine/payroll';
 import { WEEKS_PER_YEAR } from '@/engine/periods';
 import { asDate, asMoney, asPercent, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
@@ -70,7 +70,7 @@ export const takeHomePay = defineCalculator({
     const { province } = values;
     const isHourly = values.payBasis === 'hourly';
     const salary = isHourly ? multiplyCents(values.hourlyRate, values.hoursPerWeek * WEEKS_PER_YEAR) : values.salary;
-    const takeHome = computeTakeHome(toJob(values, salary));
+    const takeHome = calculateTakeHome(toJob(values, salary));
     const { job, netPay } = takeHome;
     const year = createChequeYear(job, listPayDates(PAYROLL_YEAR, values.frequency, values.firstPayDate));
     if (year.first.netPay < 0) {

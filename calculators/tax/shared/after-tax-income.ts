@@ -4,7 +4,7 @@ import { createChargeLines } from '@/calculators/shared/return-charges';
 import type { ProvinceCode } from '@/constants/provinces';
 import { calculateReturn, type Taxpayer } from '@/engine/income-tax';
 import { subtractCents, ZERO_CENTS } from '@/engine/money';
-import { computeTerritorialPayrollTax } from '@/engine/payroll/territorial-tax';
+import { calculateTerritorialPayrollTax } from '@/engine/payroll/territorial-tax';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/tax/income-tax';
 
@@ -13,7 +13,7 @@ export type YearResult = ReturnType<typeof calculateYear>;
 /** The territories' payroll tax is not on the return, but it does come out of pay. */
 export function calculateYear(province: ProvinceCode, person: Taxpayer) {
   const taxReturn = calculateReturn({ province, person }).person;
-  const payrollTax = computeTerritorialPayrollTax(province, person.employmentIncome ?? ZERO_CENTS);
+  const payrollTax = calculateTerritorialPayrollTax(province, person.employmentIncome ?? ZERO_CENTS);
   return {
     province,
     taxReturn,

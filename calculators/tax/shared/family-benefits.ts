@@ -1,4 +1,4 @@
-import { computeChildBenefit, computeFamilyAllowance, computeGroceriesBenefit } from '@/engine/family-benefits';
+import { calculateChildBenefit, calculateFamilyAllowance, calculateGroceriesBenefit } from '@/engine/family-benefits';
 import type { Child, Household, ReturnTotals } from '@/engine/income-tax';
 import { type Cents, sumCents, ZERO_CENTS } from '@/engine/money';
 import { familyBenefitsTable } from '@/rates/family-benefits';
@@ -29,11 +29,11 @@ export function calculateFamilyBenefits({ province, spouse, children = [] }: Hou
   const family = { ...countBenefitChildren(children), hasSpouse: Boolean(spouse), familyNetIncome: totals.netIncome };
   const groceriesChildren = listChildrenUnder(children, familyBenefitsTable.groceriesBenefit.childUnderAge);
   return {
-    childBenefit: computeChildBenefit(family).yearly,
-    groceriesBenefit: computeGroceriesBenefit({ ...family, childCount: groceriesChildren.length }).yearly,
+    childBenefit: calculateChildBenefit(family).yearly,
+    groceriesBenefit: calculateGroceriesBenefit({ ...family, childCount: groceriesChildren.length }).yearly,
     familyAllowance:
       province === 'QC'
-        ? computeFamilyAllowance({ ...family, familyNetIncome: totals.provincialNetIncome }).yearly
+        ? calculateFamilyAllowance({ ...family, familyNetIncome: totals.provincialNetIncome }).yearly
         : ZERO_CENTS,
   };
 }

@@ -12,7 +12,7 @@ const { cpp, qpp, ei, qpip } = returnMessages;
 const group = groupNames.slips;
 const contributionBox = { type: 'money', nullable: true, halfWidth: true, group } as const;
 
-function labelT4Box(label: Message, boxName: keyof typeof t4.boxes): Message {
+function createT4BoxLabel(label: Message, boxName: keyof typeof t4.boxes): Message {
   return messages.t4Box({ label, box: t4.boxes[boxName] });
 }
 
@@ -20,14 +20,14 @@ function labelT4Box(label: Message, boxName: keyof typeof t4.boxes): Message {
 export const mainSlipInputs = defineInputs({
   employmentIncome: {
     ...employmentIncomeInput,
-    label: labelT4Box(lineNames.employmentIncome, 'employmentIncome'),
+    label: createT4BoxLabel(lineNames.employmentIncome, 'employmentIncome'),
     help: messages.allSlipsHelp,
   },
   taxWithheld: {
     type: 'money',
-    label: labelT4Box(lineNames.taxWithheld, 'taxWithheld'),
+    label: createT4BoxLabel(lineNames.taxWithheld, 'taxWithheld'),
     help: messages.taxWithheldHelp,
-    variants: [{ when: IN_QUEBEC, label: labelT4Box(messages.federalTaxWithheld, 'taxWithheld') }],
+    variants: [{ when: IN_QUEBEC, label: createT4BoxLabel(messages.federalTaxWithheld, 'taxWithheld') }],
     nullable: true,
   },
   quebecTaxWithheld: {
@@ -49,18 +49,18 @@ export const otherSlipInputs = defineInputs({
   },
   cppWithheld: {
     ...contributionBox,
-    label: labelT4Box(cpp, 'cpp'),
-    variants: [{ when: IN_QUEBEC, label: labelT4Box(qpp, 'qpp') }],
+    label: createT4BoxLabel(cpp, 'cpp'),
+    variants: [{ when: IN_QUEBEC, label: createT4BoxLabel(qpp, 'qpp') }],
   },
   cpp2Withheld: {
     ...contributionBox,
-    label: labelT4Box(messages.secondTier({ plan: cpp }), 'cpp2'),
-    variants: [{ when: IN_QUEBEC, label: labelT4Box(messages.secondTier({ plan: qpp }), 'qpp2') }],
+    label: createT4BoxLabel(messages.secondTier({ plan: cpp }), 'cpp2'),
+    variants: [{ when: IN_QUEBEC, label: createT4BoxLabel(messages.secondTier({ plan: qpp }), 'qpp2') }],
   },
-  eiWithheld: { ...contributionBox, label: labelT4Box(ei, 'ei') },
-  qpipWithheld: { ...contributionBox, label: labelT4Box(qpip, 'qpip'), showWhen: IN_QUEBEC },
-  rppContributions: { type: 'money', label: labelT4Box(lineNames.rppContributions, 'rpp'), group },
-  unionDues: { type: 'money', label: labelT4Box(lineNames.unionDues, 'unionDues'), group },
+  eiWithheld: { ...contributionBox, label: createT4BoxLabel(ei, 'ei') },
+  qpipWithheld: { ...contributionBox, label: createT4BoxLabel(qpip, 'qpip'), showWhen: IN_QUEBEC },
+  rppContributions: { type: 'money', label: createT4BoxLabel(lineNames.rppContributions, 'rpp'), group },
+  unionDues: { type: 'money', label: createT4BoxLabel(lineNames.unionDues, 'unionDues'), group },
   instalments: {
     type: 'money',
     label: lineNames.instalments,

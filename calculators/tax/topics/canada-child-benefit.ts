@@ -1,9 +1,9 @@
 import { defineCalculator, provinceInput, rejectInput, type Report } from '@/calculators/model';
 import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import {
+  calculateChildBenefit,
+  calculateFamilyAllowance,
   type ChildBenefit,
-  computeChildBenefit,
-  computeFamilyAllowance,
   type FamilyAllowance,
 } from '@/engine/family-benefits';
 import { addCents, type Cents, divideCents } from '@/engine/money';
@@ -77,15 +77,15 @@ export const canadaChildBenefit = defineCalculator({
       schoolAgeChildCount: values.schoolAgeChildren,
       handicappedChildCount: values.handicappedChildren,
     };
-    const benefit = computeChildBenefit(family);
-    const allowance = values.province === 'QC' ? computeFamilyAllowance(family) : null;
+    const benefit = calculateChildBenefit(family);
+    const allowance = values.province === 'QC' ? calculateFamilyAllowance(family) : null;
     const federalCurve = {
       label: messages.childBenefit,
-      getYearlyAmount: (income: Cents) => computeChildBenefit({ ...family, familyNetIncome: income }).yearly,
+      getYearlyAmount: (income: Cents) => calculateChildBenefit({ ...family, familyNetIncome: income }).yearly,
     };
     const quebecCurve = {
       label: messages.familyAllowance,
-      getYearlyAmount: (income: Cents) => computeFamilyAllowance({ ...family, familyNetIncome: income }).yearly,
+      getYearlyAmount: (income: Cents) => calculateFamilyAllowance({ ...family, familyNetIncome: income }).yearly,
     };
 
     return {

@@ -1,6 +1,10 @@
 import { defineCalculator, type Line, type Notice, type Table } from '@/calculators/model';
 import { getEvenShare } from '@/engine/even-shares';
-import { computeGroceriesBenefit, type GroceriesBenefit, type GroceriesBenefitFamily } from '@/engine/family-benefits';
+import {
+  calculateGroceriesBenefit,
+  type GroceriesBenefit,
+  type GroceriesBenefitFamily,
+} from '@/engine/family-benefits';
 import { asDate, asMoney } from '@/lib/figure';
 import { benefitMessages } from '@/locales/calculators/tax/benefits';
 import { messages } from '@/locales/calculators/tax/groceries-benefit';
@@ -36,7 +40,7 @@ export const groceriesBenefit = defineCalculator({
   },
   compute({ children, ...values }) {
     const family = { ...values, childCount: children };
-    const benefit = computeGroceriesBenefit(family);
+    const benefit = calculateGroceriesBenefit(family);
     const yearlyLine: Line = {
       key: 'yearly',
       label: benefitMessages.yearlyBenefit,
@@ -56,7 +60,7 @@ export const groceriesBenefit = defineCalculator({
         createBenefitCurve(family.familyNetIncome, CURVE_MAX_DOLLARS, [
           {
             label: benefitMessages.yearlyBenefit,
-            getYearlyAmount: (familyNetIncome) => computeGroceriesBenefit({ ...family, familyNetIncome }).yearly,
+            getYearlyAmount: (familyNetIncome) => calculateGroceriesBenefit({ ...family, familyNetIncome }).yearly,
           },
         ]),
       ],

@@ -1,6 +1,6 @@
 import { type ColumnChart, createRateStep, defineCalculator, type Section, type Working } from '@/calculators/model';
 import { addCalendarDays, addCalendarMonths, type IsoDate } from '@/engine/dates';
-import { type AccruedInterest, computeLateCharges, type LateReturn } from '@/engine/late-filing';
+import { type AccruedInterest, calculateLateCharges, type LateReturn } from '@/engine/late-filing';
 import { addCents, type Cents, sumCents } from '@/engine/money';
 import { asDate, asDuration, asMoney, asRate } from '@/lib/figure';
 import { messages } from '@/locales/calculators/tax/late-filing';
@@ -36,7 +36,7 @@ export const lateFiling = defineCalculator({
 });
 
 function sumCharges(lateReturns: readonly LateReturn[]) {
-  const charges = lateReturns.map(computeLateCharges);
+  const charges = lateReturns.map(calculateLateCharges);
   return {
     penalty: sumCents(charges.map(({ penalty }) => penalty)),
     interest: sumCents(charges.map(({ interest }) => interest)),
@@ -61,7 +61,7 @@ function createInterestWorking({ principal, dayCount, amount }: AccruedInterest,
 
 function createAuthoritySection(lateReturn: AuthorityReturn): Section {
   const { authority, balance, penaltyScale, annualInterestRate } = lateReturn;
-  const charges = computeLateCharges(lateReturn);
+  const charges = calculateLateCharges(lateReturn);
   const penaltySteps = [
     createRateStep(penaltyScale.baseRate, charges.penalizedBalance, charges.basePenalty),
     {

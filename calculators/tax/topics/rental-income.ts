@@ -2,7 +2,7 @@ import { createRateStep, defineCalculator, type Line } from '@/calculators/model
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addAmounts, compareReturns } from '@/engine/income-tax';
 import { negateCents, subtractCents, sumCents } from '@/engine/money';
-import { computeRentalStatement, type RentalProperty, type RentalStatement } from '@/engine/rental-income';
+import { calculateRentalStatement, type RentalProperty, type RentalStatement } from '@/engine/rental-income';
 import { asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/tax/rental-income';
 import { topicMessages } from '@/locales/calculators/tax/topics';
@@ -64,7 +64,7 @@ export const rentalIncome = defineCalculator({
   },
   compute(values) {
     const property = { ...values, sharedExpenses: sumCents(SHARED_EXPENSE_KEYS.map((key) => values[key])) };
-    const statement = computeRentalStatement(property);
+    const statement = calculateRentalStatement(property);
     const { ownerIncome } = statement;
     const baseline = toHousehold(values);
     const household = addAmounts(baseline, { rentalIncome: ownerIncome });

@@ -1,4 +1,4 @@
-import { type Cents, multiplyCents } from '@/engine/money';
+import { type Cents, multiplyCents } from './money';
 
 /** `rate × base`, with the operands kept for the working. */
 export interface RatedAmount {

@@ -16,6 +16,11 @@ import { countChildrenUnder, type Family, type Filer } from './family';
 import { Ledger } from './ledger';
 import { isAdult } from './rules';
 
+/** Adjusted income on Schedule ON479-A: net income before child care and benefit repayments. */
+function getCareIncome({ netIncome, childCareDeduction, eiRepayment, oasRepayment }: Filer): number {
+  return netIncome + childCareDeduction + eiRepayment.amount + oasRepayment.amount;
+}
+
 /** Ontario's CARE rate drops by a fixed amount for each step of family income, or part of a step. */
 function getCareRate(rule: NonNullable<ProvincialRates['careCredit']>, familyIncome: number): number {
   if (familyIncome > toCents(rule.maxIncome)) return 0;
@@ -57,7 +62,8 @@ export function createProvincialRefundable(
 ): Ledger {
   const refundable = new Ledger(family.round);
   if (careCredit && filer.childCareDeduction > 0) {
-    refundable.add('careCredit', applyRate(getCareRate(careCredit, family.netIncome), filer.childCareDeduction));
+    const rate = getCareRate(careCredit, sumBy(family.filers, getCareIncome));
+    refundable.add('careCredit', applyRate(rate, filer.childCareDeduction));
   }
   if (costOfLivingCredit) {
     refundable.add('costOfLivingCredit', calculateCostOfLivingCredit(costOfLivingCredit, family, filer));

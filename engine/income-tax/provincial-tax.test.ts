@@ -48,13 +48,13 @@ describe('Ontario', () => {
   });
 
   test('the CARE rate drops for each step of income, or part of one', () => {
-    // Net income is 41,535: one step above 40,000, so 57% of 8,000.
+    // Income before child care is 49,535: two steps above 40,000, so 55% of 8,000.
     const { refundable } = calculateSingleReturn(
       'ON',
       { employmentIncome: toCents(50_000) },
       { children: [{ age: 3 }], childCareExpenses: toCents(9000) },
     );
-    expect(getLineDollars(refundable, 'careCredit')).toBe(4560);
+    expect(getLineDollars(refundable, 'careCredit')).toBe(4400);
   });
 
   test('CARE uses the whole child care deduction when other deductions bring net income to zero', () => {

@@ -10,7 +10,7 @@ export type DurationUnit = 'years' | 'months' | 'weeks' | 'days' | 'hours';
 export type NumericUnit =
   'money' | 'unitPrice' | 'percent' | 'number' | 'calendarYear' | 'yearsAndMonths' | DurationUnit;
 
-export interface NumberDisplay {
+interface NumberDisplay {
   /** A fixed number of decimals. */
   decimals?: number;
   /** At most this many decimals, without trailing zeros. */
@@ -31,14 +31,14 @@ export interface NumericFigure extends NumberDisplay {
 /** long: March 15, 2026 · short: Mar 15, 2026 · weekday: Sunday, March 15, 2026 · monthYear · monthDay: Mar 15 */
 export type DateStyle = 'long' | 'short' | 'weekday' | 'monthYear' | 'monthDay';
 
-export interface DateFigure {
+interface DateFigure {
   unit: 'date';
   value: IsoDate;
   style: DateStyle;
 }
 
 /** A verdict or class. `value` is its language-independent code. */
-export interface TextFigure {
+interface TextFigure {
   unit: 'text';
   value: string | boolean;
   message: Message;

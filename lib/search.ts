@@ -1,6 +1,6 @@
 import { foldText } from './fold-text';
 
-export interface SearchDocument<Item> {
+interface SearchDocument<Item> {
   item: Item;
   titles: readonly string[];
   keywords: readonly string[];

@@ -29,7 +29,7 @@ function applyFrenchSpacing(text: string): string {
   return text
     .replace(/ (?=[:$»]|%(?!\{))/g, '\u00A0')
     .replace(/« /g, '«\u00A0')
-    .replace(/(\d) (?=\d{3}\b)/g, '$1\u00A0');
+    .replace(/(\d) (?=(\d{3}|ans?|mois|semaines?|jours?|heures?)\b)/g, '$1\u00A0');
 }
 
 /**

@@ -57,7 +57,7 @@ export const dividendIncome = defineCalculator({
         {
           title: messages.portfolio,
           lines: [
-            ...createGrowthLines(projection),
+            ...createGrowthLines(projection, { withdrawalsLabel: messages.dividendsPaidOut }),
             createTodaysDollarsLine(projection.closingBalance, inflation, years),
           ],
         },

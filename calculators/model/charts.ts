@@ -4,7 +4,7 @@ import type { Message } from '@/locales/message';
 
 export type Tone = 'info' | 'success' | 'warning' | 'danger';
 
-export interface Axis {
+interface Axis {
   /** Values on the axis follow the conventions of figures: cents for money, fractions for percent. */
   unit: NumericUnit;
   label: Message;

@@ -28,13 +28,22 @@ function subtractFigures(second: Figure | undefined, first: Figure | undefined):
   return { ...second, value: second.value - first.value, decimals, signed: true };
 }
 
+/** A key can repeat under another label further down a report; its first line names it. */
+function indexByKey(figures: readonly LabelledFigure[]): Map<string, LabelledFigure> {
+  const figuresByKey = new Map<string, LabelledFigure>();
+  for (const labelled of figures) {
+    if (!figuresByKey.has(labelled.key)) figuresByKey.set(labelled.key, labelled);
+  }
+  return figuresByKey;
+}
+
 /** Pairs figures by key. A figure that only one side has is paired with undefined. */
 export function compareFigures(
   firstFigures: readonly LabelledFigure[],
   secondFigures: readonly LabelledFigure[],
 ): ComparedFigure[] {
-  const firstByKey = new Map(firstFigures.map((labelled) => [labelled.key, labelled]));
-  const secondByKey = new Map(secondFigures.map((labelled) => [labelled.key, labelled]));
+  const firstByKey = indexByKey(firstFigures);
+  const secondByKey = indexByKey(secondFigures);
   return [...new Map([...firstByKey, ...secondByKey]).values()].map(({ key, label }) => {
     const first = firstByKey.get(key)?.figure;
     const second = secondByKey.get(key)?.figure;

@@ -1,12 +1,12 @@
 import type { AmountMode, ScalarValue } from './inputs';
 
 /** Text as typed, before it is parsed. `mode` is the state of an amount-or-percent field's switch. */
-export interface TypedText {
+interface TypedText {
   text: string;
   mode?: AmountMode;
 }
 
-export type ScalarEntry = ScalarValue | TypedText;
+type ScalarEntry = ScalarValue | TypedText;
 export type DraftEntry = ScalarEntry | readonly Draft[];
 
 /** What the user has entered so far. An input without an entry has its initial value. */

@@ -65,15 +65,15 @@ interface BaseNumberInput extends BaseInput, InitialValue<number> {
   suffix?: Message;
 }
 
-export interface MoneyInput extends BaseNumberInput {
+interface MoneyInput extends BaseNumberInput {
   type: 'money';
 }
 
-export interface PercentInput extends BaseNumberInput {
+interface PercentInput extends BaseNumberInput {
   type: 'percent';
 }
 
-export interface QuantityInput extends BaseNumberInput {
+interface QuantityInput extends BaseNumberInput {
   type: 'integer' | 'decimal';
   unit?: DurationUnit | 'calendarYear';
   /** Adds minus and plus buttons that change the value by this much. */
@@ -123,12 +123,12 @@ export interface ChoiceInput extends BaseInput {
   convertValues?: (values: InputValues) => InputValues;
 }
 
-export interface SwitchInput extends BaseInput {
+interface SwitchInput extends BaseInput {
   type: 'switch';
   default?: boolean;
 }
 
-export interface ProvinceInput extends BaseInput {
+interface ProvinceInput extends BaseInput {
   type: 'province';
   /** Defaults to the province in Settings. */
   default?: ProvinceCode;

@@ -4,7 +4,7 @@ import type { Schedule, ScheduleRow } from './report';
 
 export const SCHEDULE_COLUMNS = ['payment', 'interest', 'principal', 'balance'] as const;
 
-export interface ScheduleYear {
+interface ScheduleYear {
   year: number;
   /** The number of the year's first payment, counted from 1. */
   firstNumber: number;

@@ -27,10 +27,14 @@ interface GrowthDisplay {
   startAge?: number;
   /** Replaces "Deposits", as with "Contributions". */
   depositsLabel?: Message;
+  withdrawalsLabel?: Message;
 }
 
 /** Keyed `openingBalance`, `totalDeposits`, `totalGrants`, `totalGrowth`, `totalWithdrawals` and `finalBalance`. */
-export function createGrowthLines(projection: GrowthProjection, { depositsLabel }: GrowthDisplay = {}): Line[] {
+export function createGrowthLines(
+  projection: GrowthProjection,
+  { depositsLabel, withdrawalsLabel }: GrowthDisplay = {},
+): Line[] {
   const { openingBalance, deposits, grants, growth, withdrawals, closingBalance } = projection;
   return [
     {
@@ -49,7 +53,7 @@ export function createGrowthLines(projection: GrowthProjection, { depositsLabel 
     { key: 'totalGrowth', label: growthMessages.growth, figure: asMoney(growth) },
     {
       key: 'totalWithdrawals',
-      label: growthMessages.withdrawals,
+      label: withdrawalsLabel ?? growthMessages.withdrawals,
       figure: asMoney(withdrawals),
       role: 'subtract',
       hideWhenZero: true,

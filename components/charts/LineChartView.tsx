@@ -26,6 +26,8 @@ export function LineChartView({ chart }: { chart: LineChart }) {
     dashes: SERIES_DASHES[index % SERIES_DASHES.length],
   }));
   const markerIndex = marker ? xValues.findIndex((x) => x >= marker.x) : -1;
+  // A balance that has run down to zero says nothing, so such a curve opens on its first point.
+  const defaultIndex = series.every(({ values }) => values.at(-1) === 0) ? 0 : xValues.length - 1;
 
   function drawMarks({ left, right, top, bottom, yScale }: PlotGeometry, selectedIndex: number): PlotMarks {
     const xScale = scaleLinear([Math.min(...xValues), Math.max(...xValues)], [left, right]).clamp(true);
@@ -85,7 +87,7 @@ export function LineChartView({ chart }: { chart: LineChart }) {
       series={series}
       yUnit={chart.yUnit}
       yExtent={series.flatMap(({ values }) => values)}
-      initialIndex={markerIndex >= 0 ? markerIndex : xValues.length - 1}
+      initialIndex={markerIndex >= 0 ? markerIndex : defaultIndex}
       getPointLabel={(index) =>
         reportMessages.labelledValue({ label: xAxis.label, value: { unit: xAxis.unit, value: xValues[index] ?? 0 } })
       }

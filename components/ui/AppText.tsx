@@ -7,7 +7,7 @@ import type { Message } from '@/locales/message';
 import { useFormatter } from '../FormatterProvider';
 import { createStyleHook } from '../theme/theme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: 'title' | 'strong' | 'body' | 'small' | 'smallStrong' | 'caption' | 'label';
   /** Shown in place of `children`, in the current language and number format. */
   content?: Message | Figure;

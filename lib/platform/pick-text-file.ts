@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 /** `text` is null when the file is over the size limit. */
-export interface PickedTextFile {
+interface PickedTextFile {
   name: string;
   text: string | null;
 }

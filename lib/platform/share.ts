@@ -12,7 +12,7 @@ const FILE_TYPES = {
 /** Android's share sheet can return before the receiving app has read the file. */
 const ANDROID_DELETE_DELAY_MS = 60_000;
 
-export interface SharedFile {
+interface SharedFile {
   /** Never user text: it becomes a file name. */
   baseName: string;
   extension: keyof typeof FILE_TYPES;

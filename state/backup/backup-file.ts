@@ -23,7 +23,7 @@ export interface Backup {
   scenarios: Scenario[];
 }
 
-export type BackupParseResult =
+type BackupParseResult =
   { status: 'parsed'; backup: Backup; unreadableCount: number } | { status: 'notABackup' | 'damaged' | 'newerVersion' };
 
 const transferableSettingsSchema = settingsSchema.omit({ adConsent: true });

@@ -12,7 +12,7 @@ import {
 /** The id of the only record in a collection that holds one, such as the settings. */
 export const SINGLETON_ID = 'current';
 
-export interface CollectionState<Data> extends StoredRecords<Data> {
+interface CollectionState<Data> extends StoredRecords<Data> {
   isLoaded: boolean;
 }
 

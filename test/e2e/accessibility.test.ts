@@ -52,7 +52,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
   });
 }
 
-async function tabTo(page: Page, target: Locator) {
+async function tabToElement(page: Page, target: Locator) {
   const maxTabCount = 40;
   for (let count = 0; count < maxTabCount; count += 1) {
     if (await target.evaluate((element) => element === document.activeElement)) break;
@@ -63,11 +63,11 @@ async function tabTo(page: Page, target: Locator) {
 
 test('income tax can be worked out by keyboard alone', async ({ page }) => {
   await page.goto('/');
-  await tabTo(page, page.getByRole('link', { name: /^Tax/ }));
+  await tabToElement(page, page.getByRole('link', { name: /^Tax/ }));
   await page.keyboard.press('Enter');
-  await tabTo(page, page.getByRole('link', { name: /^Income tax/ }));
+  await tabToElement(page, page.getByRole('link', { name: /^Income tax/ }));
   await page.keyboard.press('Enter');
-  await tabTo(page, getTextBox(page, 'employmentIncome'));
+  await tabToElement(page, getTextBox(page, 'employmentIncome'));
   await page.keyboard.type('9000');
   await expect(getTextBox(page, 'employmentIncome')).toHaveValue('9000');
   await expect(getHeadline(page)).toHaveText('$0.00');
@@ -75,7 +75,7 @@ test('income tax can be worked out by keyboard alone', async ({ page }) => {
 
 test('Space selects a segment', async ({ page }) => {
   await page.goto('/calculator/sales-tax');
-  await tabTo(page, page.getByRole('radio', { name: 'Remove tax' }));
+  await tabToElement(page, page.getByRole('radio', { name: 'Remove tax' }));
   await page.keyboard.press('Space');
   await expect(getHeadline(page)).toHaveText('$88.50');
 });

@@ -30,7 +30,10 @@ test('a search with no result says so', async ({ page }) => {
 
 test('Home downloads no engine or rate table', async ({ page }) => {
   const scriptBodies: Promise<string>[] = [];
-  page.on('response', (response) => response.url().endsWith('.js') && scriptBodies.push(response.text()));
+  page.on(
+    'response',
+    (response) => response.ok() && response.url().endsWith('.js') && scriptBodies.push(response.text()),
+  );
   const hasRules = async () => /AmountOverflowError|single-source/.test((await Promise.all(scriptBodies)).join());
 
   await page.goto('/', { waitUntil: 'networkidle' });

@@ -5,7 +5,6 @@ import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { inputMessages as messages } from '@/locales/calculators/pay/paycheque-inputs';
 import type { Message } from '@/locales/message';
-import { reportMessages } from '@/locales/report';
 
 import { createDeductionWording, stubInputs } from './stub-inputs';
 
@@ -34,7 +33,7 @@ const CLAIM_CODE_NAMES: Partial<Record<string, Message>> = {
 };
 const claimCodeOptions = CLAIM_CODES.map((value) => ({
   value,
-  label: CLAIM_CODE_NAMES[value] ?? reportMessages.verbatim({ value }),
+  label: CLAIM_CODE_NAMES[value] ?? messages.claimCode({ code: value }),
 }));
 
 const HAS_BONUS = { bonus: { atLeast: 1 } } as const;

@@ -2,6 +2,7 @@ import { defineMessages } from '@/locales/message';
 
 export const messages = defineMessages('dividendIncome', {
   dividendYield: { en: 'Dividend yield', fr: 'Rendement en dividendes' },
+  dividendsPaidOut: { en: 'Dividends paid out', fr: 'Dividendes versés' },
   dividendYieldHelp: {
     en: 'A year’s dividends divided by the share price.',
     fr: 'Les dividendes d’une année divisés par le cours de l’action.',

@@ -46,6 +46,7 @@ export const inputMessages = defineMessages('paychequeInput', {
   federalClaimCode: { en: 'Federal claim code', fr: 'Code de demande fédéral' },
   provincialClaimCode: { en: 'Provincial or territorial claim code', fr: 'Code de demande provincial ou territorial' },
   noClaimCode: { en: 'Code 0 (no claim)', fr: 'Code 0 (aucun montant)' },
+  claimCode: { en: 'Code %{code}', fr: 'Code %{code}' },
   basicClaimCode: { en: 'Code 1 (basic amount)', fr: 'Code 1 (montant de base)' },
   exemptClaimCode: { en: 'Code E (no tax withheld)', fr: 'Code E (aucun impôt retenu)' },
   federalClaim: { en: 'Federal TD1 total', fr: 'Total du TD1 fédéral' },

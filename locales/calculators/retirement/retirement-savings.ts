@@ -25,7 +25,7 @@ export const messages = defineMessages('retirementSavings', {
   requiredSavings: { en: 'Savings needed at %{age}', fr: 'Épargne requise à %{age} ans' },
   projectedSavings: { en: 'Projected savings', fr: 'Épargne prévue' },
   surplus: { en: 'Surplus', fr: 'Surplus' },
-  shortfall: { en: 'Shortfall', fr: 'Écart à combler' },
+  shortfall: { en: 'Shortfall', fr: 'Déficit' },
   lastsUntil: { en: 'Lasts to age', fr: 'Dure jusqu’à' },
   extraContribution: { en: 'Extra to save each month', fr: 'À épargner en plus chaque mois' },
   fundedSummary: {

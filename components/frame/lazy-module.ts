@@ -1,8 +1,14 @@
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 interface LoadState<Module> {
   module?: Module;
   error?: unknown;
+}
+
+/** False right after a page load, which keeps a failing script from causing a reload loop. */
+function hasNavigatedSincePageLoad(): boolean {
+  return Platform.OS === 'web' && performance.getEntriesByType('navigation')[0]?.name !== window.location.href;
 }
 
 /**
@@ -17,7 +23,10 @@ export function createLazyModuleHook<Module>(loadModule: () => Promise<Module>):
       cache.module = await loadModule();
       return { module: cache.module };
     } catch (error) {
-      return { error };
+      if (!hasNavigatedSincePageLoad()) return { error };
+      // A new release removes the scripts of the one that is running; reloading opens this screen in the new one.
+      window.location.reload();
+      return {};
     }
   }
 

@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+
+import type { Page } from '@playwright/test';
 
 import { CATALOGUE } from '@/calculators/catalogue';
 import { serveDirectory } from '@/dev/browser/static-server';
@@ -22,20 +24,66 @@ test('after one visit every calculator opens by deep link with no network', asyn
   expect(pageErrors).toEqual([]);
 });
 
-test('a new release takes over on the visit after it is downloaded', async ({ page }, testInfo) => {
-  const siteDirectory = testInfo.outputPath('site');
-  cpSync('dist', siteDirectory, { recursive: true });
-  const server = await serveDirectory(siteDirectory);
-  await page.goto(server.url);
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+function replaceInFile(path: string, searchText: string, replacement: string) {
+  writeFileSync(path, readFileSync(path, 'utf8').replaceAll(searchText, replacement));
+}
 
-  const htmlPath = join(siteDirectory, 'index.html');
-  writeFileSync(htmlPath, readFileSync(htmlPath, 'utf8').replace('<body', '<body data-release="next"'));
+/** Marks the page and renames every script, as a release with new content hashes does. */
+function publishNextRelease(siteDirectory: string) {
+  const scriptDirectory = join(siteDirectory, '_expo/static/js/web');
+  for (const name of readdirSync(scriptDirectory)) {
+    replaceInFile(join(scriptDirectory, name), '/js/web/', '/js/web/next-');
+    renameSync(join(scriptDirectory, name), join(scriptDirectory, `next-${name}`));
+  }
+  replaceInFile(join(siteDirectory, 'index.html'), '/js/web/', '/js/web/next-');
+  replaceInFile(join(siteDirectory, 'index.html'), '<body', '<body data-release="next"');
   execFileSync(process.execPath, ['--import', 'tsx', 'scripts/finish-web-export.ts', siteDirectory]);
-  await page.reload();
-  await expect.poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting !== null)).toBe(true);
+}
 
-  await page.reload({ waitUntil: 'commit' });
-  await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
-  server.close();
+function waitForNewServiceWorker(page: Page) {
+  return page.evaluate(async () => {
+    const controllerChange = new Promise((resolve) =>
+      navigator.serviceWorker.addEventListener('controllerchange', resolve),
+    );
+    await (await navigator.serviceWorker.ready).update();
+    await controllerChange;
+  });
+}
+
+test.describe('when a new release arrives while Home is open', () => {
+  let server: Awaited<ReturnType<typeof serveDirectory>>;
+
+  test.beforeEach(async ({ page }, testInfo) => {
+    const siteDirectory = testInfo.outputPath('site');
+    cpSync('dist', siteDirectory, { recursive: true });
+    server = await serveDirectory(siteDirectory);
+    await page.goto(server.url);
+    await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    publishNextRelease(siteDirectory);
+    await waitForNewServiceWorker(page);
+  });
+
+  test.afterEach(() => server.close());
+
+  test('the next page load runs it', async ({ page }) => {
+    await page.reload();
+    await expect(page.locator('body')).toHaveAttribute('data-release', 'next');
+  });
+
+  test('a calculator still opens', async ({ page }) => {
+    await page.getByRole('link', { name: /^Tax/ }).click();
+    await page.getByRole('link', { name: /^Sales tax/ }).click();
+    await expect(getHeadline(page)).toHaveText('$113.00');
+  });
+});
+
+test.describe('without the service worker', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('a script that cannot be downloaded ends on the error screen', async ({ page }) => {
+    await page.route('**/deferred-screens-*.js', (route) => route.abort());
+    await page.goto('/');
+    await page.getByRole('link', { name: 'Settings' }).click();
+    await expect(page.getByRole('button', { name: 'Go to Home' })).toBeVisible();
+  });
 });

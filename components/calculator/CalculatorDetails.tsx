@@ -29,12 +29,11 @@ export function CalculatorDetails() {
   const { report, values } = calculation;
   const debouncedReport = useDebouncedReport(report);
 
-  const openLink = useStableCallback(({ calculatorId, label }: Link) => {
+  const openLink = useStableCallback((pressedLink: Link) => {
+    const { calculatorId } = pressedLink;
     // The pressed link belongs to the debounced report, so its values are taken from the current one.
-    const link = report?.links?.find(
-      (candidate) => candidate.calculatorId === calculatorId && candidate.label?.key === label?.key,
-    );
-    if (!link) return;
+    const link = report?.links?.[debouncedReport?.links?.indexOf(pressedLink) ?? -1];
+    if (link?.calculatorId !== calculatorId) return;
     const transfer = addTransfer({
       calculatorId,
       values: link.values,

@@ -1,3 +1,4 @@
+import { createRatedLine } from '@/calculators/business/shared/lines';
 import type { LabelledFigure, Line, Report } from '@/calculators/model';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import {
@@ -16,7 +17,6 @@ import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
 import { automobileTable } from '@/rates/automobile';
 
-import { createRatedLine } from '../shared/lines';
 import type { VehicleValues } from './inputs';
 
 const RUNNING_COST_KEYS = ['fuel', 'insurance', 'repairs', 'registration', 'depreciation'] as const;

@@ -1,4 +1,11 @@
 import { createRateStep, defineCalculator, type Line, type LineChart, type Notice } from '@/calculators/model';
+import {
+  createMoneyStep,
+  createProductStep,
+  createWorkingOption,
+  OPTIONAL_DEDUCTION,
+} from '@/calculators/pay/shared/lines';
+import { asHours } from '@/calculators/pay/shared/standards';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getCalendarYear } from '@/engine/dates';
 import {
@@ -15,8 +22,6 @@ import { asDate, asDuration, asMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/pay/ei-benefits';
 import { eiBenefitsTable } from '@/rates/ei-benefits';
 
-import { createMoneyStep, createProductStep, createWorkingOption, OPTIONAL_DEDUCTION } from '../shared/lines';
-import { asHours } from '../shared/standards';
 import { eiBenefitInputs, type EiBenefitValues } from './inputs';
 import { createTaxSection } from './tax-section';
 

@@ -1,11 +1,10 @@
 import { createOptions, defineInputs, provinceInput, type ValuesOf } from '@/calculators/model';
+import { salaryInput } from '@/calculators/pay/shared/pay-inputs';
 import { PAYROLL_YEAR, PAYROLL_YEAR_START } from '@/engine/payroll';
 import { asRate } from '@/lib/figure';
 import { messages } from '@/locales/calculators/pay/ei-benefits';
 import { reportMessages } from '@/locales/report';
 import { eiBenefitsTable } from '@/rates/ei-benefits';
-
-import { salaryInput } from '../shared/pay-inputs';
 
 const IS_REGULAR = { kind: 'regular' } as const;
 const { longTenured } = eiBenefitsTable.temporaryMeasures;

@@ -1,4 +1,5 @@
 import type { Section } from '@/calculators/model';
+import { createProductStep, createWorkingOption } from '@/calculators/pay/shared/lines';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
 import { getCalendarYear } from '@/engine/dates';
@@ -11,7 +12,6 @@ import { asDuration, asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/ei-benefits';
 
-import { createProductStep, createWorkingOption } from '../shared/lines';
 import type { EiBenefitValues } from './inputs';
 
 interface Payments {

@@ -1,4 +1,13 @@
 import { createRateStep, defineCalculator, type Line, rejectInput } from '@/calculators/model';
+import { createQuotientStep, createWorkingOption } from '@/calculators/pay/shared/lines';
+import {
+  asHours,
+  createPaidHoursLine,
+  getInJurisdiction,
+  getJurisdiction,
+  getRuleDate,
+} from '@/calculators/pay/shared/standards';
+import { createPayChangeLines } from '@/calculators/pay/shared/take-home-report';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { calculateHolidayPay, type DayPay, getHolidayPayRule } from '@/engine/employment-standards/holiday-pay';
 import { addCents, type Cents, multiplyCents } from '@/engine/money';
@@ -12,9 +21,6 @@ import type { Message } from '@/locales/message';
 import { reportMessages } from '@/locales/report';
 import type { HolidayPayRule } from '@/rates/employment-standards';
 
-import { createQuotientStep, createWorkingOption } from '../shared/lines';
-import { asHours, createPaidHoursLine, getInJurisdiction, getJurisdiction, getRuleDate } from '../shared/standards';
-import { createPayChangeLines } from '../shared/take-home-report';
 import { getLookbackDays, holidayPayInputs, type HolidayPayValues } from './inputs';
 
 export const holidayPay = defineCalculator({

@@ -1,16 +1,15 @@
 import { defineInputs, type ValuesOf } from '@/calculators/model';
-import { getHolidayPayRule } from '@/engine/employment-standards/holiday-pay';
-import { messages } from '@/locales/calculators/pay/holiday-pay';
-import { reportMessages } from '@/locales/report';
-import { employmentStandardsTable, type HolidayPayRule } from '@/rates/employment-standards';
-
-import { hourlyRateInput } from '../shared/pay-inputs';
+import { hourlyRateInput } from '@/calculators/pay/shared/pay-inputs';
 import {
   createFormerRuleInput,
   createJurisdictionCondition,
   getRuleDate,
   jurisdictionInputs,
-} from '../shared/standards';
+} from '@/calculators/pay/shared/standards';
+import { getHolidayPayRule } from '@/engine/employment-standards/holiday-pay';
+import { messages } from '@/locales/calculators/pay/holiday-pay';
+import { reportMessages } from '@/locales/report';
+import { employmentStandardsTable, type HolidayPayRule } from '@/rates/employment-standards';
 
 /** Holds where the rule in force satisfies `predicate`, when `otherTests` hold too. */
 function createRuleCondition(predicate: (rule: HolidayPayRule) => boolean, otherTests: Record<string, boolean> = {}) {

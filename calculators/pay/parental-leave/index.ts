@@ -6,6 +6,7 @@ import {
   rejectInput,
   type Section,
 } from '@/calculators/model';
+import { createMoneyStep, createProductStep, createWorkingOption } from '@/calculators/pay/shared/lines';
 import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getCalendarYear } from '@/engine/dates';
@@ -31,7 +32,6 @@ import { reportMessages } from '@/locales/report';
 import { eiBenefitsTable } from '@/rates/ei-benefits';
 import { qpipBenefitsTable } from '@/rates/qpip-benefits';
 
-import { createMoneyStep, createProductStep, createWorkingOption } from '../shared/lines';
 import { parentalLeaveInputs, type ParentalLeaveValues } from './inputs';
 
 interface NamedPlan extends LeavePlan {

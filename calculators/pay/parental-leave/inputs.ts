@@ -1,9 +1,9 @@
 import { createOptions, defineInputs, provinceInput, type ValuesOf } from '@/calculators/model';
+import { salaryInput } from '@/calculators/pay/shared/pay-inputs';
 import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { messages } from '@/locales/calculators/pay/parental-leave';
 
 import { claimDateInput } from '../ei-benefits/inputs';
-import { salaryInput } from '../shared/pay-inputs';
 
 export const parentalLeaveInputs = defineInputs({
   salary: {

@@ -6,6 +6,9 @@ import {
   type Rejection,
   type Report,
 } from '@/calculators/model';
+import { getChequeShares } from '@/calculators/pay/shared/cheque-shares';
+import { rejectNegativePay } from '@/calculators/pay/shared/pay-inputs';
+import { createPayDonut } from '@/calculators/pay/shared/take-home-report';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { clampDate, getCalendarYear } from '@/engine/dates';
 import { type Cents, multiplyCents } from '@/engine/money';
@@ -29,9 +32,6 @@ import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/paycheque';
 import { inProvince } from '@/locales/province-phrases';
 
-import { getChequeShares } from '../shared/cheque-shares';
-import { rejectNegativePay } from '../shared/pay-inputs';
-import { createPayDonut } from '../shared/take-home-report';
 import { paychequeInputs, type PaychequeValues } from './inputs';
 import { toPayInput } from './pay-terms';
 import { createChequeSection, createEmployerSection, createYearToDateSection } from './sections';

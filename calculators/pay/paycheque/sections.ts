@@ -1,4 +1,6 @@
 import type { Line, Section } from '@/calculators/model';
+import { getDeductionLabels } from '@/calculators/pay/shared/deduction-labels';
+import { createPayrollTaxLine, createProductStep, OPTIONAL_DEDUCTION } from '@/calculators/pay/shared/lines';
 import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { addCents } from '@/engine/money';
@@ -15,8 +17,6 @@ import { messages } from '@/locales/calculators/pay/paycheque';
 import { inputMessages } from '@/locales/calculators/pay/paycheque-inputs';
 import { reportMessages } from '@/locales/report';
 
-import { getDeductionLabels } from '../shared/deduction-labels';
-import { createPayrollTaxLine, createProductStep, OPTIONAL_DEDUCTION } from '../shared/lines';
 import type { PaychequeValues } from './inputs';
 import { createCappedRateSteps, createContributionWorking, createTaxWorking } from './workings';
 

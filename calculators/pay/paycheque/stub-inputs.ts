@@ -1,10 +1,9 @@
 import { defineInputs } from '@/calculators/model';
+import { type DeductionKind, getDeductionLabels } from '@/calculators/pay/shared/deduction-labels';
 import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { stubMessages } from '@/locales/calculators/pay/stub-check';
 import type { Message } from '@/locales/message';
-
-import { type DeductionKind, getDeductionLabels } from '../shared/deduction-labels';
 
 /** A label built from a deduction's name, which differs in Quebec. */
 export function createDeductionWording(kind: DeductionKind, template: (params: { name: Message }) => Message) {

@@ -1,4 +1,5 @@
 import type { Line, Notice, Section } from '@/calculators/model';
+import { getDeductionLabels } from '@/calculators/pay/shared/deduction-labels';
 import type { Paycheque } from '@/engine/payroll';
 import { checkStub, isDiscrepancy, type StubCause, type StubFinding } from '@/engine/payroll/stub-check';
 import { asMoney, asText } from '@/lib/figure';
@@ -6,7 +7,6 @@ import { payMessages } from '@/locales/calculators/pay/common';
 import { stubMessages as messages } from '@/locales/calculators/pay/stub-check';
 import type { Message } from '@/locales/message';
 
-import { getDeductionLabels } from '../shared/deduction-labels';
 import type { PaychequeValues } from './inputs';
 
 function describeCause(cause: StubCause): Message {

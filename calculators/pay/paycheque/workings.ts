@@ -1,4 +1,6 @@
 import { createRateStep, type Working, type WorkingStep } from '@/calculators/model';
+import { getDeductionLabels } from '@/calculators/pay/shared/deduction-labels';
+import { createMoneyStep, createQuotientStep } from '@/calculators/pay/shared/lines';
 import { getLineLabel } from '@/calculators/shared/return-lines';
 import type { ProvinceCode } from '@/constants/provinces';
 import { roundToCents } from '@/engine/money';
@@ -13,9 +15,6 @@ import {
 import { asMoney, asRate, asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/pay/paycheque';
 import type { Message } from '@/locales/message';
-
-import { getDeductionLabels } from '../shared/deduction-labels';
-import { createMoneyStep, createQuotientStep } from '../shared/lines';
 
 const RATE_GROUPS = {
   cpp: 'pensionPlan',

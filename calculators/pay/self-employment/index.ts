@@ -1,4 +1,5 @@
 import { defineCalculator, type DonutChart, type Link, type Section, type TimelineChart } from '@/calculators/model';
+import { createMoneyStep, createWorkingOption, OPTIONAL_DEDUCTION } from '@/calculators/pay/shared/lines';
 import { prefixKeys } from '@/calculators/shared/line-keys';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createChargeLines } from '@/calculators/shared/return-charges';
@@ -17,7 +18,6 @@ import { taxAuthorityNames } from '@/locales/calculators/tax/tax-authorities';
 import type { Message } from '@/locales/message';
 import { filingTable } from '@/rates/filing';
 
-import { createMoneyStep, createWorkingOption, OPTIONAL_DEDUCTION } from '../shared/lines';
 import { getDrugPlanMonths, selfEmploymentInputs, type SelfEmploymentValues } from './inputs';
 import { createInvoiceSection, createRegistrationNotices } from './invoice';
 

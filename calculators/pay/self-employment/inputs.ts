@@ -1,11 +1,10 @@
 import { createOptions, defineInputs, provinceInput, type ValuesOf } from '@/calculators/model';
+import { jobInputs } from '@/calculators/pay/shared/pay-inputs';
 import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { MONTHS_PER_YEAR } from '@/engine/periods';
 import { messages } from '@/locales/calculators/pay/self-employment';
 import { returnLineNames } from '@/locales/calculators/return-lines';
 import { reportMessages } from '@/locales/report';
-
-import { jobInputs } from '../shared/pay-inputs';
 
 const optionInput = { type: 'money', group: reportMessages.moreOptions } as const;
 

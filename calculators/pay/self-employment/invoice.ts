@@ -1,4 +1,5 @@
 import { createRateStep, type Notice, type Section } from '@/calculators/model';
+import { createWorkingOption, OPTIONAL_DEDUCTION } from '@/calculators/pay/shared/lines';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createSalesTaxLines } from '@/calculators/shared/sales-tax-lines';
 import { multiplyCents, subtractCents, toCents } from '@/engine/money';
@@ -7,7 +8,6 @@ import { asShortMoney } from '@/lib/figure';
 import { messages } from '@/locales/calculators/pay/self-employment';
 import { salesTaxTable } from '@/rates/sales-tax';
 
-import { createWorkingOption, OPTIONAL_DEDUCTION } from '../shared/lines';
 import type { SelfEmploymentValues } from './inputs';
 
 const SMALL_SUPPLIER_THRESHOLD = toCents(salesTaxTable.smallSupplier.threshold);

@@ -1,4 +1,6 @@
 import { defineCalculator, type Line, type Notice, rejectInput, type Section, type Table } from '@/calculators/model';
+import { createMoneyStep, createWorkingOption } from '@/calculators/pay/shared/lines';
+import { getInJurisdiction, getJurisdiction } from '@/calculators/pay/shared/standards';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { getCalendarYear } from '@/engine/dates';
 import {
@@ -16,8 +18,6 @@ import { messages } from '@/locales/calculators/pay/severance';
 import { standardsMessages } from '@/locales/calculators/pay/standards';
 import { isProvisional } from '@/rates/provenance';
 
-import { createMoneyStep, createWorkingOption } from '../shared/lines';
-import { getInJurisdiction, getJurisdiction } from '../shared/standards';
 import { severanceInputs, type SeveranceValues } from './inputs';
 import { createTaxSections } from './tax-sections';
 

@@ -1,13 +1,12 @@
 import { defineInputs, type ValuesOf } from '@/calculators/model';
+import { salaryInput } from '@/calculators/pay/shared/pay-inputs';
+import { coveredDateInput, jurisdictionInputs } from '@/calculators/pay/shared/standards';
 import { toCents } from '@/engine/money';
 import { PAYROLL_YEAR } from '@/engine/payroll';
 import { asShortMoney } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/severance';
 import { employmentStandardsTable } from '@/rates/employment-standards';
-
-import { salaryInput } from '../shared/pay-inputs';
-import { coveredDateInput, jurisdictionInputs } from '../shared/standards';
 
 const { minEmployerPayroll, minEmployeesInClosure } = employmentStandardsTable.ontarioSeverance;
 const taxInput = { type: 'money', group: messages.taxGroup } as const;

@@ -1,4 +1,10 @@
 import { createRateStep, type Line, type Section, type WorkingStep } from '@/calculators/model';
+import {
+  createMoneyStep,
+  createPayrollTaxLine,
+  createWorkingOption,
+  OPTIONAL_DEDUCTION,
+} from '@/calculators/pay/shared/lines';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { createDifferenceLines } from '@/calculators/shared/return-difference';
 import { addCents, type Cents, subtractCents, sumAmounts } from '@/engine/money';
@@ -6,8 +12,6 @@ import type { TerminationTax } from '@/engine/payroll/termination-tax';
 import type { RatedAmount } from '@/engine/rated-amount';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/severance';
-
-import { createMoneyStep, createPayrollTaxLine, createWorkingOption, OPTIONAL_DEDUCTION } from '../shared/lines';
 
 function createFlatTaxSteps(taxes: readonly RatedAmount[]): WorkingStep[] {
   return taxes.map(({ rate, base, amount }) => createRateStep(rate, base, amount));

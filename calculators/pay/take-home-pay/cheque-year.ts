@@ -1,4 +1,13 @@
 import type { ColumnChart, Line, Section, Table } from '@/calculators/model';
+import { getChequeShares } from '@/calculators/pay/shared/cheque-shares';
+import { getDeductionLabels } from '@/calculators/pay/shared/deduction-labels';
+import {
+  createMoneyStep,
+  createProductStep,
+  createRefundLine,
+  createWorkingOption,
+} from '@/calculators/pay/shared/lines';
+import { getPayShareLabel, PAY_SHARE_KEYS } from '@/calculators/pay/shared/take-home-report';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import type { IsoDate } from '@/engine/dates';
 import { type Cents, multiplyCents, subtractCents } from '@/engine/money';
@@ -17,11 +26,6 @@ import { asDate, asMoney, asShortMoney, asText } from '@/lib/figure';
 import { payMessages } from '@/locales/calculators/pay/common';
 import { messages } from '@/locales/calculators/pay/take-home-pay';
 import type { Message } from '@/locales/message';
-
-import { getChequeShares } from '../shared/cheque-shares';
-import { getDeductionLabels } from '../shared/deduction-labels';
-import { createMoneyStep, createProductStep, createRefundLine, createWorkingOption } from '../shared/lines';
-import { getPayShareLabel, PAY_SHARE_KEYS } from '../shared/take-home-report';
 
 export interface ChequeYear {
   cheques: readonly Paycheque[];

@@ -6,6 +6,24 @@ import {
   provinceInput,
   type ValuesOf,
 } from '@/calculators/model';
+import {
+  firstPayDateInput,
+  hourlyRateInput,
+  hoursPerWeekInput,
+  jobInputs,
+  pickJobValues,
+  rejectNegativePay,
+  salaryInput,
+  toJob,
+} from '@/calculators/pay/shared/pay-inputs';
+import {
+  createPayDonut,
+  createPeriodTable,
+  createTakeHomeLines,
+  getTakeHomeShares,
+  listJobAssumptions,
+  PERIOD_COUNTS,
+} from '@/calculators/pay/shared/take-home-report';
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { payFrequencyInput } from '@/calculators/shared/pay-frequency';
 import { divideCents, getRatio, multiplyCents } from '@/engine/money';
@@ -17,24 +35,6 @@ import { messages } from '@/locales/calculators/pay/take-home-pay';
 import type { Message } from '@/locales/message';
 import { inProvince } from '@/locales/province-phrases';
 
-import {
-  firstPayDateInput,
-  hourlyRateInput,
-  hoursPerWeekInput,
-  jobInputs,
-  pickJobValues,
-  rejectNegativePay,
-  salaryInput,
-  toJob,
-} from '../shared/pay-inputs';
-import {
-  createPayDonut,
-  createPeriodTable,
-  createTakeHomeLines,
-  getTakeHomeShares,
-  listJobAssumptions,
-  PERIOD_COUNTS,
-} from '../shared/take-home-report';
 import {
   type ChequeYear,
   createChequeChart,

@@ -2,6 +2,7 @@ import { defineCalculator, type Line, type Notice, rejectInput, type Section } f
 import { createMoneyLine } from '@/calculators/shared/money-lines';
 import { IN_QUEBEC } from '@/calculators/shared/province-conditions';
 import { createReturnLine } from '@/calculators/shared/return-lines';
+import { calculateFamilyBenefits } from '@/calculators/tax/shared/family-benefits';
 import {
   compareReturns,
   getChildCareIncomeLimit,
@@ -21,7 +22,6 @@ import { topicMessages } from '@/locales/calculators/tax/topics';
 import type { Message } from '@/locales/message';
 import { federalTaxTable } from '@/rates/federal-tax';
 
-import { calculateFamilyBenefits } from '../shared/family-benefits';
 import { earnerInputs, situationInputs, spouseInputs, toHousehold } from './shared/household-inputs';
 import { createReturnLink } from './shared/return-link';
 import {

@@ -1,8 +1,7 @@
 import type { Link } from '@/calculators/model';
+import { getSpouseKey } from '@/calculators/tax/shared/spouse-inputs';
 import type { Household } from '@/engine/income-tax';
 import { topicMessages } from '@/locales/calculators/tax/topics';
-
-import { getSpouseKey } from '../../shared/spouse-inputs';
 
 /** Opens the full return, whose input keys are those of `Household` and `Taxpayer`. */
 export function createReturnLink({ person, spouse, children, ...sharedValues }: Household): Link {
